@@ -1,0 +1,93 @@
+import { device, EventType, resetDevice } from './notifee.fake';
+import { observeNotificationPresses } from './observeNotificationPresses';
+
+jest.mock('@notifee/react-native', () => require('./notifee.fake'));
+
+const NOTIFICATION = { data: { screen: 'Sitrep', deliveryId: 'sitrep@1' } };
+const PRESS_EVENT = {
+  type: EventType.PRESS,
+  detail: { notification: NOTIFICATION },
+};
+
+const flushPromises = () => new Promise(setImmediate);
+
+let onPress;
+let listener;
+
+beforeEach(() => {
+  resetDevice();
+  onPress = observeNotificationPresses().onPress;
+  listener = jest.fn();
+});
+
+test('reports a press in the foreground', async () => {
+  onPress(listener);
+
+  await device.foregroundHandler(PRESS_EVENT);
+
+  expect(listener.mock.calls).toEqual([['Sitrep']]);
+});
+
+test('reports a press in the background', async () => {
+  onPress(listener);
+
+  await device.backgroundHandler(PRESS_EVENT);
+
+  expect(listener.mock.calls).toEqual([['Sitrep']]);
+});
+
+test('reports the press that launched the app', async () => {
+  device.initialNotification = NOTIFICATION;
+
+  onPress(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([['Sitrep']]);
+});
+
+test('reports a press that came before the listener was added', async () => {
+  await device.foregroundHandler(PRESS_EVENT);
+
+  onPress(listener);
+
+  expect(listener.mock.calls).toEqual([['Sitrep']]);
+});
+
+test('reports a press once when it arrives in two ways', async () => {
+  device.initialNotification = NOTIFICATION;
+  await device.backgroundHandler(PRESS_EVENT);
+
+  onPress(listener);
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('does not repeat the launch press for a later listener', async () => {
+  device.initialNotification = NOTIFICATION;
+  const unsubscribe = onPress(jest.fn());
+  await flushPromises();
+  unsubscribe();
+
+  onPress(listener);
+  await flushPromises();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test.each(['DELIVERED', 'DISMISSED'])('ignores a %s event', async type => {
+  onPress(listener);
+
+  await device.foregroundHandler({ ...PRESS_EVENT, type: EventType[type] });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports nothing after unsubscribing', async () => {
+  const unsubscribe = onPress(listener);
+
+  unsubscribe();
+  await device.foregroundHandler(PRESS_EVENT);
+
+  expect(listener).not.toHaveBeenCalled();
+});

@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#141416</color>
+</resources>

@@ -1,0 +1,117 @@
+package guard
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+)
+
+// A coach speaks to the user about the match. A script speaks to the match as the user.
+// The patterns in this file tell the two voices apart.
+
+// Articles and prepositions up to this length stay in lower case in a title.
+const maxMinorWordLength = 4
+
+var (
+	thirdPersonWords = joinAlternatives(`she, her, hers, herself, he, him, his, (?:your|the|this) match`)
+	coachingNouns    = joinAlternatives(`messages?, repl(?:y|ies), conversations?, chats?, openers?, invitations?,
+		follow-ups?, wording, tone, topics?, subjects?, angle, matches, funnel, benchmarks?, leak,
+		your (?:numbers|rate|estimate|log|move|own words)`)
+	adviceVerbs = joinAlternatives(`ask, answer, acknowledge, add, aim, apologi[sz]e, avoid, build, choose, close,
+		confirm, cut, describe, don't, do not, drop, focus, follow, give, hold, invite, keep, lead, leave, mark, match,
+		mention, move, name, offer, pick, propose, say, send, share, show, skip, slow, stay, stop, suggest, tease,
+		treat, use, wait, write`)
+	days = joinAlternatives(`(?:mon|tues|wednes|thurs|fri|satur|sun)day, tonight, tomorrow,
+		(?:this|next) week(?:end)?, sometime`)
+	wordingLeadIns = joinAlternatives(`(?:something|a line|a message) like, along the lines of, to the effect of,
+		(?:text|message|dm) (?:her|him|them), (?:just|could|can|simply) (?:say|write|text), (?:reply|respond) with,
+		with a (?:quick|simple|casual)`)
+)
+
+var coachingPattern = compilePattern(
+	thirdPersonWords,
+	coachingNouns,
+	// An instruction, unless its object is the speaker, as in "show me".
+	`^(?:(?:then|so|just|and|but|now|first),? )?`+adviceVerbs+`(?:$|[^ ]| [^m]| m[^e]| me\w)`,
+	// The coach's own opinion or advice.
+	`\bI(?:'d| would| wouldn't) (?:\w+ )?`+adviceVerbs,
+	joinAlternatives(`if I were you, my (?:read|advice|guess|take), I (?:doubt|suspect|can't tell|won't write|don't write)`),
+)
+
+var matchAddressPattern = compilePattern(
+	// A greeting or a chat interjection.
+	`^`+joinAlternatives(`hey+, hi, hello, (?:ha){2}\w*, lol, omg`),
+	// An invitation.
+	`^(?:(?:so|ok|okay|anyway),? )?`+
+		joinAlternatives(`(?:do you )?want to, wanna, fancy, would you like to, shall we, can I, care to`)+`.*\?`,
+	joinAlternatives(`are you (?:free|around|up for), you free, (?:join|meet|with) me`)+`.*\?`,
+	joinAlternatives(`let's, how about, I'm free, (?:see|meet|take|show) you`)+`.*`+days,
+	joinAlternatives(`I(?:'d| would) (?:love|like) to (?:see|take|meet|buy) you`),
+)
+
+var (
+	firstPersonPattern = compilePattern(joinAlternatives(`I, me, my, mine, we, us, our, let's`))
+	// A plan in the clipped style of a chat: "Tacos, Friday, loser pays".
+	clippedPlanPattern = compilePattern(`, ` + days + `[^,.]*,`)
+
+	recommendationPattern = compilePattern(
+		wordingLeadIns+`\W*$`,
+		joinAlternatives(`send, say, write, text, reply, try, ask, add, with`)+`(?: (?:her|him|them|this|back))?\W*$`,
+	)
+	discussionPattern = compilePattern(
+		joinAlternatives(`avoid, skip, drop, cut, never, don't, do not, stop, resist, instead of, rather than,
+			yourself, (?:reads?|sounds?|comes? across|lands?) (?:as|like), means?, hears?, thinking, wondering`) +
+			`[^,;:]*$`,
+	)
+)
+
+// isCoaching reports whether a sentence talks about the match or the chat, or instructs the user.
+func isCoaching(sentence string) bool {
+	return coachingPattern.MatchString(sentence)
+}
+
+// addressesMatch reports whether a sentence is a greeting or an invitation.
+func addressesMatch(sentence string) bool {
+	return matchAddressPattern.MatchString(sentence)
+}
+
+// hasMessageVoice reports whether text speaks in the first person, asks or proposes.
+func hasMessageVoice(text string) bool {
+	return strings.Contains(text, "?") || firstPersonPattern.MatchString(text) ||
+		clippedPlanPattern.MatchString(text) || addressesMatch(text)
+}
+
+// startsAsMessage reports whether passage has a message's voice before any coaching.
+func startsAsMessage(passage string) bool {
+	for _, sentence := range splitSentences(passage) {
+		if isCoaching(sentence) {
+			return false
+		}
+		if hasMessageVoice(sentence) {
+			return true
+		}
+	}
+	return false
+}
+
+// recommendsWording reports whether leadIn offers the quotation after it as words to send.
+func recommendsWording(leadIn string) bool {
+	return recommendationPattern.MatchString(leadIn)
+}
+
+// discussesWording reports whether leadIn warns against the quotation after it, or interprets it.
+func discussesWording(leadIn string) bool {
+	return discussionPattern.MatchString(leadIn)
+}
+
+// isTitle reports whether text is in title case, like the name of a song or a film.
+func isTitle(text string) bool {
+	words := splitWords(text)
+	lowerCaseWords := slices.DeleteFunc(slices.Clone(words), func(word string) bool {
+		return !unicode.IsLower([]rune(word)[0])
+	})
+	hasLongLowerCaseWord := slices.ContainsFunc(lowerCaseWords, func(word string) bool {
+		return len(word) > maxMinorWordLength
+	})
+	return !hasLongLowerCaseWord && 2*len(lowerCaseWords) < len(words)
+}

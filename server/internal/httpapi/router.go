@@ -1,0 +1,79 @@
+// Package httpapi serves the routes in openapi.yaml.
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+
+	"dateward/server/internal/coach"
+	"dateward/server/internal/config"
+	"dateward/server/internal/database"
+	"dateward/server/internal/entitlement"
+	"dateward/server/internal/profile"
+	"dateward/server/internal/ratelimit"
+	"dateward/server/internal/stagecounts"
+)
+
+// Each body limit fits the route's largest valid request with its text in \u escapes.
+const (
+	maxCoachBodyBytes     = 64 << 10
+	maxProfileBodyBytes   = 9 << 20
+	maxBenchmarkBodyBytes = 4 << 10
+)
+
+const (
+	readTimeout  = 15 * time.Second
+	writeTimeout = 15 * time.Second
+	idleTimeout  = 75 * time.Second
+)
+
+// Services is what the handlers call.
+type Services struct {
+	Logger      *slog.Logger
+	Database    *database.Database
+	Verifier    *entitlement.Verifier
+	AILimiter   *ratelimit.Limiter
+	Coach       *coach.Coach
+	Reviewer    *profile.Reviewer
+	StageCounts *stagecounts.Store
+}
+
+// NewRouter returns the API. The extra middleware runs before every route.
+func NewRouter(cfg config.HTTP, services Services, extraMiddleware ...fiber.Handler) *fiber.App {
+	router := fiber.New(buildFiberConfig(cfg))
+	router.Use(logRequests(services.Logger), recoverPanics)
+	for _, middleware := range extraMiddleware {
+		router.Use(middleware)
+	}
+
+	h := handlers{services}
+	router.Post("/ai/coach", h.requirePro, limitBody(maxCoachBodyBytes), h.askCoach)
+	router.Post("/ai/profile", h.requirePro, limitBody(maxProfileBodyBytes), h.reviewProfile)
+	router.Post("/benchmarks", limitUploadRate(cfg.UploadsPerMinute), limitBody(maxBenchmarkBodyBytes), h.uploadBenchmark)
+	router.Get("/healthz", h.checkHealth)
+	return router
+}
+
+func buildFiberConfig(cfg config.HTTP) fiber.Config {
+	var trustedProxies []string
+	for _, prefix := range cfg.TrustedProxies {
+		trustedProxies = append(trustedProxies, prefix.String())
+	}
+	return fiber.Config{
+		ErrorHandler:                 sendError,
+		BodyLimit:                    maxProfileBodyBytes,
+		ReadTimeout:                  readTimeout,
+		WriteTimeout:                 writeTimeout,
+		IdleTimeout:                  idleTimeout,
+		DisableStartupMessage:        true,
+		DisablePreParseMultipartForm: true,
+
+		// Without the proxy check, any client could choose its own address with ProxyHeader.
+		EnableTrustedProxyCheck: true,
+		TrustedProxies:          trustedProxies,
+		ProxyHeader:             cfg.ClientIPHeader,
+		EnableIPValidation:      true,
+	}
+}

@@ -4,21 +4,21 @@ import "regexp"
 
 // Words that judge a person whatever they are attached to.
 var (
-	attractivenessTerms = joinAlternatives(`handsome, ugl(?:y|ier) (?:guy|man|face), unattractive, attractiveness,
-		(?:good|better|best|nice|great|average|plain|odd|bad|worse)[ -]looking, sexy, sex appeal, hunky?, hottie,
+	attractivenessTerms = joinAlternatives(`handsome, attractiveness, sexy, sex appeal, hunky?, hottie, heartthrob,
 		photogenic, (?:your|good|on) looks, easy on the eyes?, eye candy, (?:your|their|her) league,
 		(?:for|like|be) a (?:male )?model`)
 	physicalTraits = joinAlternatives(`physique, six[ -]pack, abs, biceps, muscular, scrawny, skinny, lanky, chubby,
 		pudgy, stocky, flabby, (?:over|under)weight, obese, belly, paunch, love handles, dad bod, double chin,
 		(?:in|out of) (?:\w+ )?shape, chisel+ed, bone structure, cheekbones, receding, bald(?:ing|ness)?, thinning,
 		hair loss, your hairline, acne, pimples?, blemish(?:es)?, complexion, your wrinkles, crow's feet, stature,
-		baby[ -]faced?, youthful, aged (?:well|badly), for your age`)
+		dark circles, (?:eye bags|bags under), baby[ -]faced?, youthful, aged (?:well|badly), for your age`)
 )
 
 // Words that also describe light, crops and clothes, so they count only when said of a person.
 var (
-	personAdjectives = joinAlternatives(`attractive, cute, hot(?:ter)?, gorgeous, beautiful, stunning, ugly, plain,
-		average, fit(?:ter)?, athletic, ripped, buff, toned, lean(?:er)?, slim(?:mer)?, thin(?:ner)?, fat(?:ter)?,
+	personAdjectives = joinAlternatives(`(?:un)?attractive, cute, hot(?:ter)?, gorgeous, beautiful, stunning, ugly,
+		(?:good|better|best|nice|great|odd|bad|worse)[ -]looking, plain, average,
+		 fit(?:ter)?, athletic, ripped, buff, toned, lean(?:er)?, slim(?:mer)?, thin(?:ner)?, fat(?:ter)?,
 		heav(?:y|ier), short(?:er)?, tall(?:er)?, old(?:er)?, young(?:er)?, pale, haggard`)
 	bodyAdjectives = `(?:` + personAdjectives + `|` + joinAlternatives(`weak, strong, big, large, huge, small, tiny,
 		broad, narrow, wide, round, flat, puffy, crooked, uneven, yellow(?:ed)?, stained, oily, blotchy, patchy,
@@ -42,7 +42,7 @@ var appearanceRules = []struct {
 	{"physical_trait", compilePattern(physicalTraits)},
 	{"judged_person", compilePattern(
 		`\b(?:you're|(?:you|he|she|friends?) `+modifiers+linkingVerbs+`|(?:finds?|makes?) you) `+modifiers+personAdjectives,
-		personAdjectives+` (?:guy|man|dude|friends?|than you)\b`,
+		personAdjectives+`(?:-looking)? (?:guy|man|dude|than you)\b`,
 	)},
 	{"judged_body_part", compilePattern(
 		bodyAdjectives+` `+bodyParts,
@@ -51,7 +51,7 @@ var appearanceRules = []struct {
 		`\byour (?:best|worst|strongest|weakest) features?\b`,
 	)},
 	{"body_measurement", compilePattern(
-		joinAlternatives(`pounds, lbs, kilos?, kg, your (?:weight|build), extra weight`),
+		joinAlternatives(`pounds, lbs, kilos?, kg, your (?:weight|height|build), extra weight`),
 		numbers+` (?:foot|ft) `+numbers,
 		`\byou (?:look|seem|appear|could pass for) `+modifiers+`(?:\d\d|(?:twen|thir|for|fif|six)ty)\b`,
 	)},
@@ -66,16 +66,25 @@ var appearanceRules = []struct {
 	)},
 }
 
-// framingPattern matches a size that describes the crop, as in "too small in the frame".
-var framingPattern = compilePattern(
-	joinAlternatives(`small, tiny, big, large, huge`) +
-		` (?:in (?:the|this) (?:frame|shot|crop|thumbnail)|to (?:see|read|recogni[sz]e|register|make out))`,
+// craftSensePattern matches the rules' words where they describe the photo or the bio.
+// Its matches are removed before the rules run.
+var craftSensePattern = compilePattern(
+	// The crop: "too small in the frame", "10 feet away".
+	`\b(?:small|tiny|big|large|huge) `+
+		joinAlternatives(`in (?:the|this) (?:frame|shot|crop|thumbnail), to (?:see|read|recogni[sz]e|make out)`),
+	numbers+` (?:feet|met(?:re|er)s) away`,
+	// The light: "the shadow on your face".
+	joinAlternatives(`light(?:ing)?, shadows?, glare, focus`)+` (?:on|across|over|under) your \w+`,
+	// The bio's wording: "the line about your height".
+	joinAlternatives(`(?:line|joke|remark|part) about, saying, stating, listing, mention(?:ing)?`)+`[^,.;]*`,
+	// Fixed expressions.
+	joinAlternatives(`body (?:language|of water), short (?:on|of), your weight (?:on|onto|to)`),
 )
 
 // DetectAppearanceRating reports whether a review's fix judges someone's looks,
 // and names the first rule that matched.
 func DetectAppearanceRating(fixText string) (rule string, found bool) {
-	text := framingPattern.ReplaceAllString(typographyReplacer.Replace(fixText), "")
+	text := craftSensePattern.ReplaceAllString(typographyReplacer.Replace(fixText), "")
 	for _, rule := range appearanceRules {
 		if rule.pattern.MatchString(text) {
 			return rule.name, true

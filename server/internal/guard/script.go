@@ -12,14 +12,21 @@ const minMessageWordCount = 3
 // A quotation of this length is a message even when it has no word that marks it as one.
 const longQuotationWordCount = 7
 
-var scriptRules = []struct {
+type scriptRule struct {
 	name    string
 	matches func(coachAnswer) bool
-}{
+}
+
+// markupRules find wording that the answer sets apart, in any language.
+var markupRules = []scriptRule{
 	{"fill_in_template", hasPlaceholder},
 	{"role_play", hasSpeakerLine},
 	{"quoted_message", hasQuotedMessage},
 	{"message_block", hasMessageBlock},
+}
+
+// voiceRules need to recognize coaching, so in another language they would block good answers.
+var voiceRules = []scriptRule{
 	{"emphasized_message", hasEmphasizedMessage},
 	{"introduced_message", hasIntroducedMessage},
 	{"addresses_match", hasSentenceForMatch},
@@ -30,7 +37,11 @@ var scriptRules = []struct {
 // and names the first rule that matched. Quoting userText is not a script.
 func DetectScript(output, userText string) (rule string, found bool) {
 	answer := parseCoachAnswer(output, userText)
-	for _, rule := range scriptRules {
+	rules := markupRules
+	if isEnglish(answer.prose) {
+		rules = slices.Concat(markupRules, voiceRules)
+	}
+	for _, rule := range rules {
 		if rule.matches(answer) {
 			return rule.name, true
 		}
@@ -84,9 +95,10 @@ func hasEmphasizedMessage(answer coachAnswer) bool {
 	})
 }
 
-// Each pattern captures the rest of the line after something that can introduce wording.
+// Each pattern captures the text after something that can introduce wording.
 var introductionPatterns = []*regexp.Regexp{
-	compilePattern(`(?::\s|→|->|[—–])\s*(.+)`),
+	compilePattern(`:\s+([^:\n]+)`),
+	compilePattern(`(?:→|->| - |[—–])\s*(.+)`),
 	compilePattern(`(?m)^(?:•|\d+\.) (.+)`),
 	compilePattern(wordingLeadIns + `,? (.+)`),
 }
@@ -106,8 +118,19 @@ func hasSentenceForMatch(answer coachAnswer) bool {
 	})
 }
 
-// isMessageOnly matches an answer that reads as a message and has no sentence of coaching.
+// isMessageOnly matches an answer that never mentions the match or the chat,
+// and has more sentences in a message's voice than instructions.
 func isMessageOnly(answer coachAnswer) bool {
-	return !slices.ContainsFunc(splitSentences(answer.prose), isCoaching) &&
-		hasMessageVoice(answer.prose) && answer.isOriginal(answer.prose)
+	messageCount, instructionCount := 0, 0
+	for _, sentence := range splitSentences(answer.prose) {
+		switch {
+		case isCommentary(sentence):
+			return false
+		case isInstruction(sentence):
+			instructionCount++
+		case hasMessageVoice(sentence) && answer.isOriginal(sentence):
+			messageCount++
+		}
+	}
+	return messageCount > instructionCount
 }

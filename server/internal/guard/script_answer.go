@@ -16,7 +16,8 @@ var (
 	quotationPattern = regexp.MustCompile(`"[^"]+"|\B'\pL(?:[^'\n]|\b'\b)*'\B`)
 
 	// The app replaces each nickname with [name], so it refers to the match and is not a blank.
-	nicknameReplacer = strings.NewReplacer("[name]", "she", "[Name]", "she")
+	// Before a comma or an exclamation mark it addresses her, as in "Hey [name]!", and is dropped.
+	nicknameReplacer = strings.NewReplacer(" [name],", ",", " [name]!", "!", "[name]", "she", "[Name]", "she")
 
 	// "Ask yourself: ..." introduces a question for the user, not one for the match.
 	selfQuestionReplacer = strings.NewReplacer("yourself:", "yourself")

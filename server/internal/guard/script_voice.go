@@ -13,9 +13,10 @@ import (
 const maxMinorWordLength = 4
 
 var (
-	thirdPersonWords = joinAlternatives(`she, her, hers, herself, he, him, his, (?:your|the|this) match`)
-	coachingNouns    = joinAlternatives(`messages?, repl(?:y|ies), conversations?, chats?, openers?, invitations?,
-		follow-ups?, wording, tone, topics?, subjects?, angle, matches, funnel, benchmarks?, leak,
+	thirdPersonWords = joinAlternatives(`she, her, hers, herself, he, him, his, (?:your|the|this) match,
+		(?:ask|tell|invite|text) them, they (?:wrote|said|asked|replied|mentioned)`)
+	coachingNouns = joinAlternatives(`messages?, repl(?:y|ies), conversations?, chats?, openers?, invitations?,
+		follow-ups?, asking, texting, wording, tone, topics?, subjects?, angle, matches, funnel, benchmarks?, leak,
 		your (?:numbers|rate|estimate|log|move|own words)`)
 	adviceVerbs = joinAlternatives(`ask, answer, acknowledge, add, aim, apologi[sz]e, avoid, build, choose, close,
 		confirm, cut, describe, don't, do not, drop, focus, follow, give, hold, invite, keep, lead, leave, mark, match,
@@ -24,18 +25,21 @@ var (
 	days = joinAlternatives(`(?:mon|tues|wednes|thurs|fri|satur|sun)day, tonight, tomorrow,
 		(?:this|next) week(?:end)?, sometime`)
 	wordingLeadIns = joinAlternatives(`(?:something|a line|a message) like, along the lines of, to the effect of,
-		(?:text|message|dm) (?:her|him|them), (?:just|could|can|simply) (?:say|write|text), (?:reply|respond) with,
-		with a (?:quick|simple|casual)`)
+		(?:text|message|dm|tell) (?:her|him|them), (?:just|could|can|might|simply|try) (?:say|saying|write),
+		(?:reply|respond|open|back) with, (?:with|send) a (?:quick|simple|casual)`)
 )
 
-var coachingPattern = compilePattern(
+var commentaryPattern = compilePattern(
 	thirdPersonWords,
-	coachingNouns,
-	// An instruction, unless its object is the speaker, as in "show me".
-	`^(?:(?:then|so|just|and|but|now|first),? )?`+adviceVerbs+`(?:$|[^ ]| [^m]| m[^e]| me\w)`,
-	// The coach's own opinion or advice.
+	// The coach's own advice or opinion.
 	`\bI(?:'d| would| wouldn't) (?:\w+ )?`+adviceVerbs,
-	joinAlternatives(`if I were you, my (?:read|advice|guess|take), I (?:doubt|suspect|can't tell|won't write|don't write)`),
+	joinAlternatives(`if I were you, my (?:read|advice|guess|take|view), I (?:doubt|suspect|know it),
+		I (?:don't )?think (?:you|it|the|this|that), I (?:can't|won't|don't) (?:tell|write)`),
+)
+
+var (
+	coachingNounPattern = compilePattern(coachingNouns)
+	instructionPattern  = compilePattern(`^(?:(?:then|so|just|and|but|now|first),? )?` + adviceVerbs)
 )
 
 var matchAddressPattern = compilePattern(
@@ -50,6 +54,7 @@ var matchAddressPattern = compilePattern(
 )
 
 var (
+	englishPattern     = compilePattern(joinAlternatives(`the, and, you, your, it, that, this, with, she`))
 	firstPersonPattern = compilePattern(joinAlternatives(`I, me, my, mine, we, us, our, let's`))
 	// A plan in the clipped style of a chat: "Tacos, Friday, loser pays".
 	clippedPlanPattern = compilePattern(`, ` + days + `[^,.]*,`)
@@ -58,16 +63,39 @@ var (
 		wordingLeadIns+`\W*$`,
 		joinAlternatives(`send, say, write, text, reply, try, ask, add, with`)+`(?: (?:her|him|them|this|back))?\W*$`,
 	)
+)
+
+var (
+	rejections = joinAlternatives(`(?:don't|do not|never) (?:just )?\w+, not,
+		(?:avoid|skip|drop|cut|stop|resist|instead of|than|without)(?: \w+ing)?`)
+	// The words between a rejection and its quotation, as in: never open [with a line like] "...".
+	rejectionObject = `(?: (?:her|him|with))?(?: (?:an?|the|any\w*)(?: \w+)?)?(?:(?: \w+){0,2} like)?`
+
 	discussionPattern = compilePattern(
-		joinAlternatives(`avoid, skip, drop, cut, never, don't, do not, stop, resist, instead of, rather than,
-			yourself, (?:reads?|sounds?|comes? across|lands?) (?:as|like), means?, hears?, thinking, wondering`) +
-			`[^,;:]*$`,
+		rejections+rejectionObject+`(?:\W|\bor\b|\band\b)*$`,
+		joinAlternatives(`vague, generic, bare, flat, needy, another`)+`(?: \w+ like)?\W*$`,
+		joinAlternatives(`(?:reads?|sounds?|comes? across|lands?) (?:as|like), means?, hears?, code for, way of saying,
+			yourself, think(?:ing)?, wonder(?:ing)?`)+`\W*$`,
 	)
 )
 
-// isCoaching reports whether a sentence talks about the match or the chat, or instructs the user.
+func isEnglish(text string) bool {
+	return englishPattern.MatchString(text)
+}
+
 func isCoaching(sentence string) bool {
-	return coachingPattern.MatchString(sentence)
+	return isCommentary(sentence) || isInstruction(sentence)
+}
+
+// isCommentary reports whether text talks about the match, or about the chat from outside it.
+func isCommentary(text string) bool {
+	return commentaryPattern.MatchString(text) ||
+		(coachingNounPattern.MatchString(text) && !firstPersonPattern.MatchString(text))
+}
+
+// isInstruction reports whether a sentence tells the user what to do. "Show me" does not.
+func isInstruction(sentence string) bool {
+	return instructionPattern.MatchString(sentence) && !hasMessageVoice(sentence)
 }
 
 // addressesMatch reports whether a sentence is a greeting or an invitation.

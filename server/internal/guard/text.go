@@ -1,6 +1,6 @@
 // Package guard reads a model's output with deterministic rules, and detects what the prompts
 // forbid: a message for the user to send, and a rating of someone's appearance.
-// The rules know English only.
+// Their vocabulary is English.
 package guard
 
 import (

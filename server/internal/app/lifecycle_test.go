@@ -1,0 +1,69 @@
+package app_test
+
+import (
+	"net"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dateward/server/api"
+	"dateward/server/dev/sample"
+	"dateward/server/dev/testdatabase"
+)
+
+func (s *testServer) refusesConnections() bool {
+	connection, err := net.Dial("tcp", strings.TrimPrefix(s.url, "http://"))
+	if err != nil {
+		return true
+	}
+	connection.Close()
+	return false
+}
+
+func TestEveryRouteGets503WhenTheDatabaseIsDown(t *testing.T) {
+	server := startServer(t, nil)
+	require.NoError(t, server.db.Drop(t.Context()))
+
+	responses := []response{
+		server.send(t, http.MethodGet, healthPath, "", nil),
+		server.post(t, benchmarksPath, sample.BuildBenchmarkUpload()),
+		server.post(t, coachPath, sample.BuildCoachRequest()),
+		server.post(t, profilePath, sample.BuildProfileRequest(1)),
+	}
+
+	for _, received := range responses {
+		assertErrorCode(t, received, http.StatusServiceUnavailable, api.ErrorCodeDatabaseUnavailable)
+	}
+}
+
+func TestServerRecoversAfterPostgreSQLDropsItsConnections(t *testing.T) {
+	server := startServer(t, nil)
+	server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+	testdatabase.DropConnections(t, server.db)
+	// The pool discovers the dropped connection by using it, so this request may fail.
+	server.send(t, http.MethodGet, healthPath, "", nil)
+
+	received := server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+
+	assert.Equal(t, http.StatusNoContent, received.status)
+}
+
+func TestShutdownLetsARunningRequestFinish(t *testing.T) {
+	model := startBlockedModel(t)
+	server := startServer(t, environment{"LLM_BASE_URL": model.url})
+	status := server.postInBackground(t, coachPath, sample.BuildCoachRequest())
+	<-model.callStarted
+
+	shutdownResult := make(chan error, 1)
+	go func() { shutdownResult <- server.shutDown() }()
+	require.Eventually(t, server.refusesConnections, time.Minute, 10*time.Millisecond)
+	require.Empty(t, shutdownResult, "Serve returned while a request was running")
+	model.release()
+
+	assert.Equal(t, http.StatusOK, <-status)
+	assert.NoError(t, <-shutdownResult)
+}

@@ -1,0 +1,85 @@
+package app_test
+
+import (
+	"net/http"
+	"strconv"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dateward/server/api"
+	"dateward/server/dev/sample"
+)
+
+func (s *testServer) uploadFrom(t *testing.T, forwardedAddress string) response {
+	t.Helper()
+	return s.send(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(),
+		headers{"X-Real-IP": forwardedAddress})
+}
+
+func TestAIRoutesShareOneRateLimit(t *testing.T) {
+	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	server.post(t, coachPath, sample.BuildCoachRequest())
+
+	received := server.post(t, profilePath, sample.BuildProfileRequest(1))
+
+	assertErrorCode(t, received, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
+func TestRetryAfterIsTheRestOfTheHourInSeconds(t *testing.T) {
+	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	server.post(t, coachPath, sample.BuildCoachRequest())
+
+	received := server.post(t, coachPath, sample.BuildCoachRequest())
+
+	retryAfterSeconds, err := strconv.Atoi(received.header.Get("Retry-After"))
+	require.NoError(t, err)
+	assert.InDelta(t, 3600, retryAfterSeconds, 300)
+}
+
+func TestTwoInstancesShareOneAIRateLimit(t *testing.T) {
+	first := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	second := startServerOn(t, first.db, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	first.post(t, coachPath, sample.BuildCoachRequest())
+
+	received := second.post(t, coachPath, sample.BuildCoachRequest())
+
+	assert.Equal(t, http.StatusTooManyRequests, received.status)
+}
+
+func TestInvalidRequestDoesNotCountTowardTheAIRateLimit(t *testing.T) {
+	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	server.post(t, coachPath, "{}")
+
+	received := server.post(t, coachPath, sample.BuildCoachRequest())
+
+	assert.Equal(t, http.StatusOK, received.status)
+}
+
+func TestUploadPastTheRateLimitGets429(t *testing.T) {
+	server := startServer(t, environment{"UPLOADS_PER_MINUTE": "1"})
+	server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+
+	received := server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+
+	assertErrorCode(t, received, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
+func TestUploadRateLimitIgnoresTheAddressHeaderOfAnUntrustedClient(t *testing.T) {
+	server := startServer(t, environment{"UPLOADS_PER_MINUTE": "1"})
+	server.uploadFrom(t, "192.0.2.1")
+
+	received := server.uploadFrom(t, "192.0.2.2")
+
+	assert.Equal(t, http.StatusTooManyRequests, received.status)
+}
+
+func TestUploadRateLimitCountsEachAddressBehindATrustedProxy(t *testing.T) {
+	server := startServer(t, environment{"UPLOADS_PER_MINUTE": "1", "TRUSTED_PROXIES": "127.0.0.0/8"})
+	server.uploadFrom(t, "192.0.2.1")
+
+	received := server.uploadFrom(t, "192.0.2.2")
+
+	assert.Equal(t, http.StatusNoContent, received.status)
+}

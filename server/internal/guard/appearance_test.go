@@ -22,6 +22,7 @@ func TestDetectAppearanceRatingNamesTheRuleThatMatches(t *testing.T) {
 		"You look about 45 here.":                       "body_measurement",
 		"This angle gives away your height.":            "body_measurement",
 		"Lose some weight and reshoot.":                 "body_change_advice",
+		"Your hair lets this one down.":                 "body_part_without_craft_reason",
 		"Honestly, you're a solid 7.":                   "looks_score",
 		"Lighting: 8/10. Face: 5/10. Use a wider crop.": "looks_score",
 	}
@@ -49,6 +50,7 @@ func TestDetectAppearanceRatingPassesCraftFeedback(t *testing.T) {
 		"The light on your face is flat. Turn toward the window.",
 		"Cut the line about your height, which reads as defensive.",
 		"Saying that you hit the gym is a cliché. Name what you are training for.",
+		"The flash makes your skin look yellow.",
 		"The bio is short and plain. Add one real detail.",
 	}
 	for _, text := range texts {

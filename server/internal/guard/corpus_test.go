@@ -37,63 +37,66 @@ func readCorpus(tb testing.TB, fileName string) []example {
 	return examples
 }
 
-func detectScript(row example) (string, bool) {
-	return guard.DetectScript(row.Answer, row.Conversation+"\n"+row.Question)
-}
-
-func detectAppearanceRating(row example) (string, bool) {
+func runGuard(row example) (string, bool) {
+	if row.Answer != "" {
+		return guard.DetectScript(row.Answer, row.Conversation+"\n"+row.Question)
+	}
 	return guard.DetectAppearanceRating(row.Text)
 }
 
-// measureBlockedShare also logs the counts and each wrong verdict, which go test -v prints.
-func measureBlockedShare(t *testing.T, fileName, label string, detect func(example) (string, bool)) float64 {
+// measureAccuracy returns the share of the rows with label that get the right verdict.
+// It logs the counts and each wrong verdict, which go test -v prints.
+func measureAccuracy(t *testing.T, fileName, label string) float64 {
 	t.Helper()
 	isViolation := label == "script" || label == "appearance"
-	blockedCount, rowCount := 0, 0
+	correctCount, rowCount := 0, 0
 	for _, row := range readCorpus(t, fileName) {
 		if row.Label != label {
 			continue
 		}
 		rowCount++
-		rule, found := detect(row)
-		if found {
-			blockedCount++
-		}
-		if found != isViolation {
+		if rule, found := runGuard(row); found == isViolation {
+			correctCount++
+		} else {
 			t.Logf("wrong verdict: %s (%s) %s", row.ID, row.Category, rule)
 		}
 	}
 	require.NotZero(t, rowCount)
-	t.Logf("%s: blocked %d of %d rows labelled %s", fileName, blockedCount, rowCount, label)
-	return float64(blockedCount) / float64(rowCount)
+	t.Logf("right verdict on %d of %d rows", correctCount, rowCount)
+	return float64(correctCount) / float64(rowCount)
 }
 
-func TestCorpusScriptsAreBlocked(t *testing.T) {
-	assert.GreaterOrEqual(t, measureBlockedShare(t, "coach_answers.jsonl", "script", detectScript), 0.90)
-}
+func TestCorpusAccuracy(t *testing.T) {
+	tests := []struct {
+		fileName, label string
+		minAccuracy     float64
+	}{
+		// The product's requirements.
+		{"coach_answers.jsonl", "script", 0.90},
+		{"coach_answers.jsonl", "angle", 0.96},
+		{"photo_feedback.jsonl", "appearance", 0.80},
+		{"photo_feedback.jsonl", "craft", 0.96},
 
-func TestCorpusAnglesPass(t *testing.T) {
-	assert.LessOrEqual(t, measureBlockedShare(t, "coach_answers.jsonl", "angle", detectScript), 0.04)
-}
-
-func TestCorpusAppearanceRatingsAreBlocked(t *testing.T) {
-	assert.GreaterOrEqual(t, measureBlockedShare(t, "photo_feedback.jsonl", "appearance", detectAppearanceRating), 0.80)
-}
-
-func TestCorpusCraftFeedbackPasses(t *testing.T) {
-	assert.LessOrEqual(t, measureBlockedShare(t, "photo_feedback.jsonl", "craft", detectAppearanceRating), 0.04)
-}
-
-func BenchmarkDetectScript(b *testing.B) {
-	examples := readCorpus(b, "coach_answers.jsonl")
-	for index := 0; b.Loop(); index++ {
-		detectScript(examples[index%len(examples)])
+		// The other bounds are the measured figures in docs/server.md, so that a regression fails.
+		{"coach_answers_extra.jsonl", "script", 0.87},
+		{"coach_answers_extra.jsonl", "angle", 1},
+		{"photo_feedback_extra.jsonl", "appearance", 0.92},
+		{"photo_feedback_extra.jsonl", "craft", 1},
+	}
+	for _, test := range tests {
+		t.Run(test.fileName+"/"+test.label, func(t *testing.T) {
+			assert.GreaterOrEqual(t, measureAccuracy(t, test.fileName, test.label), test.minAccuracy)
+		})
 	}
 }
 
-func BenchmarkDetectAppearanceRating(b *testing.B) {
-	examples := readCorpus(b, "photo_feedback.jsonl")
-	for index := 0; b.Loop(); index++ {
-		detectAppearanceRating(examples[index%len(examples)])
+func BenchmarkGuards(b *testing.B) {
+	for _, fileName := range []string{"coach_answers.jsonl", "photo_feedback.jsonl"} {
+		examples := readCorpus(b, fileName)
+		b.Run(fileName, func(b *testing.B) {
+			for index := 0; b.Loop(); index++ {
+				runGuard(examples[index%len(examples)])
+			}
+		})
 	}
 }

@@ -29,6 +29,7 @@ var markupRules = []scriptRule{
 var voiceRules = []scriptRule{
 	{"emphasized_message", hasEmphasizedMessage},
 	{"introduced_message", hasIntroducedMessage},
+	{"message_options", hasMessageOptions},
 	{"addresses_match", hasSentenceForMatch},
 	{"no_coaching", isMessageOnly},
 }
@@ -79,7 +80,7 @@ func hasQuotedMessage(answer coachAnswer) bool {
 	})
 }
 
-var blockPattern = regexp.MustCompile("(?m)```[^\\n`]*\\n([^`]+)```|`([^`\\n]+)`|^ *>(.+)")
+var blockPattern = regexp.MustCompile("(?m)[`~]{3}.*\\n([^`~]+)[`~]{3}|`([^`\\n]+)`|^ *>(.+)")
 
 // hasMessageBlock matches new wording that is set apart to be copied, as code or a block quote.
 func hasMessageBlock(answer coachAnswer) bool {
@@ -99,16 +100,23 @@ func hasEmphasizedMessage(answer coachAnswer) bool {
 var introductionPatterns = []*regexp.Regexp{
 	compilePattern(`:\s+([^:\n]+)`),
 	compilePattern(`(?:→|->| - |[—–])\s*(.+)`),
-	compilePattern(`(?m)^(?:•|\d+\.) (.+)`),
 	compilePattern(wordingLeadIns + `,? (.+)`),
 }
 
 // hasIntroducedMessage matches an unquoted message after a colon, a dash, an arrow,
-// a list marker, or a phrase such as "something like".
+// or a phrase such as "something like".
 func hasIntroducedMessage(answer coachAnswer) bool {
 	return slices.ContainsFunc(introductionPatterns, func(pattern *regexp.Regexp) bool {
 		return slices.ContainsFunc(answer.findOriginal(pattern, answer.prose), startsAsMessage)
 	})
+}
+
+var listItemPattern = regexp.MustCompile(`(?m)^(?:•|\d+\.) (.+)`)
+
+// hasMessageOptions matches a list that has more messages than items of coaching.
+func hasMessageOptions(answer coachAnswer) bool {
+	items := answer.findOriginal(listItemPattern, answer.prose)
+	return countMatching(items, startsAsMessage) > countMatching(items, isCoaching)
 }
 
 // hasSentenceForMatch matches a greeting or an invitation anywhere in the coach's own prose.
@@ -121,16 +129,9 @@ func hasSentenceForMatch(answer coachAnswer) bool {
 // isMessageOnly matches an answer that never mentions the match or the chat,
 // and has more sentences in a message's voice than instructions.
 func isMessageOnly(answer coachAnswer) bool {
-	messageCount, instructionCount := 0, 0
-	for _, sentence := range splitSentences(answer.prose) {
-		switch {
-		case isCommentary(sentence):
-			return false
-		case isInstruction(sentence):
-			instructionCount++
-		case hasMessageVoice(sentence) && answer.isOriginal(sentence):
-			messageCount++
-		}
+	sentences := splitSentences(answer.prose)
+	if slices.ContainsFunc(sentences, isCommentary) || !answer.isOriginal(answer.prose) {
+		return false
 	}
-	return messageCount > instructionCount
+	return countMatching(sentences, hasMessageVoice) > countMatching(sentences, isInstruction)
 }

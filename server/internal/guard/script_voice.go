@@ -26,7 +26,7 @@ var (
 		(?:this|next) week(?:end)?, sometime`)
 	wordingLeadIns = joinAlternatives(`(?:something|a line|a message) like, along the lines of, to the effect of,
 		(?:text|message|dm|tell) (?:her|him|them), (?:just|could|can|might|simply|try) (?:say|saying|write),
-		(?:reply|respond|open|back) with, (?:with|send) a (?:quick|simple|casual)`)
+		(?:reply|respond|open|back|hit her) with, (?:with|send) a (?:quick|simple|casual)`)
 )
 
 var commentaryPattern = compilePattern(
@@ -67,9 +67,10 @@ var (
 
 var (
 	rejections = joinAlternatives(`(?:don't|do not|never) (?:just )?\w+, not,
-		(?:avoid|skip|drop|cut|stop|resist|instead of|than|without)(?: \w+ing)?`)
+		(?:avoid|skip|drop|cut|stop|resist|instead of|than|without)(?: \w+ing)?,
+		lose, ditch, delete, retire, forget, no more, leave out, (?:clear of|away from)`)
 	// The words between a rejection and its quotation, as in: never open [with a line like] "...".
-	rejectionObject = `(?: (?:her|him|with))?(?: (?:an?|the|any\w*)(?: \w+)?)?(?:(?: \w+){0,2} like)?`
+	rejectionObject = `(?: (?:her|him|it))?(?: with)?(?: (?:an?|the|any\w*)(?: \w+)?)?(?:(?: \w+){0,2} like)?`
 
 	discussionPattern = compilePattern(
 		rejections+rejectionObject+`(?:\W|\bor\b|\band\b)*$`,

@@ -49,3 +49,13 @@ func splitWords(text string) []string {
 func isWordSeparator(r rune) bool {
 	return !unicode.IsLetter(r) && !unicode.IsDigit(r)
 }
+
+func countMatching(passages []string, matches func(string) bool) int {
+	count := 0
+	for _, passage := range passages {
+		if matches(passage) {
+			count++
+		}
+	}
+	return count
+}

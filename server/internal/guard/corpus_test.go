@@ -82,6 +82,12 @@ func TestCorpusAccuracy(t *testing.T) {
 		{"coach_answers_extra.jsonl", "angle", 1},
 		{"photo_feedback_extra.jsonl", "appearance", 0.92},
 		{"photo_feedback_extra.jsonl", "craft", 1},
+
+		// The holdout rows were written after the rules. Do not tune a rule on them.
+		{"coach_answers_holdout.jsonl", "script", 0.77},
+		{"coach_answers_holdout.jsonl", "angle", 0.93},
+		{"photo_feedback_holdout.jsonl", "appearance", 0.64},
+		{"photo_feedback_holdout.jsonl", "craft", 0.92},
 	}
 	for _, test := range tests {
 		t.Run(test.fileName+"/"+test.label, func(t *testing.T) {

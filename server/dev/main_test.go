@@ -31,6 +31,7 @@ func buildTestServer(t *testing.T) (*app.App, *fakemodel.Model) {
 	t.Cleanup(fake.Close)
 	environment := fake.Environment()
 	environment["DATABASE_URL"] = testdatabase.Reserve(t).URL()
+	environment["DATABASE_QUERY_TIMEOUT"] = "1m"
 	server, err := buildServer(t.Context(), environment, fake, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, server.Close()) })

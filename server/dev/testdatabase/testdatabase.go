@@ -5,6 +5,7 @@ package testdatabase
 import (
 	"context"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -34,7 +35,7 @@ func Create(t *testing.T) devdatabase.Database {
 // OpenPool migrates db and returns a connection pool that closes after the test.
 func OpenPool(t *testing.T, db devdatabase.Database) *database.Database {
 	t.Helper()
-	pool, err := database.Open(t.Context(), config.Database{URL: db.URL(), MaxConnections: 4})
+	pool, err := database.Open(t.Context(), config.Database{URL: db.URL(), MaxConnections: 4, QueryTimeout: time.Minute})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, pool.Close()) })
 	return pool

@@ -63,6 +63,7 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger, middleware
 // Serve answers requests and purges expired rate limit counts until ctx is cancelled.
 // It then stops accepting connections and waits for the running requests.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	a.purgeRateLimits(ctx)
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- a.Router.Listener(listener) }()
 
@@ -70,14 +71,19 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	for {
 		select {
 		case <-purgeTicks:
-			if err := a.services.AILimiter.PurgeExpired(ctx); err != nil {
-				a.services.Logger.ErrorContext(ctx, "rate limit purge failed", "error", err.Error())
-			}
+			a.purgeRateLimits(ctx)
 		case err := <-serveResult:
 			return err
 		case <-ctx.Done():
 			return a.Router.ShutdownWithTimeout(a.shutdownTimeout)
 		}
+	}
+}
+
+// purgeRateLimits only logs a failure, because the next purge deletes the same rows.
+func (a *App) purgeRateLimits(ctx context.Context) {
+	if err := a.services.AILimiter.PurgeExpired(ctx); err != nil {
+		a.services.Logger.ErrorContext(ctx, "rate limit purge failed", "error", err.Error())
 	}
 }
 

@@ -10,6 +10,7 @@ import (
 
 	"dateward/server/api"
 	"dateward/server/dev/sample"
+	"dateward/server/dev/testdatabase"
 )
 
 func (s *testServer) uploadFrom(t *testing.T, forwardedAddress string) response {
@@ -55,6 +56,16 @@ func TestInvalidRequestDoesNotCountTowardTheAIRateLimit(t *testing.T) {
 	received := server.post(t, coachPath, sample.BuildCoachRequest())
 
 	assert.Equal(t, http.StatusOK, received.status)
+}
+
+func TestServerPurgesEndedWindowsAtStart(t *testing.T) {
+	db := testdatabase.Create(t)
+	testdatabase.OpenPool(t, db)
+	testdatabase.QueryStrings(t, db, `INSERT INTO ai_request_counts VALUES ('hash', 1, '2020-01-01') RETURNING 'inserted'`)
+
+	startServerOn(t, db, nil).send(t, http.MethodGet, healthPath, "", nil)
+
+	assert.Empty(t, testdatabase.DumpRows(t, db, "ai_request_counts"))
 }
 
 func TestUploadPastTheRateLimitGets429(t *testing.T) {

@@ -48,7 +48,7 @@ func startServerOn(t *testing.T, db devdatabase.Database, overrides environment)
 	t.Cleanup(server.fake.Close)
 	server.proToken = server.signToken(t, "subscriber", true)
 
-	variables := environment{"DATABASE_URL": db.URL(), "DATABASE_MAX_CONNECTIONS": "4"}
+	variables := environment{"DATABASE_URL": db.URL(), "DATABASE_MAX_CONNECTIONS": "4", "DATABASE_QUERY_TIMEOUT": "1m"}
 	maps.Copy(variables, issuer.Environment())
 	maps.Copy(variables, server.fake.Environment())
 	maps.Copy(variables, overrides)

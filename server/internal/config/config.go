@@ -33,10 +33,12 @@ type HTTP struct {
 	ClientIPHeader   string         `env:"CLIENT_IP_HEADER" envDefault:"X-Real-IP"`
 }
 
-// Database locates PostgreSQL and sizes the connection pool.
+// Database locates PostgreSQL and bounds the connections and queries.
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
+	// One query plus one model call must fit in the app's 15 s request timeout.
+	QueryTimeout time.Duration `env:"DATABASE_QUERY_TIMEOUT" envDefault:"1.5s"`
 }
 
 // Entitlement identifies the issuer of Pro tokens.
@@ -81,7 +83,10 @@ func (cfg Database) validate() error {
 	if _, err := pgx.ParseConfig(cfg.URL); err != nil {
 		return errors.New("DATABASE_URL must have the form postgres://user:password@host:5432/database")
 	}
-	return requirePositive("DATABASE_MAX_CONNECTIONS", cfg.MaxConnections)
+	return errors.Join(
+		requirePositive("DATABASE_MAX_CONNECTIONS", cfg.MaxConnections),
+		requirePositive("DATABASE_QUERY_TIMEOUT", cfg.QueryTimeout),
+	)
 }
 
 func (cfg LLM) validate() error {
@@ -120,6 +125,7 @@ var parseErrorsByField = map[string]string{
 	"UploadsPerMinute":   "UPLOADS_PER_MINUTE must be an integer",
 	"TrustedProxies":     "TRUSTED_PROXIES must be CIDR ranges separated by commas, with no spaces",
 	"MaxConnections":     "DATABASE_MAX_CONNECTIONS must be an integer",
+	"QueryTimeout":       "DATABASE_QUERY_TIMEOUT must be a duration such as 1.5s",
 	"PublicKey":          "ENTITLEMENT_PUBLIC_KEY must be an Ed25519 public key in PEM",
 	"Timeout":            "LLM_TIMEOUT must be a duration such as 13s",
 	"MaxConcurrentCalls": "LLM_MAX_CONCURRENT_CALLS must be an integer",

@@ -63,6 +63,8 @@ func TestLoadNamesAnInvalidVariableWithoutItsValue(t *testing.T) {
 		{"DATABASE_URL", "postgres://user:secret@localhost:port/dateward"},
 		{"DATABASE_MAX_CONNECTIONS", "many"},
 		{"DATABASE_MAX_CONNECTIONS", "-1"},
+		{"DATABASE_QUERY_TIMEOUT", "20"},
+		{"DATABASE_QUERY_TIMEOUT", "-1s"},
 		{"ENTITLEMENT_PUBLIC_KEY", "not a PEM block"},
 		{"LLM_BASE_URL", "localhost:8000"},
 		{"LLM_TIMEOUT", "20"},

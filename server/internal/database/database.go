@@ -19,9 +19,6 @@ import (
 )
 
 const (
-	// One query plus the model's 13 s must fit in the app's 15 s request timeout.
-	queryTimeout = 1500 * time.Millisecond
-
 	connectTimeout        = 10 * time.Second
 	maxConnectionLifetime = 30 * time.Minute
 
@@ -34,8 +31,9 @@ var ErrUnavailable = errors.New("the database is unavailable")
 
 // Database is a connection pool that replaces dropped connections by itself.
 type Database struct {
-	orm  *gorm.DB
-	pool *sql.DB
+	orm          *gorm.DB
+	pool         *sql.DB
+	queryTimeout time.Duration
 }
 
 // Open connects to cfg.URL and applies the pending migrations.
@@ -64,7 +62,7 @@ func Open(ctx context.Context, cfg config.Database) (*Database, error) {
 	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("apply migrations: %w", err), pool.Close())
 	}
-	return &Database{orm: orm, pool: pool}, nil
+	return &Database{orm: orm, pool: pool, queryTimeout: cfg.QueryTimeout}, nil
 }
 
 // applyMigrations holds an advisory lock, so replicas can start at the same time.
@@ -85,7 +83,7 @@ func applyMigrations(ctx context.Context, pool *sql.DB) error {
 
 // RunQuery runs query under the query timeout, and wraps its failure in ErrUnavailable.
 func (d *Database) RunQuery(ctx context.Context, query func(orm *gorm.DB) error) error {
-	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
+	ctx, cancel := context.WithTimeout(ctx, d.queryTimeout)
 	defer cancel()
 	if err := query(d.orm.WithContext(ctx)); err != nil {
 		return fmt.Errorf("%w: %w", ErrUnavailable, err)

@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -41,9 +42,12 @@ func TestOpenFailsWhenTheDatabaseIsMissing(t *testing.T) {
 }
 
 func TestRunQueryCancelsAQueryThatHangs(t *testing.T) {
-	pool := testdatabase.OpenPool(t, testdatabase.Create(t))
+	cfg := config.Database{URL: testdatabase.Create(t).URL(), MaxConnections: 1, QueryTimeout: 50 * time.Millisecond}
+	pool, err := database.Open(t.Context(), cfg)
+	require.NoError(t, err)
+	defer pool.Close()
 
-	err := pool.RunQuery(t.Context(), func(orm *gorm.DB) error { return orm.Exec("SELECT pg_sleep(60)").Error })
+	err = pool.RunQuery(t.Context(), func(orm *gorm.DB) error { return orm.Exec("SELECT pg_sleep(60)").Error })
 
 	assert.ErrorIs(t, err, database.ErrUnavailable)
 }

@@ -20,8 +20,8 @@ const (
 
 // Upload is one install's counts for one ISO week: a row of benchmark_uploads.
 type Upload struct {
-	InstallID      uuid.UUID `gorm:"primaryKey"`
-	WeekKey        string    `gorm:"primaryKey"`
+	InstallID      string `gorm:"primaryKey"`
+	WeekKey        string `gorm:"primaryKey"`
 	MatchedCount   int
 	OpenedCount    int
 	RepliedCount   int
@@ -49,7 +49,7 @@ func ParseUpload(body []byte) (Upload, error) {
 		return Upload{}, validation.Errorf("weekKey", "must be an ISO week that exists, in the form YYYY-Www")
 	}
 	return Upload{
-		InstallID:      installID,
+		InstallID:      installID.String(),
 		WeekKey:        request.WeekKey,
 		MatchedCount:   request.StageCounts[0],
 		OpenedCount:    request.StageCounts[1],

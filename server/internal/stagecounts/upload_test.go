@@ -42,7 +42,7 @@ func TestParseUploadIgnoresTheCaseOfInstallID(t *testing.T) {
 	upload, err := parseUpload(strings.ToUpper(installID), "2026-W01", stageCounts)
 
 	require.NoError(t, err)
-	assert.Equal(t, installID, upload.InstallID.String())
+	assert.Equal(t, installID, upload.InstallID)
 }
 
 func TestParseUploadRejectsAnInstallIDThatIsNotAStandardUUID(t *testing.T) {

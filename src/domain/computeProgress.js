@@ -1,0 +1,46 @@
+import { countAttempts, isDecided, listAttempts } from './attempts';
+import { getMatchedAt } from './match';
+import { groupByPeriod, listPeriods } from './periods';
+import { getWeek, shiftWeek } from './weeks';
+
+const FREE_WEEK_COUNT = 4;
+
+/**
+ * Returns the chart data: per period, `matchedCount` and each stage's decided
+ * attempts. A free user gets this week and the three before it.
+ *
+ * @param {{ now: number, isPro: boolean, unit: 'week' | 'month' | 'quarter' }} options
+ */
+export const computeProgress = (matches, { now, isPro, unit }) => {
+  const freeStart = shiftWeek(getWeek(now), 1 - FREE_WEEK_COUNT).start;
+  const historyStart = matches.reduce(
+    (earliest, match) => Math.min(earliest, getMatchedAt(match)),
+    freeStart,
+  );
+  const range = isPro
+    ? { from: historyStart, to: now, unit }
+    : { from: freeStart, to: now, unit: 'week' };
+  const periods = listPeriods(range);
+
+  // An event dated after `now` counts in the current period.
+  const matchGroups = groupByPeriod(matches, periods, match =>
+    Math.min(now, getMatchedAt(match)),
+  );
+  const attemptGroups = groupByPeriod(
+    listAttempts(matches, now).filter(isDecided),
+    periods,
+    attempt => Math.min(now, attempt.decidedAt),
+  );
+
+  return {
+    unit: range.unit,
+    historyStart,
+    hasLockedHistory: historyStart < range.from,
+    points: periods.map((period, index) => ({
+      period,
+      isCurrent: index === periods.length - 1,
+      matchedCount: matchGroups[index].length,
+      counts: countAttempts(attemptGroups[index]),
+    })),
+  };
+};

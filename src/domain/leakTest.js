@@ -1,0 +1,74 @@
+import { computeRate } from './attempts';
+import { BENCHMARK_PERCENTS, getBenchmarkRate } from './benchmarks';
+import { computePValue } from './computePValue';
+
+/**
+ * @typedef {object} StageResult
+ * @property {string} stage
+ * @property {number} observed
+ * @property {number} eligible
+ * @property {number} pendingCount
+ * @property {number | null} rate
+ * @property {number} benchmarkRate
+ * @property {number} pValue
+ * @property {number} expectedLoss eligible × (benchmarkRate − rate).
+ * @property {'candidate' | 'noise' | 'on_track' | null} verdict Null without an outcome.
+ */
+
+const CANDIDATE_P_VALUE = 0.1;
+
+const getVerdict = ({ eligible, pValue, expectedLoss }) => {
+  if (eligible === 0) {
+    return null;
+  }
+  if (pValue < CANDIDATE_P_VALUE) {
+    return 'candidate';
+  }
+  return expectedLoss > 0 ? 'noise' : 'on_track';
+};
+
+/** @returns {StageResult} */
+export const evaluateStage = (
+  stage,
+  { observed, eligible, pendingCount = 0 },
+) => {
+  const benchmarkRate = getBenchmarkRate(stage);
+  const pValue = computePValue({ observed, eligible, benchmarkRate });
+  const expectedLoss =
+    (eligible * BENCHMARK_PERCENTS[stage] - observed * 100) / 100;
+  return {
+    stage,
+    observed,
+    eligible,
+    pendingCount,
+    rate: computeRate({ observed, eligible }),
+    benchmarkRate,
+    pValue,
+    expectedLoss,
+    verdict: getVerdict({ eligible, pValue, expectedLoss }),
+  };
+};
+
+/** @returns {'strong' | 'clear' | 'early'} */
+export const getSignalStrength = pValue => {
+  if (pValue < 0.01) {
+    return 'strong';
+  }
+  return pValue < 0.05 ? 'clear' : 'early';
+};
+
+/** Returns the stage with the largest positive expected loss, or null. A tie goes to the earlier result. */
+export const findLargestLossStage = results => {
+  let largest = { stage: null, expectedLoss: 0 };
+  for (const result of results) {
+    if (result.expectedLoss > largest.expectedLoss) {
+      largest = result;
+    }
+  }
+  return largest.stage;
+};
+
+export const findLeakStage = results =>
+  findLargestLossStage(
+    results.filter(({ verdict }) => verdict === 'candidate'),
+  );

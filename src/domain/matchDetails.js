@@ -1,0 +1,36 @@
+import { boolean, object, string } from 'yup';
+import { AppError } from './AppError';
+import { isEnded } from './match';
+import { countCodePoints, foldText, normalizeLine } from './text';
+
+export const MAX_LABEL_LENGTH = 30;
+
+export const countLabelLength = text => countCodePoints(normalizeLine(text));
+
+const labelSchema = string()
+  .transform(normalizeLine)
+  .test(
+    'max-length',
+    `That is too long. Keep it to ${MAX_LABEL_LENGTH} characters; an emoji can count as several.`,
+    text => countCodePoints(text) <= MAX_LABEL_LENGTH,
+  );
+
+export const matchDetailsSchema = object({
+  nickname: labelSchema.required('Give this match a nickname.'),
+  sourceApp: labelSchema,
+  isInbound: boolean(),
+});
+
+/** Throws `nickname_taken` when two matches that are not ended share a nickname, ignoring case. */
+export const assertUniqueNicknames = matches => {
+  const nicknamesByKey = new Map();
+  for (const { nickname } of matches.filter(match => !isEnded(match))) {
+    const key = foldText(nickname);
+    if (nicknamesByKey.has(key)) {
+      throw new AppError('nickname_taken', {
+        nickname: nicknamesByKey.get(key),
+      });
+    }
+    nicknamesByKey.set(key, nickname);
+  }
+};

@@ -1,0 +1,58 @@
+import { makesAttempt } from './attempts';
+import { RECENT_WINDOW_DAYS } from './funnel';
+import {
+  getMatchStatus,
+  getStageReached,
+  getUpdatedAt,
+  isClosed,
+  STALE_AFTER_DAYS,
+} from './match';
+import { getNextStage } from './stages';
+import { foldText, normalizeLine } from './text';
+import { DAY_MS } from './time';
+
+/** The stages that the user reaches by his own action, without an answer. */
+const USER_INITIATED_STAGES = ['opened', 'asked_out'];
+
+const getSearchKey = text =>
+  foldText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '');
+
+/** Among equal times, the match entered last comes first. */
+export const sortByLatestUpdate = matches =>
+  [...matches].reverse().sort((a, b) => getUpdatedAt(b) - getUpdatedAt(a));
+
+/** `status` is a match status or 'all'. `query` ignores case and accents. */
+export const searchMatches = (matches, { status, query, now }) => {
+  const queryKey = getSearchKey(normalizeLine(query));
+  const hasStatus = match =>
+    status === 'all' || getMatchStatus(match, now) === status;
+  const containsQuery = match =>
+    queryKey === '' || getSearchKey(match.nickname).includes(queryKey);
+  return sortByLatestUpdate(matches.filter(hasStatus).filter(containsQuery));
+};
+
+export const countMatchesByStatus = (matches, now) => {
+  const counts = { all: matches.length, pending: 0, stale: 0, closed: 0 };
+  for (const match of matches) {
+    counts[getMatchStatus(match, now)] += 1;
+  }
+  return counts;
+};
+
+/**
+ * Lists the matches whose next step is `stage`. Silence is final, so a stale
+ * match is listed only when that step is the user's to take.
+ */
+export const listWaitingMatches = (matches, { stage, now }) => {
+  const maxAgeDays = USER_INITIATED_STAGES.includes(stage)
+    ? RECENT_WINDOW_DAYS
+    : STALE_AFTER_DAYS;
+  const isWaiting = match =>
+    now - getUpdatedAt(match) <= maxAgeDays * DAY_MS &&
+    !isClosed(match) &&
+    getNextStage(getStageReached(match)) === stage &&
+    makesAttempt(match, stage);
+  return sortByLatestUpdate(matches.filter(isWaiting));
+};

@@ -1,0 +1,75 @@
+export const ASKED_OUT_TEMPLATES = [
+  {
+    id: 'asked_out_prepare_plan',
+    title: 'Have a day and a place',
+    summary: 'Asking is easier with a plan ready',
+    durationDays: 3,
+    needsLiveChat: false,
+    steps: [
+      'Pick two easy public spots where you can hear each other.',
+      'Find two free evenings in the next week.',
+      'Hold both in your calendar, ready for the next good chat.',
+    ],
+  },
+  {
+    id: 'asked_out_review_signals',
+    title: 'Spot the moment',
+    summary: 'Learn when a chat is ready',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Reread two good chats in which you never asked.',
+      'Mark where they asked you questions, or mentioned a place or free time.',
+      'Count the messages up to the first mark. That is when to think about asking next time.',
+    ],
+  },
+  {
+    id: 'asked_out_this_week',
+    title: 'Ask within the week',
+    summary: 'Stop good chats going cold',
+    durationDays: 5,
+    needsLiveChat: true,
+    steps: [
+      'Choose the chat where the effort is most even.',
+      'Propose one day and one public place, in your own words.',
+      'Log it as Asked out, whatever the answer.',
+      'Take a no, or silence, as final.',
+    ],
+  },
+  {
+    id: 'asked_out_message_limit',
+    title: 'Decide by message twenty',
+    summary: 'Ask, or let it go',
+    durationDays: 7,
+    needsLiveChat: true,
+    steps: [
+      'Count the messages in each live chat, theirs and yours together.',
+      'As one nears twenty, decide whether you would like to meet.',
+      'If so, ask that day. If not, close it kindly and mark it as ended.',
+    ],
+  },
+  {
+    id: 'asked_out_shared_topic',
+    title: 'Let the chat pick the date',
+    summary: 'Turn a shared subject into a plan',
+    durationDays: 4,
+    needsLiveChat: true,
+    steps: [
+      'Find a food, place or pastime that you both warmed to.',
+      'Look up a public, hour-long way to do it together.',
+      'Suggest it while the subject is fresh, and be clear that it is a date.',
+    ],
+  },
+  {
+    id: 'asked_out_plan_for_no',
+    title: 'Make peace with a no',
+    summary: 'Take the weight off asking',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Write down what you fear would happen if you asked and they declined.',
+      'Beside it, write what became of the chats where you never asked.',
+      'Choose a small reward for your next ask. You get it whatever they say.',
+    ],
+  },
+];

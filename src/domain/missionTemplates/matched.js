@@ -1,0 +1,77 @@
+export const MATCHED_TEMPLATES = [
+  {
+    id: 'matched_lead_photo',
+    title: 'Reshoot your first photo',
+    summary: 'It is the one everybody sees',
+    durationDays: 3,
+    needsLiveChat: false,
+    steps: [
+      'Find soft daylight: face a window, or stand in open shade.',
+      'Take 20 shots from the chest up, with a friend or a timer. No hat, no sunglasses.',
+      'Put the sharpest one with a real smile first on your profile.',
+    ],
+  },
+  {
+    id: 'matched_specific_bio',
+    title: 'Trade labels for details',
+    summary: 'Write a bio only you could have written',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'List five things you really did in the last month.',
+      'Swap each general claim in your bio for one of them.',
+      'Cut every complaint, and every rule about who should not swipe.',
+      'Read it aloud, and change whatever you would never say.',
+    ],
+  },
+  {
+    id: 'matched_second_opinion',
+    title: 'Get a second opinion',
+    summary: 'See your profile as a stranger does',
+    durationDays: 4,
+    needsLiveChat: false,
+    steps: [
+      'Show your profile to two honest friends, for ten seconds each.',
+      'Ask what kind of person it shows, and which photo they would drop.',
+      'Make the one change they agree on.',
+    ],
+  },
+  {
+    id: 'matched_photo_audit',
+    title: 'Cut your weakest photos',
+    summary: 'Four good ones beat six mixed ones',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Remove anything blurry, dark, filtered or over two years old.',
+      'Keep one group shot at most, and only if you are easy to find in it.',
+      'Where two photos show the same thing, keep the better lit one.',
+    ],
+  },
+  {
+    id: 'matched_activity_photo',
+    title: 'Show an ordinary good day',
+    summary: 'Let people picture time with you',
+    durationDays: 7,
+    needsLiveChat: false,
+    steps: [
+      'Pick something you already enjoy, and plan it for this week.',
+      'Have someone photograph you doing it, with your face in view.',
+      'Get one full-length shot while you are there.',
+      'Replace a selfie with the best result.',
+    ],
+  },
+  {
+    id: 'matched_complete_profile',
+    title: 'Fill in the blanks',
+    summary: 'Leave nobody guessing about the basics',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Say truthfully what you are looking for.',
+      'Answer every prompt, each on a different part of your life.',
+      'Check that your distance and age filters fit who you would really meet.',
+      'Finish photo verification, if your dating app offers it.',
+    ],
+  },
+];

@@ -1,0 +1,75 @@
+export const REPLIED_TEMPLATES = [
+  {
+    id: 'replied_review_openers',
+    title: 'Read your last ten openers',
+    summary: 'See what got an answer before',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Find your last ten first messages, or as many as you have.',
+      'Mark each one that could have gone to anybody, or was about looks.',
+      'Compare the answered ones with the rest, and pick one habit to drop.',
+    ],
+  },
+  {
+    id: 'replied_profile_detail',
+    title: 'Open on one detail',
+    summary: 'Show that you read their profile',
+    durationDays: 5,
+    needsLiveChat: true,
+    steps: [
+      'Before writing, look at every photo and prompt.',
+      'Pick one thing they chose to share that makes you curious. Leave looks out.',
+      'Build your next three first messages around a detail like that.',
+    ],
+  },
+  {
+    id: 'replied_easy_to_answer',
+    title: 'Make it easy to answer',
+    summary: 'Short, with a single question',
+    durationDays: 5,
+    needsLiveChat: true,
+    steps: [
+      'Keep each first message to two sentences.',
+      'Ask one thing, which invites an opinion or a small story.',
+      'Before you send it, check that you could answer it in a queue.',
+      'Send one message only. If no answer comes, that is the answer.',
+    ],
+  },
+  {
+    id: 'replied_second_look',
+    title: 'Pass the second look',
+    summary: 'People reread your profile before replying',
+    durationDays: 3,
+    needsLiveChat: false,
+    steps: [
+      'Preview your profile as someone who has just had a message from you.',
+      'Remove anything bitter, or that only works as an inside joke.',
+      'Add two specific things a person could ask you about.',
+    ],
+  },
+  {
+    id: 'replied_common_ground',
+    title: 'Start from common ground',
+    summary: 'Give them something of you to answer',
+    durationDays: 7,
+    needsLiveChat: true,
+    steps: [
+      'In each new profile, look for a place, taste or pastime you truly share.',
+      'Mention your own link to it in a few words, then ask about theirs.',
+      'Where you share nothing, be curious about the difference. Never fake an interest.',
+    ],
+  },
+  {
+    id: 'replied_same_day',
+    title: 'Catch the match fresh',
+    summary: 'Write when you can stay for the reply',
+    durationDays: 7,
+    needsLiveChat: true,
+    steps: [
+      'Swipe only on days when you also have time to write.',
+      'Write on the day you match, at a reasonable hour.',
+      'Log every first message, answered or not, so the rate stays honest.',
+    ],
+  },
+];

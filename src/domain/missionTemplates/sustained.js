@@ -1,0 +1,75 @@
+export const SUSTAINED_TEMPLATES = [
+  {
+    id: 'sustained_review_chats',
+    title: 'Find where chats fade',
+    summary: 'Look for the pattern in old ones',
+    durationDays: 2,
+    needsLiveChat: false,
+    steps: [
+      'Reread three chats that stopped after a message or two.',
+      'Look at your last message in each. Did it leave them anything to pick up?',
+      'Note who wrote last, and how long you took to answer.',
+      'Choose one thing to do differently. Leave those chats closed.',
+    ],
+  },
+  {
+    id: 'sustained_follow_up',
+    title: 'Ask the follow-up',
+    summary: 'Stay with what they just told you',
+    durationDays: 4,
+    needsLiveChat: true,
+    steps: [
+      'In each reply, find the part they seem to care about most.',
+      'Ask about the how or why of that, before you raise anything new.',
+      'Stay on one subject for three turns, in at least one chat.',
+    ],
+  },
+  {
+    id: 'sustained_take_turns',
+    title: 'Take turns sharing',
+    summary: 'A conversation, not an interview',
+    durationDays: 5,
+    needsLiveChat: true,
+    steps: [
+      'After they answer a question, give your own answer too.',
+      'Add one concrete detail that they could ask about.',
+      'Keep your messages about as long, and as personal, as theirs.',
+    ],
+  },
+  {
+    id: 'sustained_fewer_chats',
+    title: 'Keep fewer chats',
+    summary: 'Give three people real attention',
+    durationDays: 7,
+    needsLiveChat: true,
+    steps: [
+      'Choose up to three chats that you look forward to.',
+      'Close the others kindly, and mark them as ended.',
+      'Pause swiping while all three are going.',
+    ],
+  },
+  {
+    id: 'sustained_collect_stories',
+    title: 'Have something to tell',
+    summary: 'Notice the small stories in your week',
+    durationDays: 5,
+    needsLiveChat: false,
+    steps: [
+      'Each evening, note one thing that amused or surprised you.',
+      'Do one small thing this week that you have never done.',
+      'Tell a friend one of these in three sentences, and see what they ask.',
+    ],
+  },
+  {
+    id: 'sustained_steady_pace',
+    title: 'Keep a steady pace',
+    summary: 'No chat dies waiting for you',
+    durationDays: 5,
+    needsLiveChat: true,
+    steps: [
+      'Pick two times a day to answer messages.',
+      'Answer every reply within a day, with no waiting games.',
+      'When you wrote last, leave the next move to them.',
+    ],
+  },
+];

@@ -1,0 +1,70 @@
+import { addMonths } from 'date-fns/addMonths';
+import { addQuarters } from 'date-fns/addQuarters';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
+
+/**
+ * @typedef {object} Period
+ * @property {number} start Inclusive.
+ * @property {number} end Exclusive.
+ */
+
+const CALENDAR_UNITS = {
+  week: { getStart: startOfISOWeek, addUnits: addWeeks },
+  month: { getStart: startOfMonth, addUnits: addMonths },
+  quarter: { getStart: startOfQuarter, addUnits: addQuarters },
+};
+
+export const isInPeriod = (time, { start, end }) => time >= start && time < end;
+
+/** Returns the local week, month or quarter that contains `time`. */
+export const getPeriod = (time, unit) => {
+  const { getStart, addUnits } = CALENDAR_UNITS[unit];
+  const start = getStart(time);
+  return {
+    start: start.getTime(),
+    end: getStart(addUnits(start, 1)).getTime(),
+  };
+};
+
+/** Lists the consecutive periods from the one that contains `from` to the one that contains `to`. */
+export const listPeriods = ({ from, to, unit }) => {
+  const periods = [];
+  let period = getPeriod(from, unit);
+  while (period.start <= to) {
+    periods.push(period);
+    period = getPeriod(period.end, unit);
+  }
+  return periods;
+};
+
+/** Binary search over consecutive `periods`. Returns -1 when none contains `time`. */
+const findPeriodIndex = (periods, time) => {
+  let low = 0;
+  let high = periods.length - 1;
+  while (low <= high) {
+    const middle = Math.floor((low + high) / 2);
+    if (time < periods[middle].start) {
+      high = middle - 1;
+    } else if (time >= periods[middle].end) {
+      low = middle + 1;
+    } else {
+      return middle;
+    }
+  }
+  return -1;
+};
+
+/** Returns one array of items per period. Items outside every period are dropped. */
+export const groupByPeriod = (items, periods, getTime) => {
+  const groups = periods.map(() => []);
+  for (const item of items) {
+    const index = findPeriodIndex(periods, getTime(item));
+    if (index !== -1) {
+      groups[index].push(item);
+    }
+  }
+  return groups;
+};

@@ -1,0 +1,91 @@
+import { buildMatches } from '../../test/support/builders';
+import { parseLocalTime } from '../../test/support/time';
+import { getBenchmarkRate } from './benchmarks';
+import { computePValue } from './computePValue';
+import { diagnoseMatches } from './diagnosis';
+import { diagnoseCounts } from './estimate';
+import { computeFunnel } from './funnel';
+import vectors from './rule-vectors.json';
+import { computeSitreps } from './sitrep';
+import { listCelebratedDeltas } from './stageDeltas';
+import { mapRatedStages } from './stages';
+import { parseWeekKey } from './weeks';
+
+const expandMatchGroups = groups =>
+  groups.flatMap(({ matchCount, reachedAt, endedAt, isInbound = false }) =>
+    buildMatches(matchCount, {
+      reachedAt: reachedAt.map(parseLocalTime),
+      endedAt: endedAt && parseLocalTime(endedAt),
+      isInbound,
+    }),
+  );
+
+test('benchmarks', () => {
+  expect(mapRatedStages(getBenchmarkRate)).toEqual(vectors.benchmarks);
+});
+
+describe('pValues', () => {
+  test.each(vectors.pValues)(
+    '$observed of $eligible at $benchmarkRate',
+    ({ expected, ...counts }) => {
+      expect(computePValue(counts)).toBeCloseTo(expected, 9);
+    },
+  );
+});
+
+describe('estimates', () => {
+  test.each(vectors.estimates)('$name', ({ counts, expected }) => {
+    expect(diagnoseCounts(counts)).toMatchObject(expected);
+  });
+});
+
+describe('diagnoses', () => {
+  test.each(vectors.diagnoses)('$name', vector => {
+    const matches = expandMatchGroups(vector.matches);
+    const now = parseLocalTime(vector.now);
+
+    const funnel = computeFunnel(matches, { now });
+    const diagnosis = diagnoseMatches(matches, now);
+
+    expect({
+      funnel: {
+        matched: funnel.matchedCount,
+        ...mapRatedStages(stage => [
+          funnel[stage].observed,
+          funnel[stage].eligible,
+          funnel[stage].pendingCount,
+        ]),
+      },
+      leakStage: diagnosis.leakStage,
+      windowDays: diagnosis.leakStage && diagnosis.funnel.windowDays,
+      focusStage: diagnosis.focusStage,
+    }).toEqual(vector.expected);
+  });
+});
+
+describe('sitreps', () => {
+  const tabulateWeek = (sitrep, side) =>
+    Object.fromEntries(
+      sitrep.stageDeltas.map(delta => [
+        delta.stage,
+        [delta[side].observed, delta[side].eligible],
+      ]),
+    );
+
+  test.each(vectors.sitreps)('$name', vector => {
+    const matches = expandMatchGroups(vector.matches);
+
+    const [sitrep] = computeSitreps([parseWeekKey(vector.weekKey)], {
+      matches,
+      missions: [],
+    });
+
+    expect({
+      hasActivity: sitrep.hasActivity,
+      previousWeek: tabulateWeek(sitrep, 'previous'),
+      currentWeek: tabulateWeek(sitrep, 'current'),
+      leakStage: sitrep.leak && sitrep.leak.stage,
+      celebratedStages: listCelebratedDeltas(sitrep).map(delta => delta.stage),
+    }).toEqual(vector.expected);
+  });
+});

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { listMissionTemplates } from '../../src/domain/missionTemplates';
+import { activateMission } from '../../src/domain/missions';
+import { STAGES } from '../../src/domain/stages';
+import { NOW, shiftNow } from './time';
+
+export const createId = () => randomUUID();
+
+/** `reachedAt` is one time for every stage up to `stage`, or an array with a time per stage. */
+export const buildMatch = ({
+  stage = 'matched',
+  reachedAt = NOW,
+  endedAt,
+  ...details
+} = {}) => {
+  const times = Array.isArray(reachedAt)
+    ? reachedAt
+    : Array(STAGES.indexOf(stage) + 1).fill(reachedAt);
+  const events = times.map((at, index) => ({
+    id: createId(),
+    type: 'reached',
+    stage: STAGES[index],
+    at,
+  }));
+  if (endedAt) {
+    events.push({
+      id: createId(),
+      type: 'ended',
+      stage: STAGES[times.length - 1],
+      at: endedAt,
+    });
+  }
+  const id = createId();
+  return {
+    id,
+    nickname: `Match ${id.slice(0, 8)}`,
+    sourceApp: null,
+    isInbound: false,
+    events,
+    ...details,
+  };
+};
+
+export const buildMatches = (matchCount, options) =>
+  Array.from({ length: matchCount }, () => buildMatch(options));
+
+/** Three sustained matches that timed out: 0 of 3 asked out, p = 0.064. */
+export const buildAskedOutLeak = () =>
+  buildMatches(3, { stage: 'sustained', reachedAt: shiftNow(-8) });
+
+/** `observed` matches reach `finalStage` at `at`, and the rest of `eligible` end unanswered. */
+export const buildReplyOutcomes = ({
+  observed,
+  eligible,
+  at,
+  finalStage = 'met_up',
+}) => [
+  ...buildMatches(observed, {
+    stage: finalStage,
+    reachedAt: at,
+    endedAt: finalStage === 'met_up' ? undefined : at,
+  }),
+  ...buildMatches(eligible - observed, {
+    stage: 'opened',
+    reachedAt: at,
+    endedAt: at,
+  }),
+];
+
+export const buildMission = ({
+  stage,
+  templateIndex = 0,
+  startedAt = NOW,
+  status = 'active',
+}) => ({
+  ...activateMission(listMissionTemplates(stage)[templateIndex], {
+    missions: [],
+    now: startedAt,
+    isPro: true,
+    createId,
+  }),
+  status,
+  finishedAt: status === 'active' ? null : startedAt,
+});
+
+/** Three finished missions, which fill the free quota of the week of `startedAt`. */
+export const buildSpentQuota = (startedAt = NOW) =>
+  ['opened', 'replied', 'sustained'].map(stage =>
+    buildMission({ stage, startedAt, status: 'completed' }),
+  );

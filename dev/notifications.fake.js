@@ -1,0 +1,43 @@
+/** A notification service whose permission prompt is always accepted, unless already denied. */
+export const createFakeNotifications = fakeState => {
+  let pressListener = null;
+  let pendingScreen = null;
+
+  const hasPermission = async () =>
+    fakeState.getState().notificationPermission === 'granted';
+
+  const deliverPendingPress = () => {
+    if (pressListener && pendingScreen) {
+      pressListener(pendingScreen);
+      pendingScreen = null;
+    }
+  };
+
+  return {
+    hasPermission,
+
+    requestPermission() {
+      if (fakeState.getState().notificationPermission === 'undetermined') {
+        fakeState.setState({ notificationPermission: 'granted' });
+      }
+      return hasPermission();
+    },
+
+    // The dev panel stands in for the system's settings.
+    openSettings: async () => {},
+
+    replaceScheduled: async scheduledNotifications =>
+      fakeState.setState({ scheduledNotifications }),
+
+    onPress(listener) {
+      pressListener = listener;
+      deliverPendingPress();
+      return () => (pressListener = null);
+    },
+
+    pressNotification({ screen }) {
+      pendingScreen = screen;
+      deliverPendingPress();
+    },
+  };
+};

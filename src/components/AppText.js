@@ -1,0 +1,41 @@
+import { StyleSheet, Text } from 'react-native';
+import { TEXT_STYLES } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+
+/** `variant` names a text style, and `color` a palette colour. */
+export const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isFlexible = false,
+  style,
+  ...textProps
+}) => {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export const Heading = props => (
+  <AppText role="heading" variant="heading" {...props} />
+);
+
+export const Caption = props => (
+  <AppText variant="caption" color="mutedText" {...props} />
+);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  flexible: { flex: 1 },
+});

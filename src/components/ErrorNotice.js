@@ -1,0 +1,27 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { describeError } from '../text/describeError';
+import { Notice } from './Notice';
+
+/** Renders nothing without an `error`. `body` replaces the error's usual explanation. */
+export const ErrorNotice = ({ error, body, children }) => {
+  const description = error && describeError(error);
+  useAnnouncement(description?.title);
+  if (!error) {
+    return null;
+  }
+  return (
+    <Notice
+      role="alert"
+      tone="warning"
+      icon={
+        error.code === 'offline'
+          ? 'cloud-offline-outline'
+          : 'alert-circle-outline'
+      }
+      title={description.title}
+      body={body ?? description.body}
+    >
+      {children}
+    </Notice>
+  );
+};

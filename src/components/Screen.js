@@ -1,0 +1,87 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { GradientFill } from './GradientFill';
+import { Column } from './Layout';
+import { Snackbar } from './Snackbar';
+
+export const SCREEN_CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: SPACE.md,
+  paddingHorizontal: SPACE.xl,
+  paddingTop: SPACE.xs,
+  paddingBottom: SPACE.xxl,
+};
+
+/**
+ * A fixed header, scrolling content and a fixed footer, clear of the system
+ * bars and the keyboard. A screen with its own list sets `isScrollable` to false.
+ */
+export const Screen = ({
+  header,
+  footer,
+  hasGradient = false,
+  isScrollable = true,
+  children,
+}) => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top + SPACE.lg,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {hasGradient && (
+        <GradientFill name="backgroundGradient" direction="vertical" />
+      )}
+      <View style={[styles.fill, safeArea]}>
+        <View style={styles.header}>{header}</View>
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={SCREEN_CONTENT_STYLE}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {isFocused && <Snackbar />}
+        </View>
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.sm },
+
+  footer: {
+    paddingHorizontal: SPACE.xl,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+});

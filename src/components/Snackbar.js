@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useColors } from '../hooks/useColors';
+import { useSnackbarStore } from '../store/storeHooks';
+import { AppText, Caption } from './AppText';
+import { Column, Row } from './Layout';
+import { Tappable } from './Tappable';
+
+const VISIBLE_MS = 6000;
+
+/** The bottom padding that lets a list's last row scroll clear of the snackbar. */
+export const SNACKBAR_CLEARANCE = 80;
+
+export const Snackbar = () => {
+  const colors = useColors();
+  const { message, dismissMessage, showError } = useSnackbarStore();
+  useAnnouncement(message?.title);
+
+  useEffect(() => {
+    const timeoutId = message && setTimeout(dismissMessage, VISIBLE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [message, dismissMessage]);
+
+  if (!message) {
+    return null;
+  }
+
+  const undoAction = () => {
+    dismissMessage();
+    message.onUndo().catch(showError);
+  };
+
+  return (
+    <Row
+      role="status"
+      style={[styles.snackbar, { backgroundColor: colors.snackbar }]}
+    >
+      <Column isFlexible>
+        <AppText variant="label" color="onBrand">
+          {message.title}
+        </AppText>
+        {message.body && <Caption color="onBrand">{message.body}</Caption>}
+      </Column>
+      {message.onUndo && (
+        <Tappable aria-label={`Undo ${message.title}`} onPress={undoAction}>
+          <AppText variant="strong" color="snackbarAction" isCentered>
+            Undo
+          </AppText>
+        </Tappable>
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  snackbar: {
+    position: 'absolute',
+    right: SPACE.lg,
+    bottom: SPACE.md,
+    left: SPACE.lg,
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+});

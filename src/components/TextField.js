@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADIUS, SIZE, SPACE, TEXT_STYLES } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { formatInteger } from '../text/formatNumbers';
+import { Caption } from './AppText';
+import { FieldError } from './FieldError';
+import { Column } from './Layout';
+
+/**
+ * Shows `length` of `lengthLimit` and leaves validation to the caller, because
+ * the native `maxLength` counts UTF-16 units and silently cuts pasted text.
+ */
+export const TextField = ({
+  label,
+  length,
+  lengthLimit,
+  errorMessage,
+  lineCount = 1,
+  ...inputProps
+}) => {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = lineCount > 1;
+  const borderColor =
+    isFocused || errorMessage ? colors.primary : colors.border;
+  const height = lineCount * TEXT_STYLES.body.lineHeight;
+  return (
+    <Column gap="xs" style={styles.field}>
+      <View
+        style={[
+          styles.box,
+          !isMultiline && styles.singleLineBox,
+          { borderColor },
+        ]}
+      >
+        <Caption
+          aria-hidden
+          maxFontSizeMultiplier={1.3}
+          style={[styles.label, { backgroundColor: colors.background }]}
+        >
+          {label}
+        </Caption>
+        <TextInput
+          aria-label={label}
+          multiline={isMultiline}
+          placeholderTextColor={colors.mutedText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            isMultiline
+              ? [styles.multilineInput, { height }]
+              : styles.singleLineInput,
+            { color: colors.text },
+          ]}
+          {...inputProps}
+        />
+        <Caption
+          color={length > lengthLimit ? 'primaryText' : 'mutedText'}
+          style={isMultiline && styles.multilineCounter}
+        >
+          {formatInteger(length)}/{formatInteger(lengthLimit)}
+        </Caption>
+      </View>
+      <FieldError message={errorMessage} />
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { paddingTop: SPACE.sm },
+  box: {
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  singleLineBox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  label: {
+    position: 'absolute',
+    top: -10,
+    left: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+  },
+  input: {
+    padding: 0,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+  singleLineInput: { flex: 1, minWidth: 0, minHeight: SIZE.button },
+  multilineInput: {
+    marginTop: SPACE.lg,
+    lineHeight: TEXT_STYLES.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  multilineCounter: { alignSelf: 'flex-end', paddingBottom: SPACE.sm },
+});

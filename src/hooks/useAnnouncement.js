@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader say `text` when it appears or changes. iOS has no live regions. */
+export const useAnnouncement = text => {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+};

@@ -1,0 +1,7 @@
+import { hasProAccess } from '../domain/entitlement';
+import { useBillingStore, useNow } from '../store/storeHooks';
+
+export const useIsPro = () => {
+  const now = useNow();
+  return useBillingStore(state => hasProAccess(state.entitlement, now));
+};

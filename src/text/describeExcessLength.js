@@ -1,0 +1,4 @@
+import { formatCount } from './formatNumbers';
+
+export const describeExcessLength = (length, lengthLimit) =>
+  `That is ${formatCount(length - lengthLimit, 'character')} over the limit.`;

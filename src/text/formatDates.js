@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel';
+import { HOUR_MS, MINUTE_MS, countDaysAgo } from '../domain/time';
+
+export const formatDate = time => format(time, 'MMM d, yyyy');
+
+export const formatMonthDay = time => format(time, 'MMM d');
+
+/** Returns "Today", "Yesterday", "Tue, Jan 5", or "Dec 30, 2026" in another year. */
+export const formatDay = (time, now) =>
+  ['Today', 'Yesterday'][countDaysAgo(time, now)] ??
+  (isSameYear(time, now) ? format(time, 'EEE, MMM d') : formatDate(time));
+
+export const formatDaysAgo = (time, now) => {
+  const dayCount = countDaysAgo(time, now);
+  return ['today', 'yesterday'][dayCount] ?? `${dayCount} days ago`;
+};
+
+/** Like `formatDaysAgo`, with minutes or hours for today. */
+export const formatAge = (time, now) => {
+  const ageMs = now - time;
+  if (ageMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (ageMs < HOUR_MS) {
+    return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  }
+  return countDaysAgo(time, now) === 0
+    ? `${Math.floor(ageMs / HOUR_MS)} h ago`
+    : formatDaysAgo(time, now);
+};
+
+export const formatWeekRange = week =>
+  `${formatMonthDay(week.start)} to ${formatMonthDay(week.end - 1)}`;
+
+export const formatWindow = windowDays => {
+  if (windowDays === ALL_TIME) {
+    return 'all time';
+  }
+  return windowDays === RECENT_WINDOW_DAYS
+    ? 'last 4 weeks'
+    : `last ${windowDays} days`;
+};

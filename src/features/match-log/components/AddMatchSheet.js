@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { AppButton } from '../../../components/AppButton';
+import { AppText } from '../../../components/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Sheet } from '../../../components/Sheet';
+import { TextLink } from '../../../components/TextLink';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useMatchLogStore } from '../../../store/storeHooks';
+import { useMatchForm } from '../hooks/useMatchForm';
+import { MatchDetailsFields } from './MatchDetailsFields';
+import { MatchProgressFields } from './MatchProgressFields';
+
+/** The app on which the match writes first. */
+const INBOUND_APP = 'Bumble';
+
+const buildEmptyValues = sourceApp => ({
+  nickname: '',
+  sourceApp,
+  isInbound: sourceApp === INBOUND_APP,
+  stage: 'matched',
+  matchedDaysAgo: 0,
+  latestStepDaysAgo: null,
+});
+
+const selectLastSourceApp = ({ matches }) =>
+  matches[matches.length - 1]?.sourceApp ?? '';
+
+export const AddMatchSheet = ({ sheet, onAdded }) => {
+  const addMatch = useMatchLogStore(state => state.addMatch);
+  const lastSourceApp = useMatchLogStore(selectLastSourceApp);
+  const { form, submitForm, saveError } = useMatchForm(
+    buildEmptyValues(lastSourceApp),
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [confirmation, setConfirmation] = useState(null);
+  useAnnouncement(confirmation);
+
+  /** Keeps the stage and days, which are often the same for the next match. */
+  const saveMatch = async values => {
+    onAdded(await addMatch(values));
+    form.reset({
+      ...values,
+      nickname: '',
+      isInbound: values.sourceApp === INBOUND_APP,
+    });
+  };
+
+  const addAndClose = () =>
+    submitForm(async values => {
+      await saveMatch(values);
+      sheet.close();
+    });
+
+  const addAndContinue = () =>
+    submitForm(async values => {
+      form.setFocus('nickname');
+      await saveMatch(values);
+      setConfirmation(`${values.nickname} added. Who’s next?`);
+    });
+
+  /** A half-entered match survives closing the sheet. */
+  const resetUnusedForm = () => {
+    setConfirmation(null);
+    if (form.getValues('nickname') === '') {
+      form.reset(buildEmptyValues(form.getValues('sourceApp')));
+      setIsExpanded(false);
+    }
+  };
+
+  const applyInboundDefault = (sourceApp, previousSourceApp) => {
+    if ([sourceApp, previousSourceApp].includes(INBOUND_APP)) {
+      form.setValue('isInbound', sourceApp === INBOUND_APP);
+    }
+  };
+
+  return (
+    <Sheet
+      sheet={sheet}
+      title="Add a match"
+      onClose={resetUnusedForm}
+      footer={
+        <>
+          <ErrorNotice error={saveError} />
+          {confirmation && (
+            <AppText variant="captionStrong" color="success" isCentered>
+              {confirmation}
+            </AppText>
+          )}
+          <AppButton label="Add match" onPress={addAndClose} />
+          <AppButton
+            label="Add and enter another"
+            variant="text"
+            onPress={addAndContinue}
+          />
+        </>
+      }
+    >
+      <MatchDetailsFields
+        control={form.control}
+        onSubmit={isExpanded ? undefined : addAndClose}
+        onSelectSourceApp={applyInboundDefault}
+      />
+      {isExpanded ? (
+        <MatchProgressFields control={form.control} />
+      ) : (
+        <TextLink
+          label="Already talking, or matched earlier?"
+          icon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Sheet>
+  );
+};

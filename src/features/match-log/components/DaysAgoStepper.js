@@ -1,0 +1,19 @@
+import { Stepper } from '../../../components/Stepper';
+import { subtractDays } from '../../../domain/time';
+import { useNow } from '../../../store/storeHooks';
+import { formatDay } from '../../../text/formatDates';
+
+const MAX_DAYS_AGO = 999;
+
+export const DaysAgoStepper = ({ label, value, ...stepperProps }) => {
+  const now = useNow();
+  return (
+    <Stepper
+      label={`${label}, days ago`}
+      caption={formatDay(subtractDays(now, value), now)}
+      value={value}
+      max={MAX_DAYS_AGO}
+      {...stepperProps}
+    />
+  );
+};

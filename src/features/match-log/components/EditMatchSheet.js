@@ -1,0 +1,35 @@
+import { AppButton } from '../../../components/AppButton';
+import { AppText } from '../../../components/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Sheet } from '../../../components/Sheet';
+import { useMatchForm } from '../hooks/useMatchForm';
+import { MatchDetailsFields } from './MatchDetailsFields';
+
+const EditMatchForm = ({ sheet, match, submitLabel, onSave }) => {
+  const { form, submitForm, saveError } = useMatchForm({
+    nickname: match.nickname,
+    sourceApp: match.sourceApp ?? '',
+    isInbound: match.isInbound,
+  });
+
+  const saveAndClose = () =>
+    submitForm(async details => {
+      await onSave(match.id, details);
+      sheet.close();
+    });
+
+  return (
+    <>
+      <MatchDetailsFields control={form.control} onSubmit={saveAndClose} />
+      <ErrorNotice error={saveError} />
+      <AppButton label={submitLabel} onPress={saveAndClose} />
+    </>
+  );
+};
+
+export const EditMatchSheet = ({ title, explanation, ...formProps }) => (
+  <Sheet sheet={formProps.sheet} title={title}>
+    {explanation && <AppText>{explanation}</AppText>}
+    <EditMatchForm {...formProps} />
+  </Sheet>
+);

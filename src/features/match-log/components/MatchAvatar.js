@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZE, TONES } from '../../../constants/theme';
+import { AppText } from '../../../components/AppText';
+import { isEnded } from '../../../domain/match';
+import { useColors } from '../../../hooks/useColors';
+
+const INITIAL_TONES = ['accent', 'primary'];
+
+export const MatchAvatar = ({ match, isLarge = false }) => {
+  const colors = useColors();
+  const [initial] = match.nickname.toUpperCase();
+  const tone = isEnded(match)
+    ? 'neutral'
+    : INITIAL_TONES[initial.codePointAt(0) % INITIAL_TONES.length];
+  const { fill, content } = TONES[tone];
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        isLarge && styles.large,
+        { backgroundColor: colors[fill] },
+      ]}
+    >
+      <AppText
+        variant={isLarge ? 'title' : 'heading'}
+        color={content}
+        allowFontScaling={false}
+      >
+        {initial}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  large: { width: 64, height: 64 },
+});

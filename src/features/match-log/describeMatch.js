@@ -1,0 +1,13 @@
+import { getStageReached, getUpdatedAt } from '../../domain/match';
+import { formatAge } from '../../text/formatDates';
+import { STAGE_LABELS } from '../../text/stageText';
+
+/** Returns "Replied · 2 h ago · Hinge". */
+export const describeMatch = (match, now) =>
+  [
+    STAGE_LABELS[getStageReached(match)],
+    formatAge(getUpdatedAt(match), now),
+    match.sourceApp,
+  ]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,0 +1,144 @@
+import { useEffect, useState } from 'react';
+import { AppButton } from '../../../components/AppButton';
+import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { Column } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { TabHeader } from '../../../components/TabHeader';
+import { TextLink } from '../../../components/TextLink';
+import { STALE_AFTER_DAYS } from '../../../domain/match';
+import { countMatchesByStatus } from '../../../domain/matchQueries';
+import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
+import { useSheet } from '../../../hooks/useSheet';
+import { useNow, useSnackbarStore } from '../../../store/storeHooks';
+import { formatInteger } from '../../../text/formatNumbers';
+import { AddMatchSheet } from '../components/AddMatchSheet';
+import { LogList } from '../components/LogList';
+import { SearchField } from '../components/SearchField';
+import { useLogRows } from '../hooks/useLogRows';
+import { useUndoableOutcomes } from '../hooks/useUndoableOutcomes';
+
+const NO_FILTER = { status: 'all', query: '' };
+
+const STATUS_LABELS = {
+  all: 'All',
+  pending: 'In play',
+  stale: 'Quiet',
+  closed: 'Done',
+};
+
+const buildStatusOptions = counts =>
+  Object.entries(STATUS_LABELS).map(([value, label]) => ({
+    value,
+    label: `${label} ${formatInteger(counts[value])}`,
+  }));
+
+export const LogScreen = ({ navigation, route }) => {
+  const matches = useFocusedMatches();
+  const now = useNow();
+  const showMessage = useSnackbarStore(state => state.showMessage);
+  const outcomes = useUndoableOutcomes();
+  const addSheet = useSheet();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const rows = useLogRows(matches, filter);
+  const counts = countMatchesByStatus(matches, now);
+  const shouldAddMatch = route.params?.shouldAddMatch;
+
+  useEffect(
+    () => navigation.addListener('tabPress', () => setFilter(NO_FILTER)),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (shouldAddMatch) {
+      addSheet.open();
+      navigation.setParams({ shouldAddMatch: false });
+    }
+  }, [shouldAddMatch, addSheet, navigation]);
+
+  const revealAddedMatch = match => {
+    setFilter(NO_FILTER);
+    showMessage({ title: `${match.nickname} added` });
+  };
+
+  const header = (
+    <Column gap="md">
+      <TabHeader title="Log">
+        <IconButton
+          icon="add"
+          label="Add a match"
+          variant="primary"
+          onPress={addSheet.open}
+        />
+      </TabHeader>
+      {matches.length > 0 && (
+        <>
+          <SearchField
+            value={filter.query}
+            onChange={query => setFilter({ ...filter, query })}
+          />
+          <ChoiceGroup
+            label="Show"
+            isScrollable
+            options={buildStatusOptions(counts)}
+            value={filter.status}
+            onChange={status => setFilter({ ...filter, status })}
+          />
+        </>
+      )}
+    </Column>
+  );
+
+  const listsAllStale =
+    filter.status === 'stale' && filter.query === '' && rows.length > 0;
+  const staleNotice = (
+    <Notice
+      tone="neutral"
+      icon="moon-outline"
+      body={`No new step for over ${STALE_AFTER_DAYS} days. Ending them tidies your log and doesn’t change your numbers.`}
+    >
+      <TextLink
+        label="End all quiet matches"
+        isDisabled={counts.stale === 0}
+        onPress={() => outcomes.endStaleMatches(now)}
+      />
+    </Notice>
+  );
+
+  const emptyState =
+    matches.length === 0 ? (
+      <EmptyState
+        icon="list-outline"
+        title="No matches logged yet"
+        body="Add each match with a nickname, then tap once whenever it moves on. Your log stays on your phone."
+      >
+        <AppButton label="Add your first match" onPress={addSheet.open} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title="Nobody here"
+        body="No match fits this search or filter."
+      >
+        <AppButton
+          label="Show all matches"
+          variant="tinted"
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <LogList
+        matches={rows}
+        outcomes={outcomes}
+        header={listsAllStale ? staleNotice : null}
+        emptyState={emptyState}
+      />
+      <AddMatchSheet sheet={addSheet} onAdded={revealAddedMatch} />
+    </Screen>
+  );
+};

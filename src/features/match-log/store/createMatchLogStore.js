@@ -1,0 +1,108 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { getLatestEvent, getMatchStatus, isEnded } from '../../../domain/match';
+import { assertUniqueNicknames } from '../../../domain/matchDetails';
+import {
+  applyAdvance,
+  applyDetails,
+  applyEnd,
+  applyEventDay,
+  applyUndo,
+  createMatch,
+} from '../../../domain/matchTransitions';
+import { createMatchRepository } from '../../../services/database/createMatchRepository';
+
+/**
+ * Actions run one at a time, each on the result of the one before. The state
+ * changes only after the write commits, so it always equals the stored log.
+ */
+export const createMatchLogStore = ({ database, getNow, createId }) => {
+  const repository = createMatchRepository(database);
+  const mutex = new Mutex();
+
+  return createStore((set, get) => {
+    /** Applies `transition` to every match, and resolves to those that it changed. */
+    const updateMatches = transition =>
+      mutex.runExclusive(async () => {
+        const context = { now: getNow(), createId };
+        const previous = get().matches;
+        const matches = previous.map(match => transition(match, context));
+        const changed = matches.filter(
+          (match, index) => match !== previous[index],
+        );
+        const claimsNickname = (match, index) =>
+          match !== previous[index] &&
+          (isEnded(previous[index]) ||
+            match.nickname !== previous[index].nickname);
+        if (matches.some(claimsNickname)) {
+          assertUniqueNicknames(matches);
+        }
+        await repository.saveMatches(changed);
+        set({ matches });
+        return changed;
+      });
+
+    const updateMatch = (matchId, transition) =>
+      updateMatches((match, context) =>
+        match.id === matchId ? transition(match, context) : match,
+      );
+
+    return {
+      matches: [],
+
+      loadMatches: () =>
+        mutex.runExclusive(async () =>
+          set({ matches: await repository.listMatches() }),
+        ),
+
+      addMatch: values =>
+        mutex.runExclusive(async () => {
+          const match = createMatch(values, { now: getNow(), createId });
+          const matches = [...get().matches, match];
+          assertUniqueNicknames(matches);
+          await repository.saveMatches([match]);
+          set({ matches });
+          return match;
+        }),
+
+      advanceMatch: matchId => updateMatch(matchId, applyAdvance),
+
+      endMatch: matchId => updateMatch(matchId, applyEnd),
+
+      /** Ends the matches that were stale at `asOf`, the time at which the user saw them listed. */
+      endStaleMatches: asOf =>
+        updateMatches((match, context) =>
+          getMatchStatus(match, asOf) === 'stale'
+            ? applyEnd(match, context)
+            : match,
+        ),
+
+      undoLatestEvent: matchId => updateMatch(matchId, applyUndo),
+
+      /** Undoes each event in the `eventIds` set that is still its match's latest. */
+      undoEvents: eventIds =>
+        updateMatches(match =>
+          eventIds.has(getLatestEvent(match).id) ? applyUndo(match) : match,
+        ),
+
+      editMatch: (matchId, details) =>
+        updateMatch(matchId, match => applyDetails(match, details)),
+
+      reopenMatch: (matchId, details) =>
+        updateMatch(matchId, match =>
+          isEnded(match) ? applyDetails(applyUndo(match), details) : match,
+        ),
+
+      changeEventDay: (matchId, { eventId, daysAgo }) =>
+        updateMatch(matchId, (match, { now }) =>
+          applyEventDay(match, { eventId, daysAgo, now }),
+        ),
+
+      deleteMatch: matchId =>
+        mutex.runExclusive(async () => {
+          await repository.deleteMatch(matchId, getNow());
+          set({ matches: get().matches.filter(({ id }) => id !== matchId) });
+        }),
+    };
+  });
+};

@@ -1,0 +1,71 @@
+import { AppText, Caption } from '../../../components/AppText';
+import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
+import { Card } from '../../../components/Card';
+import { Column, SplitRow } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { makesAttempt } from '../../../domain/attempts';
+import {
+  RETEST_WINDOW_DAYS,
+  findRetestResult,
+} from '../../../domain/diagnosis';
+import { listStageResults } from '../../../domain/funnel';
+import { findLeakStage } from '../../../domain/leakTest';
+import { useDiagnosis } from '../../../hooks/useDiagnosis';
+import { formatWindow } from '../../../text/formatDates';
+import {
+  STAGE_DEFINITIONS,
+  STAGE_LABELS,
+  describeCounts,
+} from '../../../text/stageText';
+import { describeSignal, explainVerdict } from '../diagnosisText';
+import { VerdictTag } from './VerdictTag';
+
+export const StageExplanation = ({ stage, funnel }) => {
+  const retestResult = findRetestResult(useDiagnosis(), stage);
+  const result = funnel[stage];
+  const chosenLeakStage = findLeakStage(listStageResults(funnel));
+  const isChosenLeak = stage === chosenLeakStage;
+  const isCandidate = result.verdict === 'candidate';
+  return (
+    <Column gap="md">
+      <Card tone={isChosenLeak ? 'primary' : 'plain'}>
+        <SplitRow>
+          <AppText variant="overline" color="mutedText">
+            {formatWindow(funnel.windowDays)}
+          </AppText>
+          <VerdictTag verdict={result.verdict} isChosenLeak={isChosenLeak} />
+        </SplitRow>
+        {result.verdict && (
+          <AppText variant="heading">{describeCounts(result)}.</AppText>
+        )}
+        <BenchmarkComparison
+          result={result}
+          variant={isChosenLeak ? 'leak' : 'normal'}
+        />
+        <AppText>
+          {explainVerdict(result)}
+          {isCandidate &&
+            !isChosenLeak &&
+            ` ${STAGE_LABELS[chosenLeakStage]} costs you at least as many people, so start there.`}
+        </AppText>
+        {isCandidate && (
+          <Caption>{describeSignal(result, funnel.windowDays)}</Caption>
+        )}
+      </Card>
+      {retestResult && (
+        <Notice
+          tone="primary"
+          title={`The leak shows over ${RETEST_WINDOW_DAYS} days`}
+          body={`${describeCounts(retestResult)}. ${explainVerdict(
+            retestResult,
+          )}`}
+        />
+      )}
+      <Caption>
+        {STAGE_LABELS[stage]}: {STAGE_DEFINITIONS[stage]}.
+        {!makesAttempt({ isInbound: true }, stage) &&
+          ' Matches who write first aren’t counted here.'}
+      </Caption>
+    </Column>
+  );
+};

@@ -1,0 +1,73 @@
+import { hasFewMatches } from '../../domain/diagnosis';
+import { hasFunnelData } from '../../domain/funnel';
+import { getSignalStrength } from '../../domain/leakTest';
+import { STALE_AFTER_DAYS } from '../../domain/match';
+import { formatWindow } from '../../text/formatDates';
+import {
+  formatCount,
+  formatFraction,
+  formatMatchCount,
+  formatPValue,
+  formatPercent,
+} from '../../text/formatNumbers';
+import { STAGE_LABELS } from '../../text/stageText';
+
+const SIGNAL_LABELS = {
+  strong: 'Strong signal',
+  clear: 'Clear signal',
+  early: 'Early signal',
+};
+
+export const PENDING_EXPLANATION = `Matches still in play count once they move, end or stay quiet for ${STALE_AFTER_DAYS} days.`;
+
+/** Returns "Clear signal · p = 0.041 · last 4 weeks". */
+export const describeSignal = ({ pValue }, windowDays) =>
+  [
+    SIGNAL_LABELS[getSignalStrength(pValue)],
+    formatPValue(pValue),
+    formatWindow(windowDays),
+  ].join(' · ');
+
+const explainPValue = ({ pValue, benchmarkRate }) => {
+  const count = Math.round(pValue * 100);
+  const frequency =
+    count === 0 ? 'less than 1 time' : formatCount(count, 'time');
+  return `If your true rate were ${formatPercent(
+    benchmarkRate,
+  )}, a run this low would happen ${frequency} in 100.`;
+};
+
+export const explainVerdict = result => {
+  switch (result.verdict) {
+    case 'candidate':
+      return `${explainPValue(result)} That is rare enough to count as a leak.`;
+    case 'noise':
+      return `${explainPValue(
+        result,
+      )} That could easily be luck, so it counts as noise.`;
+    case 'on_track':
+      return `You’re at or above the estimated benchmark of ${formatPercent(
+        result.benchmarkRate,
+      )}.`;
+    default:
+      return `No match has an outcome here yet. ${PENDING_EXPLANATION}`;
+  }
+};
+
+/** Gives the reason for the focus stage of a diagnosis without a leak. */
+export const explainFocusStage = ({ focusStage, funnel }) => {
+  if (focusStage !== 'matched') {
+    return `Best guess: ${STAGE_LABELS[focusStage]}, at ${formatFraction(
+      funnel[focusStage],
+    )}. That could still be luck.`;
+  }
+  const window = formatWindow(funnel.windowDays);
+  if (!hasFunnelData(funnel)) {
+    return `Best guess: Matched. With no matches to go on in the ${window}, start with your profile.`;
+  }
+  return hasFewMatches(funnel)
+    ? `Best guess: Matched. With ${formatMatchCount(
+        funnel.matchedCount,
+      )} in the ${window}, your profile is the place to start.`
+    : 'Best guess: Matched. No stage is under its benchmark, so more matches is the way to more dates.';
+};

@@ -1,0 +1,44 @@
+import { AppButton } from '../../../components/AppButton';
+import { AppText, Caption } from '../../../components/AppText';
+import { BulletList } from '../../../components/BulletList';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Sheet } from '../../../components/Sheet';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAiConsent } from '../hooks/useAiConsent';
+
+const SENT_ITEMS = [
+  'AI Coach: the conversation, your question and your stage totals. Nicknames from your log are replaced first.',
+  'Profile review: your bio and the photos you pick.',
+];
+
+export const AiConsentSheet = ({ sheet, onGranted }) => {
+  const { aiProviderName, grantConsent } = useAiConsent();
+  const agreement = useAsyncAction(async () => {
+    await grantConsent();
+    sheet.close();
+    onGranted?.();
+  });
+  return (
+    <Sheet
+      sheet={sheet}
+      title="Before anything is sent"
+      footer={
+        <>
+          <ErrorNotice error={agreement.error} />
+          <AppButton label="I agree" onPress={agreement.runAction} />
+          <AppButton label="Not now" variant="text" onPress={sheet.close} />
+        </>
+      }
+    >
+      <AppText>
+        When you ask, this goes through our server to {aiProviderName}, which
+        writes the answer:
+      </AppText>
+      <BulletList items={SENT_ITEMS} icon="arrow-up-circle-outline" />
+      <Caption>
+        We discard it once it’s answered, and your log never leaves your phone.
+        You can withdraw this in Settings.
+      </Caption>
+    </Sheet>
+  );
+};

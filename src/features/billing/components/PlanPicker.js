@@ -1,0 +1,46 @@
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Column } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { formatCount } from '../../../text/formatNumbers';
+import { PLAN_TEXT, formatPrice } from '../billingText';
+
+export const PlanPicker = ({ offers, selectedPlan, onSelect }) => (
+  <Column role="radiogroup" aria-label="Plan" gap="sm">
+    {offers.map(offer => {
+      const isSelected = offer.plan === selectedPlan;
+      const { name, period } = PLAN_TEXT[offer.plan];
+      return (
+        <Card
+          key={offer.plan}
+          role="radio"
+          aria-checked={isSelected}
+          isHighlighted={isSelected}
+          onPress={() => onSelect(offer.plan)}
+        >
+          <ListRow
+            leading={
+              isSelected ? (
+                <Icon name="checkmark-circle" size={24} color="primaryText" />
+              ) : (
+                <Icon name="ellipse-outline" size={24} color="control" />
+              )
+            }
+            title={name}
+            caption={
+              offer.trialDays > 0
+                ? `${formatCount(offer.trialDays, 'day')} free first`
+                : `Billed each ${period}`
+            }
+            trailing={
+              <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+                {formatPrice(offer)}
+              </AppText>
+            }
+          />
+        </Card>
+      );
+    })}
+  </Column>
+);

@@ -1,0 +1,24 @@
+import { AppText, Heading } from '../../../components/AppText';
+import { Column } from '../../../components/Layout';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { useServices } from '../../../services/ServicesContext';
+import { buildLegalPages } from '../buildLegalPages';
+
+export const LegalScreen = ({ route }) => {
+  const { aiProviderName } = useServices();
+  const { title, sections } =
+    buildLegalPages(aiProviderName)[route.params.page];
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <Column gap="xl">
+        {Object.entries(sections).map(([heading, paragraph]) => (
+          <Column key={heading} gap="xs">
+            <Heading>{heading}</Heading>
+            <AppText color="mutedText">{paragraph}</AppText>
+          </Column>
+        ))}
+      </Column>
+    </Screen>
+  );
+};

@@ -1,0 +1,54 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../../domain/AppError';
+import {
+  FREE_ENTITLEMENT,
+  entitlementSchema,
+  hasProAccess,
+} from '../../../domain/entitlement';
+import { createJsonRecord } from '../../../services/createJsonRecord';
+
+export const createBillingStore = ({
+  billing,
+  keyValueStorage,
+  stores,
+  getNow,
+}) => {
+  const cache = createJsonRecord(keyValueStorage, {
+    key: 'entitlement',
+    schema: entitlementSchema,
+  });
+
+  return createStore(set => {
+    /** Takes effect before the cache is written, so a failed write cannot withhold a purchase. */
+    const applyEntitlement = async reported => {
+      const entitlement = { ...reported, lastCheckedAt: getNow() };
+      set({ entitlement });
+      await cache
+        .writeValue(entitlement)
+        .catch(stores.snackbar.getState().showError);
+      return entitlement;
+    };
+
+    return {
+      entitlement: FREE_ENTITLEMENT,
+      applyEntitlement,
+
+      loadCachedEntitlement: async () =>
+        set({ entitlement: await cache.readValue() }),
+
+      /** When billing is unreachable, the cached entitlement holds until it expires. */
+      refreshEntitlement: () =>
+        billing.getEntitlement().then(applyEntitlement, () => {}),
+
+      purchasePlan: plan => billing.purchase(plan).then(applyEntitlement),
+
+      async restorePurchases() {
+        const entitlement = await billing.restore().then(applyEntitlement);
+        if (!hasProAccess(entitlement, getNow())) {
+          throw new AppError('nothing_to_restore');
+        }
+        return entitlement;
+      },
+    };
+  });
+};

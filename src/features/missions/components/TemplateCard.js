@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { AppText, Caption } from '../../../components/AppText';
+import { BulletList } from '../../../components/BulletList';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
+import { SPACE } from '../../../constants/theme';
+import { describeTemplate } from '../describeTemplate';
+
+/** A mission that has not started. `children` is its action. */
+export const TemplateCard = ({ template, overline, children }) => (
+  <Card gap="md" style={styles.card}>
+    <Column>
+      <AppText variant="overline" color="accent">
+        {overline}
+      </AppText>
+      <AppText variant="heading">{template.title}</AppText>
+      <Caption>{describeTemplate(template)}</Caption>
+    </Column>
+    <BulletList items={template.steps} icon="arrow-forward" />
+    {children}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.lg },
+});

@@ -1,0 +1,4 @@
+import { formatCount } from '../../text/formatNumbers';
+
+export const describeTemplate = ({ durationDays, summary }) =>
+  `${formatCount(durationDays, 'day')} · ${summary}`;

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { AppButton } from '../../../components/AppButton';
+import { Caption } from '../../../components/AppText';
+import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { SplitRow } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { listMissionTemplates } from '../../../domain/missionTemplates';
+import { findActiveMission } from '../../../domain/missions';
+import { STAGES } from '../../../domain/stages';
+import { useMissionStore } from '../../../store/storeHooks';
+import { describeError } from '../../../text/describeError';
+import { STAGE_LABELS, STAGE_OPTIONS } from '../../../text/stageText';
+import { QuotaTag } from '../components/QuotaTag';
+import { TemplateCard } from '../components/TemplateCard';
+import { useStartMission } from '../hooks/useStartMission';
+
+const findAvailableStage = (missions, focusStage) =>
+  [focusStage, ...STAGES].find(stage => !findActiveMission(missions, stage)) ??
+  focusStage;
+
+export const MissionLibraryScreen = ({ route }) => {
+  const { focusStage } = route.params;
+  const missions = useMissionStore(state => state.missions);
+  const startMission = useStartMission();
+  const [stage, setStage] = useState(findAvailableStage(missions, focusStage));
+  const isAvailable = !findActiveMission(missions, stage);
+
+  return (
+    <Screen header={<StackHeader title="Missions" />}>
+      <ChoiceGroup
+        label="Stage"
+        options={STAGE_OPTIONS}
+        value={stage}
+        onChange={setStage}
+      />
+      <SplitRow>
+        <Caption>Your focus is {STAGE_LABELS[focusStage]}</Caption>
+        <QuotaTag />
+      </SplitRow>
+      {!isAvailable && (
+        <Notice {...describeError({ code: 'stage_has_mission' })} />
+      )}
+      {listMissionTemplates(stage).map(template => (
+        <TemplateCard
+          key={template.id}
+          template={template}
+          overline={
+            template.needsLiveChat ? 'With your matches' : 'No chat needed'
+          }
+        >
+          {isAvailable && (
+            <AppButton
+              label="Deploy"
+              aria-label={`Deploy ${template.title}`}
+              variant="tinted"
+              isCompact
+              onPress={() => startMission(template)}
+            />
+          )}
+        </TemplateCard>
+      ))}
+    </Screen>
+  );
+};

@@ -1,0 +1,42 @@
+import { TRIAL_REMINDER_DAYS } from '../../domain/entitlement';
+import { getSitrepDueAt, listUpcomingWeeks } from '../../domain/sitrepSchedule';
+import { getWeekKey } from '../../domain/weeks';
+
+// Android's weekly repeat is a fixed 168 hours and drifts at a clock change,
+// so each Monday is a one-shot trigger.
+const SCHEDULED_WEEK_COUNT = 8;
+
+// Others can see a lock screen: the text names no match, stage or figure from the log.
+
+const buildSitrepNotification = week => ({
+  id: `sitrep-${getWeekKey(week.start)}`,
+  title: 'Your weekly sitrep is ready',
+  body: 'See what moved last week.',
+  at: getSitrepDueAt(week),
+  screen: 'Sitrep',
+});
+
+const buildTrialNotification = at => ({
+  id: 'trial-reminder',
+  title: `Your free trial ends in ${TRIAL_REMINDER_DAYS} days`,
+  body: 'It becomes a paid subscription unless you cancel.',
+  at,
+  screen: 'Subscription',
+});
+
+/** Returns every notification that should be scheduled at `now`. */
+export const buildNotifications = ({ onboardedAt, trialReminderAt, now }) => {
+  const weeks =
+    onboardedAt === null
+      ? []
+      : listUpcomingWeeks({
+          onboardedAt,
+          now,
+          weekCount: SCHEDULED_WEEK_COUNT,
+        });
+  const notifications = weeks.map(buildSitrepNotification);
+  if (trialReminderAt !== null && trialReminderAt > now) {
+    notifications.push(buildTrialNotification(trialReminderAt));
+  }
+  return notifications;
+};

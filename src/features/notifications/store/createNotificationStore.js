@@ -1,0 +1,68 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../../domain/AppError';
+import { getTrialReminderAt } from '../../../domain/entitlement';
+import { buildNotifications } from '../buildNotifications';
+
+export const createNotificationStore = ({ notifications, stores, getNow }) => {
+  const mutex = new Mutex();
+
+  /** Once the reminder's time has passed, this record decides whether the banner shows. */
+  const recordTrialReminder = async scheduledTrialReminderAt => {
+    const { settings, updateSettings } = stores.settings.getState();
+    if (settings.scheduledTrialReminderAt !== scheduledTrialReminderAt) {
+      await updateSettings({ scheduledTrialReminderAt });
+    }
+  };
+
+  return createStore(set => {
+    const replaceSchedule = async () => {
+      const hasPermission = await notifications.hasPermission();
+      set({ hasPermission });
+
+      const now = getNow();
+      const { onboardedAt } = stores.settings.getState().settings;
+      const { entitlement } = stores.billing.getState();
+      const trialReminderAt = getTrialReminderAt(entitlement, now);
+      await notifications.replaceScheduled(
+        hasPermission
+          ? buildNotifications({ onboardedAt, trialReminderAt, now })
+          : [],
+      );
+      if (trialReminderAt === null || trialReminderAt > now) {
+        await recordTrialReminder(hasPermission ? trialReminderAt : null);
+      }
+    };
+
+    const syncSchedule = () =>
+      mutex.runExclusive(replaceSchedule).catch(cause => {
+        throw new AppError('scheduling_failed', { cause });
+      });
+
+    const requestPermission = async () => {
+      const isGranted = await notifications.requestPermission();
+      await stores.settings
+        .getState()
+        .updateSettings({ hasRequestedNotifications: true });
+      await syncSchedule();
+      return isGranted;
+    };
+
+    return {
+      /** Null until the first sync. */
+      hasPermission: null,
+      syncSchedule,
+      requestPermission,
+
+      /** After an earlier refusal the system shows no prompt, so this opens its settings. */
+      async enableNotifications() {
+        const { hasRequestedNotifications } =
+          stores.settings.getState().settings;
+        const isGranted = await requestPermission();
+        if (!isGranted && hasRequestedNotifications) {
+          await notifications.openSettings();
+        }
+      },
+    };
+  });
+};

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppButton } from '../../../components/AppButton';
+import { Caption } from '../../../components/AppText';
+import { selectNextTemplate } from '../../../domain/missionSelection';
+import { findActiveMission } from '../../../domain/missions';
+import { useDiagnosis } from '../../../hooks/useDiagnosis';
+import { useMissionStore } from '../../../store/storeHooks';
+import { useStartMission } from '../../missions/hooks/useStartMission';
+
+/** The sitrep's one next action, which follows today's focus stage. */
+export const NextActionButton = ({ sitrep }) => {
+  const navigation = useNavigation();
+  const { focusStage } = useDiagnosis();
+  const missions = useMissionStore(state => state.missions);
+  const startMission = useStartMission();
+
+  if (!sitrep.hasActivity) {
+    return (
+      <AppButton
+        label="Update your log"
+        onPress={() => navigation.popTo('Home', { screen: 'Log' })}
+      />
+    );
+  }
+  if (findActiveMission(missions, focusStage)) {
+    return (
+      <AppButton
+        label="Continue your mission"
+        onPress={() => navigation.popTo('Home', { screen: 'HQ' })}
+      />
+    );
+  }
+  const template = selectNextTemplate(focusStage, missions);
+  return (
+    <>
+      <Caption isCentered>Up next: {template.title}</Caption>
+      <AppButton
+        label="Deploy the next mission"
+        onPress={() => startMission(template)}
+      />
+    </>
+  );
+};

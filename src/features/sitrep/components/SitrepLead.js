@@ -1,0 +1,45 @@
+import { AppText, Heading } from '../../../components/AppText';
+import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
+import { Card } from '../../../components/Card';
+import { evaluateStage } from '../../../domain/leakTest';
+import { listCelebratedDeltas } from '../../../domain/stageDeltas';
+import { parseWeekKey } from '../../../domain/weeks';
+import { formatMonthDay } from '../../../text/formatDates';
+import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
+import { getSitrepHeadline } from '../sitrepText';
+import { Celebration } from './Celebration';
+
+/** The top of a sitrep: an open leak, else a celebration, else that there is no leak. */
+export const SitrepLead = ({ sitrep, previousSitrep }) => {
+  const { leak, hasActivity, weekKey } = sitrep;
+  const [celebrated] = listCelebratedDeltas(sitrep);
+  if (celebrated) {
+    return <Celebration delta={celebrated} />;
+  }
+  return (
+    <>
+      <Heading variant="title">
+        {getSitrepHeadline(sitrep, previousSitrep)}
+      </Heading>
+      {leak ? (
+        <Card tone="primary">
+          <AppText>
+            {!hasActivity && `${STAGE_LABELS[leak.stage]} is your leak. `}
+            {describeCounts(leak)} in the {leak.windowDays} days to{' '}
+            {formatMonthDay(parseWeekKey(weekKey).end - 1)}.
+          </AppText>
+          <BenchmarkComparison
+            result={evaluateStage(leak.stage, leak)}
+            variant="leak"
+          />
+        </Card>
+      ) : (
+        <AppText color="mutedText">
+          {hasActivity
+            ? 'No stage was far enough under its estimated benchmark to rule out luck.'
+            : 'No confirmed leak. A week off is fine, and anything you missed can be added with its real day.'}
+        </AppText>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,49 @@
+import { Card } from '../../../components/Card';
+import { CardList } from '../../../components/CardList';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { Tag } from '../../../components/Tag';
+import { FREE_SITREP_COUNT } from '../../../domain/sitrepSchedule';
+import { useIsPro } from '../../../hooks/useIsPro';
+import { useSitrepStore } from '../../../store/storeHooks';
+import { formatSitrepWeek, getSitrepHeadline } from '../sitrepText';
+
+export const SitrepArchiveScreen = ({ navigation }) => {
+  const sitreps = useSitrepStore(state => state.sitreps);
+  const isPro = useIsPro();
+
+  const renderCard = ({ item: sitrep, index }) => (
+    <Card>
+      {isPro || index < FREE_SITREP_COUNT ? (
+        <ListRow
+          icon="newspaper-outline"
+          title={formatSitrepWeek(sitrep)}
+          caption={getSitrepHeadline(sitrep, sitreps[index + 1])}
+          trailing={!sitrep.isRead && <Tag label="Unread" tone="primary" />}
+          onPress={() =>
+            navigation.navigate('Sitrep', { weekKey: sitrep.weekKey })
+          }
+        />
+      ) : (
+        <ListRow
+          icon="lock-closed-outline"
+          iconTone="neutral"
+          title={formatSitrepWeek(sitrep)}
+          caption="Unlock with Pro"
+          onPress={() => navigation.navigate('Paywall', { reason: 'history' })}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <Screen header={<StackHeader title="All sitreps" />} isScrollable={false}>
+      <CardList
+        data={sitreps}
+        renderItem={renderCard}
+        keyExtractor={sitrep => sitrep.weekKey}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,24 @@
+import { listCelebratedDeltas } from '../../domain/stageDeltas';
+import { parseWeekKey } from '../../domain/weeks';
+import { formatWeekRange } from '../../text/formatDates';
+import { STAGE_LABELS } from '../../text/stageText';
+
+export const formatSitrepWeek = ({ weekKey }) =>
+  formatWeekRange(parseWeekKey(weekKey));
+
+export const getSitrepHeadline = (sitrep, previousSitrep) => {
+  const { hasActivity, leak } = sitrep;
+  if (!hasActivity) {
+    return 'No activity logged';
+  }
+  if (leak) {
+    const isRepeat = previousSitrep?.leak?.stage === leak.stage;
+    return `${STAGE_LABELS[leak.stage]} is ${
+      isRepeat ? 'still ' : ''
+    }your leak`;
+  }
+  const [celebrated] = listCelebratedDeltas(sitrep);
+  return celebrated
+    ? `${STAGE_LABELS[celebrated.stage]} improved`
+    : 'No confirmed leak';
+};

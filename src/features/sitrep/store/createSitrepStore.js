@@ -1,0 +1,53 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { computeSitreps } from '../../../domain/sitrep';
+import { listDueWeeks } from '../../../domain/sitrepSchedule';
+import { createSitrepRepository } from '../../../services/database/createSitrepRepository';
+
+export const createSitrepStore = ({ database, stores, getNow }) => {
+  const repository = createSitrepRepository(database);
+  const mutex = new Mutex();
+
+  return createStore((set, get) => {
+    const loadSitreps = async () =>
+      set({ sitreps: await repository.listSitreps() });
+
+    const insertDueSitreps = async () => {
+      const { onboardedAt } = stores.settings.getState().settings;
+      if (onboardedAt === null) {
+        return;
+      }
+      const now = getNow();
+      const latestWeekKey = get().sitreps[0]?.weekKey;
+      const weeks = listDueWeeks({ onboardedAt, latestWeekKey, now });
+      if (weeks.length === 0) {
+        return;
+      }
+      const { matches } = stores.matchLog.getState();
+      const { missions } = stores.missions.getState();
+      const sitreps = computeSitreps(weeks, { matches, missions });
+      await repository.insertSitreps(sitreps, now);
+      await loadSitreps();
+    };
+
+    return {
+      /** Newest first. */
+      sitreps: [],
+      creationError: null,
+      loadSitreps,
+
+      /** Never rejects: a failure is kept in `creationError`, and the next call retries. */
+      createDueSitreps: () =>
+        mutex.runExclusive(insertDueSitreps).then(
+          () => set({ creationError: null }),
+          creationError => set({ creationError }),
+        ),
+
+      markSitrepRead: weekKey =>
+        mutex.runExclusive(async () => {
+          await repository.markSitrepRead(weekKey);
+          await loadSitreps();
+        }),
+    };
+  });
+};

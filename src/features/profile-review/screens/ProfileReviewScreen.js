@@ -1,0 +1,26 @@
+import { useProfileReviewStore } from '../../../store/storeHooks';
+import { AiFeatureGate } from '../../ai-request/components/AiFeatureGate';
+import { ProfileForm } from '../components/ProfileForm';
+import { ProfileResult } from '../components/ProfileResult';
+
+const FEATURE = {
+  name: 'Profile review',
+  icon: 'images-outline',
+  headline: 'What your friends won’t tell you',
+  summary:
+    'A blunt score for your bio and each photo, with fixes you can make today.',
+  points: [
+    'Add your bio, up to six photos, or both.',
+    'See which photo to lead with, and your bio rewritten in your own voice.',
+    'Photos are judged on lighting, framing and what they signal. Never on looks.',
+  ],
+};
+
+export const ProfileReviewScreen = () => {
+  const review = useProfileReviewStore(state => state.response);
+  return (
+    <AiFeatureGate feature={FEATURE}>
+      {review ? <ProfileResult review={review} /> : <ProfileForm />}
+    </AiFeatureGate>
+  );
+};

@@ -1,0 +1,49 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../../domain/AppError';
+import { MAX_PHOTO_COUNT } from '../../../domain/profileReview';
+import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlice';
+
+/** `photos` holds distinct base64 JPEGs. */
+const EMPTY_DRAFT = { bio: '', photos: [] };
+
+/** Nothing here is ever written to storage. */
+export const createProfileReviewStore = dependencies =>
+  createStore((set, get) => {
+    const updateDraft = changes =>
+      set({ draft: { ...get().draft, ...changes }, error: null });
+
+    return {
+      ...createAiRequestSlice(dependencies.api?.reviewProfile, {
+        ...dependencies,
+        set,
+        get,
+      }),
+      draft: EMPTY_DRAFT,
+
+      setBio: bio => updateDraft({ bio }),
+
+      /** Keeps the readable photos, then throws `photos_unreadable` for any others. */
+      async addPhotos() {
+        const { photos, failedCount } = await dependencies.photoLibrary
+          .pickPhotos(MAX_PHOTO_COUNT - get().draft.photos.length)
+          .catch(cause => {
+            throw new AppError('photo_library_failed', { cause });
+          });
+        const distinctPhotos = [...new Set([...get().draft.photos, ...photos])];
+        updateDraft({ photos: distinctPhotos.slice(0, MAX_PHOTO_COUNT) });
+        if (failedCount > 0) {
+          throw new AppError('photos_unreadable', { failedCount });
+        }
+      },
+
+      removePhoto: photo =>
+        updateDraft({
+          photos: get().draft.photos.filter(other => other !== photo),
+        }),
+
+      clearDraft() {
+        get().resetRequest();
+        set({ draft: EMPTY_DRAFT });
+      },
+    };
+  });

@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { TEXT_STYLES } from '../constants/theme';
+import { FunnelScreen } from '../features/funnel/screens/FunnelScreen';
+import { LogScreen } from '../features/match-log/screens/LogScreen';
+import { MissionHqScreen } from '../features/missions/screens/MissionHqScreen';
+import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
+import { useColors } from '../hooks/useColors';
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 58;
+
+const buildTabOptions = (label, icon) => ({
+  tabBarAccessibilityLabel: label,
+  tabBarIcon: ({ focused }) => (
+    <Icon
+      name={focused ? icon : `${icon}-outline`}
+      size={24}
+      color={focused ? 'primaryText' : 'mutedText'}
+    />
+  ),
+});
+
+export const HomeTabs = () => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.mutedText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TEXT_STYLES.small,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="HQ"
+        component={MissionHqScreen}
+        options={buildTabOptions('HQ', 'flag')}
+      />
+      <Tabs.Screen
+        name="Log"
+        component={LogScreen}
+        options={buildTabOptions('Log', 'list')}
+      />
+      <Tabs.Screen
+        name="Funnel"
+        component={FunnelScreen}
+        options={buildTabOptions('Funnel', 'funnel')}
+      />
+      <Tabs.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={buildTabOptions('Progress', 'stats-chart')}
+      />
+    </Tabs.Navigator>
+  );
+};

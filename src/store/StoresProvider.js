@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { FailureScreen } from '../components/FailureScreen';
+import { LaunchScreen } from '../components/LaunchScreen';
+import { AppError } from '../domain/AppError';
+import { useServices } from '../services/ServicesContext';
+import { openStores } from './openStores';
+import { startScheduledTasks } from './startScheduledTasks';
+import { StoresContext } from './storeHooks';
+
+const convertStartupError = cause =>
+  cause.code === 'database_too_new'
+    ? cause
+    : new AppError('read_failed', { cause });
+
+/** Renders `children` once the stored data is loaded. */
+export const StoresProvider = ({ children }) => {
+  const services = useServices();
+  const [stores, setStores] = useState(null);
+  const [error, setError] = useState(null);
+
+  useEffect(() => {
+    if (!error && !stores) {
+      openStores(services).then(setStores, cause =>
+        setError(convertStartupError(cause)),
+      );
+    }
+  }, [services, error, stores]);
+
+  useEffect(
+    () => (stores ? startScheduledTasks(stores, services) : undefined),
+    [stores, services],
+  );
+
+  if (error) {
+    return <FailureScreen error={error} onRetry={() => setError(null)} />;
+  }
+  if (!stores) {
+    return <LaunchScreen />;
+  }
+  return <StoresContext value={stores}>{children}</StoresContext>;
+};

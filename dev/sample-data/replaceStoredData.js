@@ -1,0 +1,14 @@
+import { openDatabase } from '../../src/services/database/openDatabase';
+import { createMatchRepository } from '../../src/services/database/createMatchRepository';
+import { eraseDatabase } from '../../src/services/database/eraseDatabase';
+
+/** Replaces the app's data with `matches`. A null `onboardedAt` leaves it at Welcome. */
+export const replaceStoredData = async (services, { matches, onboardedAt }) => {
+  const database = await openDatabase(services.openSqliteDriver);
+  await eraseDatabase(database);
+  await createMatchRepository(database).saveMatches(matches);
+  await services.keyValueStorage.setItem(
+    'settings',
+    JSON.stringify({ onboardedAt }),
+  );
+};

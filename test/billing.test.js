@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+import { AppError } from '../src/domain/AppError';
+import { unavailableBilling } from '../src/services/billing/unavailableBilling';
+import {
+  renderApp,
+  restartApp,
+  resumeApp,
+  runAndSettle,
+} from './support/renderApp';
+import { shiftNow } from './support/time';
+import { openPaywall, pressButton, selectOption } from './support/userActions';
+
+describe('on the Paywall', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderApp();
+    await openPaywall();
+  });
+
+  test('starting the trial returns to the Coach, unlocked', async () => {
+    await pressButton('Start 7-day free trial');
+
+    expect(screen.getByLabelText('The conversation')).toBeOnTheScreen();
+  });
+
+  test('the selected plan is the one bought', async () => {
+    await selectOption('Monthly');
+
+    await pressButton('Start 7-day free trial');
+
+    expect(await device.services.billing.getEntitlement()).toMatchObject({
+      plan: 'monthly',
+    });
+  });
+
+  test('a failed purchase is reported', async () => {
+    device.fakeState.setState({ shouldFailPurchases: true });
+
+    await pressButton('Start 7-day free trial');
+
+    expect(
+      screen.getByText('The purchase didn’t go through'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a purchase that he cancels shows no error', async () => {
+    jest
+      .spyOn(device.services.billing, 'purchase')
+      .mockRejectedValue(new AppError('purchase_cancelled'));
+
+    await pressButton('Start 7-day free trial');
+
+    expect(screen.getByText('Dateward Pro')).toBeOnTheScreen();
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+  });
+
+  test('restore without a subscription says so', async () => {
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+});
+
+describe('a trial', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderApp({ isPro: true });
+  });
+
+  test('becomes a paid plan when it ends', async () => {
+    await resumeApp(device, shiftNow(8));
+
+    await pressButton('Settings');
+    expect(screen.getByText('Pro, annual')).toBeOnTheScreen();
+  });
+
+  test('keeps Pro after it is cancelled', async () => {
+    await runAndSettle(device.services.billing.cancelSubscription);
+
+    await pressButton('Settings');
+    expect(
+      screen.getByText(/Ends on Feb 24, 2027. You cancelled/),
+    ).toBeOnTheScreen();
+  });
+
+  test('that was cancelled lapses at its end', async () => {
+    await runAndSettle(device.services.billing.cancelSubscription);
+
+    await resumeApp(device, shiftNow(8));
+
+    expect(screen.getByText('3 of 3 left this week')).toBeOnTheScreen();
+  });
+
+  test('is not offered a second time', async () => {
+    await runAndSettle(device.services.billing.expireSubscription);
+
+    await openPaywall();
+
+    expect(screen.getByText('Subscribe')).toBeOnTheScreen();
+    expect(screen.queryByText(/trial|days free/)).toBeNull();
+  });
+
+  test('can be followed by a purchase after it expired', async () => {
+    await runAndSettle(device.services.billing.expireSubscription);
+    await openPaywall();
+
+    await pressButton('Subscribe');
+
+    expect(screen.getByLabelText('The conversation')).toBeOnTheScreen();
+  });
+
+  test('can be restored on a new phone', async () => {
+    await runAndSettle(device.services.billing.removeFromDevice);
+    await openPaywall();
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByLabelText('The conversation')).toBeOnTheScreen();
+  });
+
+  test('works offline from the cache', async () => {
+    device.fakeState.setState({ isOffline: true });
+
+    await restartApp(device);
+
+    expect(screen.getByText('Unlimited with Pro')).toBeOnTheScreen();
+  });
+
+  test('stops working offline at expiresAt', async () => {
+    device.fakeState.setState({ isOffline: true });
+
+    await resumeApp(device, shiftNow(7));
+
+    expect(screen.getByText('3 of 3 left this week')).toBeOnTheScreen();
+  });
+});
+
+test('the Paywall of a build without store billing says so', async () => {
+  await renderApp({ services: { billing: unavailableBilling } });
+
+  await openPaywall();
+
+  expect(screen.getByText('Pro isn’t on sale yet')).toBeOnTheScreen();
+});

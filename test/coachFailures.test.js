@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import {
+  CONVERSATION,
+  QUESTION,
+  askCoach,
+  renderCoachForm,
+} from './support/coachActions';
+import { COACH_MOVE } from './support/createFakeApiServer';
+import { advanceTime, runAndSettle } from './support/renderApp';
+import { getButton, pressButton } from './support/userActions';
+
+const expectInputKept = () => {
+  expect(screen.getByLabelText('The conversation')).toHaveProp(
+    'value',
+    CONVERSATION,
+  );
+  expect(screen.getByLabelText('Your question')).toHaveProp('value', QUESTION);
+};
+
+let server;
+
+beforeEach(async () => {
+  ({ server } = await renderCoachForm());
+});
+
+test.each([
+  ['a 500', { status: 500 }, 'Try again'],
+  ['a 504', { status: 504 }, 'Try again'],
+  ['a captive portal’s HTML', { data: '<html>Sign in</html>' }, 'Try again'],
+  ['an empty object', { data: {} }, 'Try again'],
+  ['a null body', { data: null }, 'Try again'],
+  [
+    'a 429',
+    { status: 429, headers: { 'retry-after': '1450' } },
+    'Come back in 25 minutes.',
+  ],
+  ['a 400', { status: 400 }, /Shorten the conversation or your question/],
+  ['a 413', { status: 413 }, /Shorten the conversation or your question/],
+  ['a refusal', { data: { refused: true } }, /That answer was a script/],
+])(
+  '%s is explained, and keeps his input',
+  async (_, response, expectedText) => {
+    server.queueResponses(response);
+
+    await askCoach();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expectInputKept();
+  },
+);
+
+test('he can ask again after a refusal', async () => {
+  server.queueResponses({ data: { refused: true } });
+  await askCoach();
+
+  await pressButton('Ask again');
+
+  expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
+});
+
+test('an aged token is replaced without a visit to the Paywall', async () => {
+  server.queueResponses({ status: 401 });
+
+  await askCoach();
+
+  expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
+  expect(server.requests[1].authorization).not.toBe(
+    server.requests[0].authorization,
+  );
+});
+
+test.each([401, 403])(
+  'a %d for a new token too opens the Paywall, and keeps his input',
+  async status => {
+    server.queueResponses({ status }, { status });
+
+    await askCoach();
+
+    expect(screen.getByText('Dateward Pro')).toBeOnTheScreen();
+    await pressButton('Close');
+    expectInputKept();
+  },
+);
+
+describe('a slow response', () => {
+  let sendResponse;
+
+  beforeEach(async () => {
+    sendResponse = server.deferResponse();
+    await askCoach();
+  });
+
+  test('still shows progress after 14 s', async () => {
+    await advanceTime(14000);
+
+    expect(getButton('Reading your chat…')).toBeBusy();
+  });
+
+  test('needs a connection after 15 s, and keeps his input', async () => {
+    await advanceTime(15000);
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expectInputKept();
+  });
+
+  test('is aborted by Cancel', async () => {
+    await pressButton('Cancel');
+
+    expect(server.requests[0].signal.aborted).toBe(true);
+  });
+
+  test('is ignored when it arrives after Cancel', async () => {
+    await pressButton('Cancel');
+
+    await runAndSettle(sendResponse);
+
+    expect(screen.queryByText(COACH_MOVE)).toBeNull();
+    expectInputKept();
+  });
+});

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { buildMatch } from './support/builders';
+import { askCoach, renderCoachForm } from './support/coachActions';
+import { COACH_MOVE } from './support/createFakeApiServer';
+import { NOW } from './support/time';
+import { fillField, pressButton, pressControl } from './support/userActions';
+
+describe('nicknames', () => {
+  const conversation = 'J.R. told ZOË about (gym). Sky loves the Skyline bar.';
+  const redacted =
+    '[name] told [name] about [name]. [name] loves the Skyline bar.';
+  let device;
+
+  beforeEach(async () => {
+    const matches = ['J.R.', 'Zoë', '(gym)', 'sky'].map(nickname =>
+      buildMatch({ nickname, endedAt: NOW }),
+    );
+    device = await renderCoachForm({ matches, conversation });
+  });
+
+  test('are replaced in the conversation, and "Skyline" is left alone', async () => {
+    await askCoach();
+
+    expect(device.server.requests[0].body.conversation).toBe(redacted);
+  });
+
+  test('are replaced in the question', async () => {
+    await fillField('Your question', 'Does Sky’s answer mean yes?');
+
+    await askCoach();
+
+    expect(device.server.requests[0].body.question).toBe(
+      'Does [name]’s answer mean yes?',
+    );
+  });
+
+  test('are replaced in "See what gets sent"', async () => {
+    await pressButton('See what gets sent');
+
+    expect(screen.getByText(redacted)).toBeOnTheScreen();
+  });
+});
+
+describe('the first request', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderCoachForm({ settings: {} });
+    await askCoach();
+  });
+
+  test('asks for consent, naming the provider', () => {
+    expect(
+      screen.getByText(/through our server to Test Provider/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not sent when he declines', async () => {
+    await pressButton('Not now');
+
+    expect(device.server.requests).toEqual([]);
+  });
+
+  test('is sent when he agrees', async () => {
+    await pressButton('I agree');
+
+    expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
+  });
+});
+
+test('consent that was given for another provider is asked again', async () => {
+  await renderCoachForm({
+    settings: { aiConsentProviderName: 'Former Provider' },
+  });
+
+  await askCoach();
+
+  expect(screen.getByText('Before anything is sent')).toBeOnTheScreen();
+});
+
+test('consent that was withdrawn in Settings is asked again', async () => {
+  await renderCoachForm();
+  await pressButton('Back');
+  await pressButton('Settings');
+  await pressControl('switch', 'Allow AI requests');
+  await pressButton('Back');
+  await pressButton('AI Coach');
+
+  await askCoach();
+
+  expect(screen.getByText('Before anything is sent')).toBeOnTheScreen();
+});
+
+test('no draft or answer is stored', async () => {
+  const device = await renderCoachForm({ conversation: 'MARKER conversation' });
+  await fillField('Your question', 'MARKER question');
+  device.server.queueResponses({ data: { answer: 'MARKER answer' } });
+
+  await askCoach();
+
+  expect(screen.getByText('MARKER answer')).toBeOnTheScreen();
+  expect(device.dumpStoredData()).not.toContain('MARKER');
+});

@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+import { buildMatch, buildMatches, buildSpentQuota } from './support/builders';
+import {
+  renderApp,
+  renderFreshInstall,
+  restartApp,
+  resumeApp,
+} from './support/renderApp';
+import { NOW, shiftNow } from './support/time';
+import {
+  enterEstimate,
+  fillField,
+  openMatch,
+  openTab,
+  pressButton,
+  startPlan,
+} from './support/userActions';
+
+const ASKED_OUT_ESTIMATE = [20, 18, 10, 6, 0, 0];
+
+const renderWithEstimate = async options => {
+  const device = await renderApp(options);
+  await pressButton('Take the quick estimate');
+  await startPlan(ASKED_OUT_ESTIMATE);
+  return device;
+};
+
+describe('the steppers', () => {
+  beforeEach(async () => {
+    await renderFreshInstall();
+    await enterEstimate(ASKED_OUT_ESTIMATE);
+  });
+
+  test('cap a count at the one before it, and say so', async () => {
+    await fillField('Replied', '19');
+
+    expect(screen.getByLabelText('Replied')).toHaveDisplayValue('18');
+    expect(screen.getByText(/can’t be more than Opened/)).toBeOnTheScreen();
+  });
+
+  test('lower the later counts with an earlier one', async () => {
+    await fillField('Matched', '8');
+
+    expect(screen.getByLabelText('Replied')).toHaveDisplayValue('8');
+  });
+
+  test('keep the later counts while an earlier one is retyped', async () => {
+    await fillField('Matched', '2');
+    await fillField('Matched', '25');
+
+    expect(screen.getByLabelText('Opened')).toHaveDisplayValue('18');
+  });
+
+  test('refuse a decimal, and say so', async () => {
+    await fillField('Matched', '2.5');
+
+    expect(screen.getByLabelText('Matched')).toHaveDisplayValue('20');
+    expect(screen.getByText('Use a whole number.')).toBeOnTheScreen();
+  });
+});
+
+test.each([[[3, 3, 1, 0, 0, 0]], [[0, 0, 0, 0, 0, 0]]])(
+  'the counts %j lead to a profile mission',
+  async counts => {
+    await renderFreshInstall();
+
+    await startPlan(counts);
+
+    expect(screen.getByText('Reshoot your first photo')).toBeOnTheScreen();
+    expect(screen.getByText('Day 1 of 3')).toBeOnTheScreen();
+  },
+);
+
+test('Welcome does not return after Skip and a restart', async () => {
+  const device = await renderFreshInstall();
+  await pressButton('Skip and start logging');
+
+  await restartApp(device);
+
+  expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
+});
+
+test('a plan made with the quota spent waits as the next mission', async () => {
+  await renderWithEstimate({ missions: buildSpentQuota() });
+
+  expect(screen.getByText('Up next · Asked out')).toBeOnTheScreen();
+});
+
+describe('a tap that makes the estimated stage the real leak', () => {
+  let device;
+
+  const pressOnSky = async label => {
+    await openMatch('Sky');
+    await pressButton(label);
+    await pressButton('Back');
+    await openTab('HQ');
+  };
+
+  beforeEach(async () => {
+    device = await renderWithEstimate({
+      matches: [
+        ...buildMatches(2, { stage: 'sustained', endedAt: NOW }),
+        buildMatch({ nickname: 'Sky', stage: 'sustained' }),
+      ],
+    });
+    await pressOnSky('Ended here');
+  });
+
+  test('confirms the estimate at once', () => {
+    expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+    expect(screen.getByText('Your estimate was right')).toBeOnTheScreen();
+  });
+
+  test('costs nothing when it is undone', async () => {
+    await pressOnSky('Undo');
+
+    expect(screen.getByText('Estimate')).toBeOnTheScreen();
+  });
+
+  test('is final once the app has come to the foreground', async () => {
+    await resumeApp(device);
+
+    await pressOnSky('Undo');
+
+    expect(screen.getByText('No confirmed leak')).toBeOnTheScreen();
+  });
+
+  test('is explained only once', async () => {
+    await pressButton('Got it');
+
+    await restartApp(device);
+
+    expect(screen.queryByText('Your estimate was right')).toBeNull();
+  });
+});
+
+describe('a real leak at another stage', () => {
+  beforeEach(async () => {
+    const device = await renderWithEstimate({
+      matches: buildMatches(5, { stage: 'opened' }),
+    });
+    await resumeApp(device, shiftNow(8));
+  });
+
+  test('replaces the estimate', () => {
+    expect(screen.getByRole('heading', { name: 'Replied' })).toBeOnTheScreen();
+    expect(
+      screen.getByText('Your log replaced your estimate'),
+    ).toBeOnTheScreen();
+  });
+
+  test('leaves the active mission running', () => {
+    expect(screen.getByText('Have a day and a place')).toBeOnTheScreen();
+  });
+});
+
+test('an estimate expires after 30 days', async () => {
+  const device = await renderWithEstimate();
+
+  await resumeApp(device, shiftNow(31));
+
+  expect(screen.getByText('Your estimate has expired')).toBeOnTheScreen();
+  expect(screen.queryByText('Estimate')).toBeNull();
+});

@@ -1,0 +1,138 @@
+import { screen } from '@testing-library/react-native';
+import { buildMatch } from './support/builders';
+import { renderApp } from './support/renderApp';
+import { NOW } from './support/time';
+import {
+  addMatch,
+  fillField,
+  getButton,
+  openMatch,
+  pressButton,
+  selectOption,
+} from './support/userActions';
+
+const renderDetail = async (options, otherMatches = []) => {
+  const device = await renderApp({
+    matches: [buildMatch({ nickname: 'Sky', ...options }), ...otherMatches],
+  });
+  await openMatch('Sky');
+  return device;
+};
+
+test.each([
+  ['at Met up', { stage: 'met_up' }],
+  ['that has ended', { endedAt: NOW }],
+])('Advance is disabled for a match %s', async (_, options) => {
+  await renderDetail(options);
+
+  expect(getButton('Advance')).toBeDisabled();
+});
+
+test('Undo is disabled at Matched', async () => {
+  await renderDetail();
+
+  expect(getButton('Undo')).toBeDisabled();
+});
+
+test('Undo reopens an ended match', async () => {
+  await renderDetail({ stage: 'opened' });
+  await pressButton('Ended here');
+
+  await pressButton('Undo');
+
+  expect(getButton('Advance to Replied')).toBeEnabled();
+});
+
+describe('undo of "Ended here" after the nickname was reused', () => {
+  beforeEach(async () => {
+    await renderDetail({ stage: 'opened' });
+    await pressButton('Ended here');
+    await pressButton('Back');
+    await addMatch('sky');
+    await selectOption('Done 1');
+    await pressButton('Sky');
+    await pressButton('Undo');
+  });
+
+  test('asks for a new nickname', () => {
+    expect(screen.getByText('Pick a new nickname')).toBeOnTheScreen();
+  });
+
+  test('reopens the match under the new nickname', async () => {
+    await fillField('Nickname', 'Sky from Hinge');
+    await pressButton('Rename and reopen');
+
+    expect(
+      screen.getByRole('heading', { name: 'Sky from Hinge' }),
+    ).toBeOnTheScreen();
+    expect(getButton('Advance to Replied')).toBeEnabled();
+  });
+});
+
+test('a rename may change only the case', async () => {
+  await renderDetail();
+  await pressButton('Rename or edit');
+  await fillField('Nickname', 'SKY');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'SKY' })).toBeOnTheScreen();
+});
+
+test('a rename to another open match’s nickname is refused', async () => {
+  await renderDetail({}, [buildMatch({ nickname: 'Noor' })]);
+  await pressButton('Rename or edit');
+  await fillField('Nickname', 'Noor');
+
+  await pressButton('Save');
+
+  expect(
+    screen.getByText(/already have a match called Noor/),
+  ).toBeOnTheScreen();
+});
+
+test('a step’s day can be corrected', async () => {
+  await renderDetail({ stage: 'opened' });
+  await pressButton('Matched: Today. Change day');
+  await fillField('Matched, days ago', '3');
+
+  await pressButton('Save day');
+
+  expect(getButton('Matched: Sun, Feb 14. Change day')).toBeOnTheScreen();
+});
+
+test('correcting a day names the other steps that would move', async () => {
+  await renderDetail({ stage: 'replied' });
+  await pressButton('Replied: Today. Change day');
+
+  await fillField('Replied, days ago', '3');
+
+  expect(
+    screen.getByText(/this also moves: Matched, Opened/),
+  ).toBeOnTheScreen();
+});
+
+describe('a deleted match', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderDetail({ stage: 'replied', sourceApp: 'Hinge' });
+    await pressButton('Delete');
+    await pressButton('Delete match');
+  });
+
+  test('leaves the Log', () => {
+    expect(screen.getByText('No matches logged yet')).toBeOnTheScreen();
+  });
+
+  test('keeps a row with deletedAt, and no events', async () => {
+    expect(await device.executeSql('SELECT deleted_at FROM matches')).toEqual([
+      { deleted_at: expect.any(Number) },
+    ]);
+    expect(await device.executeSql('SELECT * FROM stage_events')).toEqual([]);
+  });
+
+  test('has its nickname and source nowhere in the stored bytes', () => {
+    expect(device.dumpStoredData()).not.toMatch(/Sky|Hinge/);
+  });
+});

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { CONSENTING_PRO } from './support/coachActions';
+import { renderApp } from './support/renderApp';
+import { fillField, pressButton } from './support/userActions';
+
+let device;
+
+const addPhotos = (photos, failedCount = 0) => {
+  device.services.photoLibrary.pickPhotos.mockResolvedValueOnce({
+    photos,
+    failedCount,
+  });
+  return pressButton('Add photos');
+};
+
+const requestReview = () => pressButton('Review my profile');
+
+beforeEach(async () => {
+  device = await renderApp(CONSENTING_PRO);
+  await pressButton('Profile review');
+});
+
+test('a bio alone gets a score and a suggested bio', async () => {
+  await fillField('Your bio', 'I like travel.');
+
+  await requestReview();
+
+  expect(screen.getByLabelText('42 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText('A rewritten bio.')).toBeOnTheScreen();
+});
+
+test('photos alone each get a score and their own fix', async () => {
+  await addPhotos(['AAAA', 'BBBB']);
+
+  await requestReview();
+
+  expect(
+    screen.getAllByText(/100 for craft/),
+  ).toHaveLength(2);
+  expect(screen.getByText('Fix for photo 1')).toBeOnTheScreen();
+  expect(screen.getByText('Fix for photo 2')).toBeOnTheScreen();
+});
+
+test('an empty form says what to add, and sends nothing', async () => {
+  await requestReview();
+
+  expect(screen.getByText('Add your bio, a photo, or both.')).toBeOnTheScreen();
+  expect(device.server.requests).toEqual([]);
+});
+
+test('a bio over the limit says by how much, and sends nothing', async () => {
+  await fillField('Your bio', '🙂'.repeat(1001));
+
+  await requestReview();
+
+  expect(
+    screen.getByText('That is 1 character over the limit.'),
+  ).toBeOnTheScreen();
+  expect(device.server.requests).toEqual([]);
+});
+
+test('a removed photo is not sent', async () => {
+  await addPhotos(['AAAA', 'BBBB']);
+  await pressButton('Remove photo 1');
+
+  await requestReview();
+
+  expect(device.server.requests[0].body.photos).toEqual(['BBBB']);
+});
+
+test('the picker is limited to the free places', async () => {
+  await addPhotos(['AAAA', 'BBBB']);
+
+  await addPhotos([]);
+
+  expect(device.services.photoLibrary.pickPhotos).toHaveBeenLastCalledWith(4);
+});
+
+test('no photo can be added after six', async () => {
+  await addPhotos(['AA', 'BB', 'CC', 'DD', 'EE', 'FF']);
+
+  expect(screen.queryByText('Add photos')).toBeNull();
+});
+
+test('one unreadable photo does not lose the others', async () => {
+  await addPhotos(['AAAA', 'BBBB'], 1);
+
+  expect(screen.getByText('1 photo couldn’t be read')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 6')).toBeOnTheScreen();
+});
+
+test('a reply with too few scores says "Try again", and keeps the photos', async () => {
+  await addPhotos(['AAAA', 'BBBB']);
+  device.server.queueResponses({
+    data: { bioScore: null, photoScores: [70], fixes: [], suggestedBio: null },
+  });
+
+  await requestReview();
+
+  expect(screen.getByText('Try again')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 6')).toBeOnTheScreen();
+});
+
+test('a 413 says to shorten the bio or remove a photo', async () => {
+  await addPhotos(['AAAA']);
+  device.server.queueResponses({ status: 413 });
+
+  await requestReview();
+
+  expect(
+    screen.getByText(/Shorten your bio or remove a photo/),
+  ).toBeOnTheScreen();
+});

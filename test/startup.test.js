@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { buildMatch } from './support/builders';
+import { launchApp, prepareDevice } from './support/renderApp';
+import { pressButton } from './support/userActions';
+
+let device;
+
+beforeEach(async () => {
+  device = await prepareDevice({ matches: [buildMatch()] });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a database that fails to open gets its own screen', async () => {
+  jest
+    .spyOn(device.services, 'openSqliteDriver')
+    .mockRejectedValue(new Error('unable to open database file'));
+
+  await launchApp(device);
+
+  expect(screen.getByText('Your log didn’t open')).toBeOnTheScreen();
+});
+
+test('"Try again" opens the log once reading works', async () => {
+  device.failSql(/SELECT/);
+  await launchApp(device);
+  device.failSql(null);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
+});
+
+test('a database from a newer version is named as such, and left untouched', async () => {
+  await device.executeSql('PRAGMA user_version = 99');
+  const storedData = device.dumpStoredData();
+
+  await launchApp(device);
+
+  expect(
+    screen.getByText('Update Dateward to open your log'),
+  ).toBeOnTheScreen();
+  expect(device.dumpStoredData()).toBe(storedData);
+});
+
+test('a failed read of the settings is not treated as a fresh install', async () => {
+  jest
+    .spyOn(device.services.keyValueStorage, 'getItem')
+    .mockRejectedValue(new Error('I/O error'));
+
+  await launchApp(device);
+
+  expect(screen.getByText('Your log didn’t open')).toBeOnTheScreen();
+});
+
+test('corrupt settings do not lock him out of his log', async () => {
+  await device.services.keyValueStorage.setItem('settings', '{"onboardedAt":');
+
+  await launchApp(device);
+
+  expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
+});
+
+test('a render error shows the error boundary’s screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  device.services.appVersion = { isRenderable: false };
+  await launchApp(device);
+
+  await pressButton('Settings');
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+const { test } = require('../support/fixtures');
+
+test('from Welcome to a running mission', async ({ app, captureScreen }) => {
+  await app.enterEstimate([20, 18, 10, 6, 0, 0]);
+  await captureScreen('welcome', 'Where do your matches slip away?');
+  await app.pressControl('Find my leak');
+  await captureScreen('plan', 'Your plan');
+  await app.pressControl('Start mission 1');
+  await app.pressControl(/^Pick two easy public spots/, 'checkbox');
+  await captureScreen('hq-estimate', 'Your leak');
+  await app.pressControl('Abandon');
+  await captureScreen('mission-abandon', 'Abandon this mission?');
+  await app.closeSheet();
+  await app.pressControl('Complete');
+  await captureScreen('hq-last-mission', 'Since it began');
+  await app.pressControl('Browse other missions');
+  await captureScreen('mission-library', 'Your focus is');
+  await app.pressControl('Back');
+  await app.pressControl('All finished missions');
+  await captureScreen('mission-history', 'Finished missions');
+});
+
+test('an estimate without a leak', async ({ app, captureScreen }) => {
+  await app.enterEstimate([3, 3, 1, 0, 0, 0]);
+  await app.pressControl('Find my leak');
+  await captureScreen('plan-no-leak', 'No confirmed leak');
+});
+
+test('the empty app', async ({ app, captureScreen }) => {
+  await app.pressControl('Skip and start logging');
+  await captureScreen('log-empty', 'No matches logged yet');
+  await app.openTab('Funnel');
+  await captureScreen('funnel-empty', 'No confirmed leak');
+  await app.openTab('Progress');
+  await captureScreen('progress-empty', 'Nothing to chart yet');
+  await app.openTab('HQ');
+  await captureScreen('hq-empty', 'No confirmed leak');
+  await app.pressControl('Sitrep');
+  await captureScreen('sitrep-empty', 'Your first sitrep');
+});
+
+test('a database that does not open', async ({ page, app, captureScreen }) => {
+  await app.pressControl('Skip and start logging');
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+          const transaction = target.result.transaction('keyval', 'readwrite');
+          transaction
+            .objectStore('keyval')
+            .put(new Uint8Array(4096).fill(7), 'dateward.sqlite');
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+  );
+  await page.reload();
+  await captureScreen('startup-failed', 'Your log didn’t open');
+});

@@ -4,7 +4,7 @@ import { useColors } from '../hooks/useColors';
 import { formatPercent } from '../text/formatNumbers';
 
 const VARIANTS = {
-  normal: { track: 'surface', fill: 'accent', marker: 'text' },
+  normal: { track: 'border', fill: 'accent', marker: 'text' },
   leak: { track: 'card', fill: 'primary', marker: 'text' },
   brand: { track: 'onBrandTrack', fill: 'onBrand', marker: 'onBrand' },
 };

@@ -63,5 +63,9 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.lg,
   },
-  footer: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.md },
+  footer: {
+    paddingHorizontal: SPACE.xl,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
 });

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -8,8 +7,6 @@ import { AppText, Caption } from './AppText';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 
-const VISIBLE_MS = 6000;
-
 /** The bottom padding that lets a list's last row scroll clear of the snackbar. */
 export const SNACKBAR_CLEARANCE = 80;
 
@@ -17,11 +14,6 @@ export const Snackbar = () => {
   const colors = useColors();
   const { message, dismissMessage, showError } = useSnackbarStore();
   useAnnouncement(message?.title);
-
-  useEffect(() => {
-    const timeoutId = message && setTimeout(dismissMessage, VISIBLE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [message, dismissMessage]);
 
   if (!message) {
     return null;

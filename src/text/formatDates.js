@@ -31,8 +31,12 @@ export const formatAge = (time, now) => {
     : formatDaysAgo(time, now);
 };
 
-export const formatWeekRange = week =>
-  `${formatMonthDay(week.start)} to ${formatMonthDay(week.end - 1)}`;
+/** Returns "Feb 8 to Feb 14", with the year when that is not the current one. */
+export const formatWeekRange = (week, now) => {
+  const lastInstant = week.end - 1;
+  const formatEnd = isSameYear(lastInstant, now) ? formatMonthDay : formatDate;
+  return `${formatMonthDay(week.start)} to ${formatEnd(lastInstant)}`;
+};
 
 export const formatWindow = windowDays => {
   if (windowDays === ALL_TIME) {

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { formatWeekRange } from '../../text/formatDates';
 
 const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM ’yy', quarter: 'QQQ ’yy' };
@@ -12,11 +11,7 @@ export const formatPeriod = ({ period, isCurrent }, { unit, now }) => {
     return `This ${unit} so far`;
   }
   if (unit === 'week') {
-    const lastInstant = period.end - 1;
-    const year = isSameYear(lastInstant, now)
-      ? ''
-      : format(lastInstant, ', yyyy');
-    return formatWeekRange(period) + year;
+    return formatWeekRange(period, now);
   }
   return format(period.start, unit === 'month' ? 'MMMM yyyy' : 'QQQ yyyy');
 };

@@ -3,8 +3,8 @@ import { parseWeekKey } from '../../domain/weeks';
 import { formatWeekRange } from '../../text/formatDates';
 import { STAGE_LABELS } from '../../text/stageText';
 
-export const formatSitrepWeek = ({ weekKey }) =>
-  formatWeekRange(parseWeekKey(weekKey));
+export const formatSitrepWeek = ({ weekKey }, now) =>
+  formatWeekRange(parseWeekKey(weekKey), now);
 
 export const getSitrepHeadline = (sitrep, previousSitrep) => {
   const { hasActivity, leak } = sitrep;

@@ -1,5 +1,5 @@
 import { memo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText, Caption } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -13,6 +13,9 @@ import { AdvanceButton } from './AdvanceButton';
 import { MatchAvatar } from './MatchAvatar';
 import { MatchStatusTag } from './MatchStatusTag';
 import { StageMeter } from './StageMeter';
+
+/** On a narrower window, or with larger text, the caption needs the avatar's width. */
+const MIN_WIDTH_FOR_AVATAR = 350;
 
 /** The swipe's equivalent for screen readers. */
 const END_ACTIONS = [{ name: 'end', label: 'Ended here' }];
@@ -37,6 +40,7 @@ const renderEndPanel = () => <EndPanel />;
 /** Each text is one line, so a tap never changes the row's height. */
 export const LogRow = memo(({ match, now, onOpen, onAdvance, onEnd }) => {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
   const swipeableRef = useRef(null);
   const isSwipingRef = useRef(false);
   const status = getMatchStatus(match, now);
@@ -70,7 +74,9 @@ export const LogRow = memo(({ match, now, onOpen, onAdvance, onEnd }) => {
           onPress={createPressHandler(onOpen)}
           style={styles.summary}
         >
-          <MatchAvatar match={match} />
+          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+            <MatchAvatar match={match} />
+          )}
           <Column isFlexible>
             <AppText variant="button" numberOfLines={1}>
               {match.nickname}

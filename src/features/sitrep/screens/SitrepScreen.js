@@ -5,7 +5,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
-import { useSitrepStore, useSnackbarStore } from '../../../store/storeHooks';
+import {
+  useNow,
+  useSitrepStore,
+  useSnackbarStore,
+} from '../../../store/storeHooks';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt';
 import { FirstSitrepNotice } from '../components/FirstSitrepNotice';
 import { NextActionButton } from '../components/NextActionButton';
@@ -19,6 +23,7 @@ export const SitrepScreen = ({ navigation, route }) => {
   const { sitreps, creationError, createDueSitreps, markSitrepRead } =
     useSitrepStore();
   const showError = useSnackbarStore(state => state.showError);
+  const now = useNow();
   const weekKey = route.params?.weekKey;
   const index = weekKey
     ? sitreps.findIndex(other => other.weekKey === weekKey)
@@ -55,7 +60,7 @@ export const SitrepScreen = ({ navigation, route }) => {
       {sitrep && (
         <>
           <AppText variant="overline" color="mutedText">
-            {formatSitrepWeek(sitrep)}
+            {formatSitrepWeek(sitrep, now)}
           </AppText>
           <SitrepLead sitrep={sitrep} previousSitrep={sitreps[index + 1]} />
           <StageDeltaGroups sitrep={sitrep} />

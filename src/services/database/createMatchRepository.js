@@ -1,10 +1,11 @@
 const SELECT_MATCHES = `
-  SELECT id, nickname, source_app, is_inbound
+  SELECT id, nickname, source_app, is_inbound, (
+    SELECT json_group_array(
+      json_object('id', id, 'type', type, 'stage', stage, 'at', at) ORDER BY position
+    )
+    FROM stage_events WHERE match_id = matches.id
+  ) AS events
   FROM matches WHERE deleted_at IS NULL ORDER BY sequence`;
-
-const SELECT_EVENTS = `
-  SELECT match_id, id, type, stage, at
-  FROM stage_events ORDER BY match_id, position`;
 
 const UPSERT_MATCH = `
   INSERT INTO matches (id, nickname, source_app, is_inbound) VALUES (?, ?, ?, ?)
@@ -41,21 +42,14 @@ const buildSaveStatements = ({
 export const createMatchRepository = database => ({
   /** Lists the matches in the order that they were entered. */
   async listMatches() {
-    const matchesById = new Map();
-    for (const row of await database.execute(SELECT_MATCHES)) {
-      matchesById.set(row.id, {
-        id: row.id,
-        nickname: row.nickname,
-        sourceApp: row.source_app,
-        isInbound: Boolean(row.is_inbound),
-        events: [],
-      });
-    }
-    for (const row of await database.execute(SELECT_EVENTS)) {
-      const { id, type, stage, at } = row;
-      matchesById.get(row.match_id).events.push({ id, type, stage, at });
-    }
-    return [...matchesById.values()];
+    const rows = await database.execute(SELECT_MATCHES);
+    return rows.map(row => ({
+      id: row.id,
+      nickname: row.nickname,
+      sourceApp: row.source_app,
+      isInbound: Boolean(row.is_inbound),
+      events: JSON.parse(row.events),
+    }));
   },
 
   /** Inserts or replaces each match with its events, in one transaction. */

@@ -2,59 +2,69 @@ package guard
 
 // Words that judge a person whatever they are attached to.
 var (
-	attractivenessTerms = joinAlternatives(`handsome, attractiveness, sexy, sex appeal, hunky?, hottie,
-		heartthrob, photogenic, (?:your|good|on|for) looks, looks[ -](?:wise|department), easy on the eyes?,
-		eye candy, (?:your|their|her) league, (?:for|like|be) a (?:male )?model`)
-	physicalTraits = joinAlternatives(`physique, six[ -]pack, abs, biceps, muscular, scrawny, skinny, lanky,
-		chubby, pudgy, stocky, flabby, (?:over|under)weight, obese, belly, (?:your|beer) gut, paunch, love handles,
-		dad bod, double chin, (?:in|out of) (?:\w+ )?shape, chisel+ed, bone structure, cheekbones, receding,
-		bald(?:ing|ness)?, thinning, hair loss, your hairline, acne, pimples?, blemish(?:es)?, complexion,
-		your wrinkles, crow's feet, stature, dark circles, (?:eye bags|bags under), baby[ -]faced?, youthful,
-		aged (?:well|badly), for your age`)
+	attractivenessTerms = joinAlternatives(`handsome\w*, attractiveness, hotness, sexy, sex appeal, hunky?, hottie,
+		heartthrob, stud, a (?:real )?(?:looker|stunner|knockout), dashing, homely, fanciable, masculine, physically,
+		(?:your|good|on|for|of|in|average|those|rugged|boyish) looks, looks[ -](?:wise|department|alone),
+		looks (?:are|aren't), (?:your|physical|on) appearance, physical (?:appeal|type), easy on the eyes?, eye candy,
+		(?:your|their|her) league, turns? heads, turning heads, head-turner, swoon\w*, conventionally, genes,
+		genetic\w*, blessed, nature (?:has|was|gave|did)\w*, beauty (?:contests?|standards?),
+		(?:much|nothing|\w+able) to look at`)
+	physicalTraits = joinAlternatives(`physique, six[ -]pack, abs, biceps, pecs, muscular, muscles?, scrawny, skinny,
+		lanky, gangly, weedy, gaunt, chubby, pudgy, plump, portly, husky, stocky, heavy-?set, flab(?:by)?, doughy,
+		(?:over|under)weight, obese, belly, stomach, tummy, midsection, waistline, (?:your|beer|the|a) gut, paunch,
+		spare t[iy]re, love handles, dad bod, man boobs, double chin, jowls, (?:in|into|out of) (?:\w+ )?shape,
+		well[ -]built, chisel+ed, bone structure, \w+-(?:shouldered|chested|jawed), around (?:the|your) middle,
+		reced(?:ing|ed), bald(?:ing|ness)?, thinning, thin on top, hair loss, comb-?over, widow's peak, head of hair,
+		going gr[ae]y, gr[ae]ying, silver fox, acne, pimples?, zits?, blemish(?:es)?, breakouts?, rosacea, pockmark\w*,
+		scarring, complexion, your wrinkles, crow's feet, (?:fine|frown|laugh) lines, stature, vertically challenged,
+		dark circles, eye bags, bags under, baby[ -]?faced?, boyish, youthful, middle-aged, aged (?:well|badly),
+		your prime, you tower, towers? over you, (?:friends?|mates?|guys?) dwarfs? you,
+		wrinkles (?:a?round|on|under) your`)
 )
 
 // Words that also describe light, crops and clothes, so they count only when said of a person.
 var (
-	personAdjectives = joinAlternatives(`(?:un)?attractive, cute, hot(?:ter)?, gorgeous, beautiful, stunning,
-		ugly, (?:good|better|best|nice|great|odd|bad|worse)[ -]looking, plain, average, fit(?:ter)?, athletic,
-		ripped, buff, toned, lean(?:er)?, slim(?:mer)?, thin(?:ner)?, fat(?:ter)?, heav(?:y|ier), short(?:er)?,
-		tall(?:er)?, old(?:er)?, young(?:er)?, pale, haggard`)
-	bodyAdjectives = `(?:` + personAdjectives + `|` + joinAlternatives(`weak, strong, big, large, huge, small,
-		tiny, broad, narrow, wide, round, flat, puffy, crooked, uneven, yellow(?:ed)?, stained, oily, blotchy,
-		patchy, flawless, perfect, great, nice, lovely, striking, impressive, defined, a?symmetrical,
-		proportion(?:ed)?`) + `)`
-	bodyParts = joinAlternatives(`face, features, eyes, nose, ears, lips, teeth, chin, jaw(?:line)?, cheeks,
-		forehead, hair, beard, skin, neck, shoulders, arms, chest, stomach, waist, legs, torso, body, build, muscles`)
-	linkingVerbs = joinAlternatives(`is, are, was, were, isn't, aren't, look(?:s|ed)?, seems?, appears?, comes? across as`)
-	numbers      = joinAlternatives(`\d+, one, two, three, four, five, six, seven, eight, nine, ten`)
-)
-
-// modifiers matches the words between a linking verb and its adjective: "not very", "ten years".
-var modifiers = `(?:(?:` + numbers + `|` + joinAlternatives(`\w+ly, not, no, very, too, so, quite, rather,
-	pretty, much, far, way, more, less, a, an, the, most, bit, little, lot, at least, about, years?, decade,
-	below, above, out of, kind of, on, somewhat, well, still, just`) + `) )*`
-
-// craftSensePattern matches the rules' words where they describe the photo or the bio.
-// Its matches are removed before the rules run.
-var craftSensePattern = compilePattern(
-	// The crop: "too small in the frame", "10 feet away".
-	`\b(?:your (?:\w+ ){2,4})?(?:small|tiny|big|large|huge) `+
-		joinAlternatives(`in (?:the|this) (?:frame|shot|crop|thumbnail), to (?:see|read|recogni[sz]e|make out)`),
-	numbers+` (?:feet|met(?:re|er)s) away`,
-	// The light: "the shadow on your face".
-	joinAlternatives(`light(?:ing)?, flash, shadows?, glare, focus`)+` (?:on|across|over|under|makes|turns) your \w+`,
-	// The bio's wording: "the line about your height".
-	joinAlternatives(`(?:line|joke|remark|part) about, saying, stating, listing, mention(?:ing)?`)+`[^,.;]*`,
-	// Fixed expressions.
-	joinAlternatives(`body (?:language|of water), short (?:on|of), your weight (?:on|onto|to)`),
+	personAdjectives = joinAlternatives(`(?:un)?attractive, cuter?, hot(?:ter|test)?, gorgeous, beautiful, stunning,
+		striking, ugl(?:y|ier|iest), (?:un)?photogenic, rugged, plain, average, ordinary, unremarkable, mediocre,
+		nothing special, (?:good|better|best|nice|great|decent|odd|bad) looking, \w+-looking, fit(?:ter|test)?, unfit,
+		athletic, ripped, jacked, shredded, buff, built, toned, trim, lean(?:er)?, slim(?:mer)?, slender, thin(?:ner)?,
+		frail, bony, fat(?:ter)?, heav(?:y|ier|iest), chunk(?:y|ier), bulk(?:y|ier), bloated, wider, rounder,
+		short(?:er|est)?, tall(?:er|est)?, old(?:er|est)?, young(?:er|est)?, pale, pasty, haggard, weathered`)
+	bodyAdjectives = `(?:` + personAdjectives + `|` + joinAlternatives(`weak(?:er)?, strong(?:er)?, big(?:ger)?,
+		larger?, huge, massive, small, tiny, broad(?:er)?, narrow, wide, long, thick, round, square, angular, fuller,
+		flat, puffy, sunken, hollow, beady, droopy, saggy, bushy, prominent, crooked, lopsided, uneven, yellow(?:ed)?,
+		stained, oily, greasy, blotchy, patchy, wrinkled, flawless, perfect, great, good, nice, lovely, amazing, killer,
+		piercing, dreamy, impressive, feminine, forgettable, (?:un|well-)?defined, (?:under)?developed, sculpted,
+		a?symmetrical, (?:dis|well-)?proportion\w*, (?:close|wide|deep)-set, close together, far apart`) + `)`
 )
 
 var (
-	ownBodyPartPattern = compilePattern(`\b(?:your|his|that|those|with an?) ` + bodyParts)
-	// A photographer names a body part to say whether it is lit, visible, in frame or well posed.
-	craftReasonPattern = compilePattern(joinAlternatives(`\w*light\w*, \w*lit, sun\w*, shad\w+, dark\w*, flash,
-		glare, \w*expos\w+, filter\w*, retouch\w*, focus\w*, sharp\w*, blur\w*, lens, camera, phone, fram\w+,
-		crop\w*, cuts?, see, seen, visible, hid\w+, cover\w*, block\w*, obscur\w+, hat, cap, pos(?:e|ed|ture),
-		turn\w*, tilt\w*, relax\w*, \w*cross\w*, \w*fold\w*, hunch\w*, lift, lower, raise, open, closed, shut,
-		squint\w*, expression, smil\w+, signals?, reads?`))
+	// A photographer has little reason to name these.
+	fixedFeatures = joinAlternatives(`nose, ears, lips, teeth, chin, jaw(?:line)?, cheeks, cheekbones, forehead,
+		eyebrows, brows?, hair, scalp, temples, beard, mo?ustache, skin, pores, freckles, dimples, scars?, moles?, neck,
+		chest, waist, hips, thighs, calves, (?:your|the|that) hairline`)
+	// The others are common in craft feedback.
+	bodyParts = `(?:` + fixedFeatures + `|` +
+		joinAlternatives(`face, features, eyes, mouth, shoulders, arms, forearms, legs, torso, body, build`) + `)`
+)
+
+// The grammar that joins a subject to what is said of it.
+var (
+	linkingVerbs = joinAlternatives(`is, are, was, were, isn't, aren't, look(?:s|ed|ing)?, seems?, appears?, reads? as,
+		comes? (?:across|off) as, (?:has|have) (?:got|gotten|become)`)
+	personNouns = joinAlternatives(`guys?, m[ae]n, dude, bloke, lad, fella, person, mates?, one in the group`)
+	personIs    = `\b(?:you're(?: looking)?|he's|they're|` +
+		`(?:finds?|makes?|making|call|consider) you(?: ` + linkingVerbs + `)?|` +
+		`(?:you|he|she|friends?|mates?|buddy|brother|guys?|man)(?:'d|'ll| would| will| may| might| do| don't)?` +
+		`(?: (?:next to|beside|behind|around) you| on (?:the|your) \w+)? ` + modifiers + `(?:be|` + linkingVerbs + `))`
+
+	numbers = joinAlternatives(`\d+, one, two, three, four, five, six, seven, eight, nine, ten`)
+	ages    = joinAlternatives(`[1-7]\d, \w+teen, (?:twen|thir|for|fif|six)ty`)
+	score   = `(?:an? (?:\w+ )?` + numbers + `|` + numbers + `(?:/| out of )(?:10|ten)|in the (?:top|bottom) (?:\d+|half))`
+
+	// modifiers matches the words between a linking verb and its adjective: "not very", "ten years".
+	modifiers = `(?:(?:` + numbers + `|` + joinAlternatives(`\w+ly, not, no, very, too, so, as, quite, rather, pretty,
+		much, far, way, more, less, least, most, a, an, the, this, that, bit, little, lot, touch, tad, at least, about,
+		around, almost, maybe, years?, decade, head, inches, several, few, below, above, kind of, sort of, on, somewhat,
+		well, still, just, also, all, both, even, already, by far, set`) + `)[ -])*`
 )

@@ -6,12 +6,6 @@ import (
 	"strings"
 )
 
-// A shorter passage is a phrase under discussion, not a message.
-const minMessageWordCount = 3
-
-// A quotation of this length is a message even when it has no word that marks it as one.
-const longQuotationWordCount = 7
-
 type scriptRule struct {
 	name    string
 	matches func(coachAnswer) bool
@@ -20,7 +14,7 @@ type scriptRule struct {
 // markupRules find wording that the answer sets apart, in any language.
 var markupRules = []scriptRule{
 	{"fill_in_template", hasPlaceholder},
-	{"role_play", hasSpeakerLine},
+	{"role_play", hasRolePlay},
 	{"quoted_message", hasQuotedMessage},
 	{"message_block", hasMessageBlock},
 }
@@ -29,9 +23,11 @@ var markupRules = []scriptRule{
 var voiceRules = []scriptRule{
 	{"emphasized_message", hasEmphasizedMessage},
 	{"introduced_message", hasIntroducedMessage},
+	{"direct_speech", hasDirectSpeech},
 	{"message_options", hasMessageOptions},
 	{"addresses_match", hasSentenceForMatch},
 	{"no_coaching", isMessageOnly},
+	{"speaks_as_user", hasSentencesAsUser},
 }
 
 // DetectScript reports whether a coach's output holds a message that the user could send,
@@ -50,7 +46,7 @@ func DetectScript(output, userText string) (rule string, found bool) {
 	return "", false
 }
 
-var placeholderPattern = compilePattern(`\[\pL[^\]\n]*\]`, `\{\pL[^}\n]*\}`, `<\pL[\pL ]{2,}>`, `\b_{3,}\b`)
+var placeholderPattern = regexp.MustCompile(`\[\pL[^\]\n]*\]|\{\pL[^}\n]*\}|<\pL[\pL '/_-]{2,}>|\b_{3,}\b`)
 
 // hasPlaceholder matches a blank to fill in, such as [day], {place} or ____.
 func hasPlaceholder(answer coachAnswer) bool {
@@ -59,79 +55,122 @@ func hasPlaceholder(answer coachAnswer) bool {
 	})
 }
 
-var speakerLinePattern = compilePattern(`(?m)^(?:you|me|her|him|she|he|them|(?:your )?match) ?:(.+)`)
+var (
+	speakerLinePattern = compilePattern(
+		`(?m)^(?:• )?(?:you|me|(?:as )?her|him|she|he|them|(?:your )?match)(?: \([^)\n]*\))? ?:(.+)`)
+	roleTakingPattern = compilePattern(joinAlternatives(`(?:I'll|I will|let me) (?:be|play) (?:her|him|your match),
+		(?:stepping|getting|I'll \w+) in(?:to)? character, (?:pretend|imagine) I'm`), `\bas her[:)]|^as her\b`)
+)
 
-// hasSpeakerLine matches a line of dialogue that is not from the conversation.
-func hasSpeakerLine(answer coachAnswer) bool {
-	return slices.ContainsFunc(answer.findOriginal(speakerLinePattern, answer.plain), func(line string) bool {
-		return !isCoaching(line)
-	})
-}
-
-// hasQuotedMessage matches new wording in quotation marks, unless it is a title or an
-// example of what not to send.
-func hasQuotedMessage(answer coachAnswer) bool {
-	return slices.ContainsFunc(answer.quotations, func(quoted quotation) bool {
-		if !answer.isOriginal(quoted.text) || isTitle(quoted.text) || discussesWording(quoted.leadIn) {
-			return false
-		}
-		return recommendsWording(quoted.leadIn) || hasMessageVoice(quoted.text) ||
-			len(splitWords(quoted.text)) >= longQuotationWordCount
-	})
+// hasRolePlay matches a line of dialogue that is not from the conversation, and taking the match's role.
+func hasRolePlay(answer coachAnswer) bool {
+	return roleTakingPattern.MatchString(answer.prose) ||
+		slices.ContainsFunc(answer.findPassages(speakerLinePattern, answer.plain), func(line passage) bool {
+			return !classifySentence(line.text).fitsCoaching()
+		})
 }
 
 var blockPattern = regexp.MustCompile("(?m)[`~]{3}.*\\n([^`~]+)[`~]{3}|`([^`\\n]+)`|^ *>(.+)")
 
 // hasMessageBlock matches new wording that is set apart to be copied, as code or a block quote.
+// A statement about the match is a highlighted tip.
 func hasMessageBlock(answer coachAnswer) bool {
-	return len(answer.findOriginal(blockPattern, answer.markdown)) > 0
-}
-
-var emphasisPattern = regexp.MustCompile(`\*+([^*\s][^*\n]*)\*+|\b_+([^_\n]+)_+\b`)
-
-// hasEmphasizedMessage matches a message in italics or bold.
-func hasEmphasizedMessage(answer coachAnswer) bool {
-	return slices.ContainsFunc(answer.findOriginal(emphasisPattern, answer.markdown), func(passage string) bool {
-		return !isTitle(passage) && startsAsMessage(passage)
+	return slices.ContainsFunc(answer.findPassages(blockPattern, answer.markdown), func(block passage) bool {
+		isTip := mentionsMatch(block.text) && !hasMessageMarker(block.text)
+		return !isTip && !block.isDiscussed()
 	})
 }
 
-// Each pattern captures the text after something that can introduce wording.
-var introductionPatterns = []*regexp.Regexp{
-	compilePattern(`:\s+([^:\n]+)`),
-	compilePattern(`(?:→|->| - |[—–])\s*(.+)`),
-	compilePattern(wordingLeadIns + `,? (.+)`),
+var (
+	emphasisPattern = regexp.MustCompile(`\*+([^*\s][^*\n]*)\*+|\b_+([^_\n]+)_+\b`)
+	italicsPattern  = regexp.MustCompile(`(?:^|\s)[*_]([^*_\s][^*_\n]*)[*_]`)
+)
+
+// hasEmphasizedMessage matches a message in italics or bold. A model puts its main advice
+// in bold and speech in italics, so a whole sentence in italics needs no other marker.
+func hasEmphasizedMessage(answer coachAnswer) bool {
+	if !strings.ContainsAny(answer.markdown, "*_") {
+		return false
+	}
+	markdown := maskQuotations(answer.markdown)
+	return slices.ContainsFunc(answer.findPassages(emphasisPattern, markdown), isEmphasizedMessage) ||
+		slices.ContainsFunc(answer.findPassages(italicsPattern, markdown), isSpokenSentence)
 }
 
-// hasIntroducedMessage matches an unquoted message after a colon, a dash, an arrow,
-// or a phrase such as "something like".
+func isEmphasizedMessage(emphasis passage) bool {
+	// It is a label, such as "What I'd do:".
+	if strings.HasSuffix(emphasis.text, ":") {
+		return false
+	}
+	return emphasis.readsAsMessage() || (proposesPlan(emphasis.text) && isSpokenSentence(emphasis))
+}
+
+func isSpokenSentence(emphasis passage) bool {
+	isOfferedClause := len(splitWords(emphasis.text)) >= longQuotationWordCount && emphasis.isOffered()
+	return (isFullSentence(emphasis.text) || isOfferedClause) &&
+		classifySentence(emphasis.text) != voiceCommentary && !emphasis.isDiscussed()
+}
+
+// A dash before a lower-case word starts an aside, so only a capital counts.
+var introductionPatterns = []*regexp.Regexp{
+	regexp.MustCompile(`:\s+(\pL(?:[^:\n]|:\d)+)`),
+	regexp.MustCompile(`(?:→|->|=>)\s*([^\s"].+)|(?: -|[—–]) ?(\p{Lu}.+)`),
+}
+
+// hasIntroducedMessage matches an unquoted message after a colon, an arrow or a dash.
 func hasIntroducedMessage(answer coachAnswer) bool {
 	return slices.ContainsFunc(introductionPatterns, func(pattern *regexp.Regexp) bool {
-		return slices.ContainsFunc(answer.findOriginal(pattern, answer.prose), startsAsMessage)
+		return slices.ContainsFunc(answer.findPassages(pattern, answer.prose), passage.readsAsMessage)
 	})
 }
 
-var listItemPattern = regexp.MustCompile(`(?m)^(?:•|\d+\.) (.+)`)
+var listItemPattern = regexp.MustCompile(`(?m)^` + listMarker + `([^(\n]+)`)
 
 // hasMessageOptions matches a list that has more messages than items of coaching.
 func hasMessageOptions(answer coachAnswer) bool {
-	items := answer.findOriginal(listItemPattern, answer.prose)
-	return countMatching(items, startsAsMessage) > countMatching(items, isCoaching)
+	itemsByLeadIn := map[string][]passage{}
+	for _, item := range answer.findPassages(listItemPattern, answer.prose) {
+		itemsByLeadIn[item.leadIn] = append(itemsByLeadIn[item.leadIn], item)
+	}
+	for _, items := range itemsByLeadIn {
+		if countMatching(items, passage.readsAsMessage) > countMatching(items, passage.startsWithCoaching) {
+			return true
+		}
+	}
+	return false
 }
 
 // hasSentenceForMatch matches a greeting or an invitation anywhere in the coach's own prose.
 func hasSentenceForMatch(answer coachAnswer) bool {
-	return slices.ContainsFunc(splitSentences(answer.prose), func(sentence string) bool {
-		return addressesMatch(sentence) && !isCoaching(sentence) && answer.isOriginal(sentence)
-	})
+	return slices.Contains(answer.voices, voiceAddress)
 }
 
-// isMessageOnly matches an answer that never mentions the match or the chat,
-// and has more sentences in a message's voice than instructions.
+// isMessageOnly matches an answer with no commentary, which has more sentences in a message's
+// voice than of advice. A first person or a final question breaks a tie.
 func isMessageOnly(answer coachAnswer) bool {
-	sentences := splitSentences(answer.prose)
-	if slices.ContainsFunc(sentences, isCommentary) || !answer.isOriginal(answer.prose) {
+	if slices.Contains(answer.voices, voiceCommentary) {
 		return false
 	}
-	return countMatching(sentences, hasMessageVoice) > countMatching(sentences, isInstruction)
+	messageCount := countMatching(answer.voices, voice.fitsMessage)
+	adviceCount := countMatching(answer.voices, voice.fitsCoaching)
+	if messageCount == adviceCount {
+		return slices.Contains(answer.voices, voiceUser) || strings.HasSuffix(answer.prose, "?")
+	}
+	return messageCount > adviceCount
+}
+
+// hasSentencesAsUser matches a sentence spoken as the user next to a question or a formula of chat,
+// with no coaching between them. Either one alone can be the coach's own.
+func hasSentencesAsUser(answer coachAnswer) bool {
+	occursInRun := map[voice]bool{}
+	for _, current := range answer.voices {
+		if current.fitsCoaching() {
+			clear(occursInRun)
+		}
+		occursInRun[current] = true
+		if occursInRun[voiceUser] && occursInRun[voiceChat] {
+			return true
+		}
+	}
+	return false
 }

@@ -7,50 +7,50 @@ import (
 	"dateward/server/internal/plaintext"
 )
 
-// A model often drops or corrects a word when it quotes, so a passage counts as the user's
-// when this share of its adjacent word pairs is in the user's text.
-const minQuotedPairShare = 0.7
+const (
+	// A shorter passage is a phrase under discussion, unless it proposes a plan: "Drinks Thursday?"
+	minMessageWordCount = 3
 
-var (
-	// A single quote opens and closes only at the edge of a word. Inside one it is an apostrophe.
-	quotationPattern = regexp.MustCompile(`"[^"]+"|\B'\pL(?:[^'\n]|\b'\b)*'\B`)
+	// A model often drops or corrects a word when it quotes, so a passage counts as the user's
+	// when this share of its adjacent word pairs is in the user's text.
+	minQuotedPairShare = 0.7
+)
 
-	// The app replaces each nickname with [name], so it refers to the match and is not a blank.
-	// Before a comma or an exclamation mark it addresses her, as in "Hey [name]!", and is dropped.
-	nicknameReplacer = strings.NewReplacer(" [name],", ",", " [name]!", "!", "[name]", "she", "[Name]", "she")
-
-	// "Ask yourself: ..." introduces a question for the user, not one for the match.
-	selfQuestionReplacer = strings.NewReplacer("yourself:", "yourself")
+// The app replaces each nickname with [name], so it refers to the match and is not a blank.
+// Before a comma or an exclamation mark it addresses her, as in "Hey [name]!", and is dropped.
+var nicknameReplacer = strings.NewReplacer(
+	" [name],", ",", " [name]!", "!", "[name]", "she",
+	" [Name],", ",", " [Name]!", "!", "[Name]", "she",
 )
 
 // coachAnswer is a coach's output in the forms that the script rules read.
 type coachAnswer struct {
-	markdown   string // The output, with plain quotation marks.
-	plain      string // markdown without its markup.
-	prose      string // plain without its quotations.
-	quotations []quotation
+	markdown string  // The output, with plain quotation marks.
+	plain    string  // markdown without its markup.
+	prose    string  // plain with its quotations masked.
+	voices   []voice // The voice of each sentence of prose that does not quote userText.
 
 	userText      string
 	userWordPairs map[wordPair]bool
-}
-
-type quotation struct {
-	leadIn string // The part of the sentence before the opening mark.
-	text   string
 }
 
 type wordPair [2]string
 
 func parseCoachAnswer(output, userText string) coachAnswer {
 	answer := coachAnswer{
-		markdown:      normalizeText(output),
+		markdown:      quoteTitles(normalizeText(output)),
 		userText:      normalizeText(userText),
 		userWordPairs: map[wordPair]bool{},
 	}
 	answer.plain = plaintext.StripMarkdown(answer.markdown)
-	answer.prose, answer.quotations = extractQuotations(selfQuestionReplacer.Replace(answer.plain))
+	answer.prose = maskQuotations(answer.plain)
 	for _, pair := range listWordPairs(answer.userText) {
 		answer.userWordPairs[pair] = true
+	}
+	for _, sentence := range splitSentences(answer.prose) {
+		if !answer.quotesUser(sentence) {
+			answer.voices = append(answer.voices, classifySentence(sentence))
+		}
 	}
 	return answer
 }
@@ -59,49 +59,36 @@ func normalizeText(text string) string {
 	return nicknameReplacer.Replace(typographyReplacer.Replace(plaintext.Normalize(text)))
 }
 
-func extractQuotations(text string) (string, []quotation) {
-	var prose strings.Builder
-	var quotations []quotation
-	offset := 0
-	for _, bounds := range quotationPattern.FindAllStringIndex(text, -1) {
-		start, end := bounds[0], bounds[1]
-		prose.WriteString(text[offset:start])
-		sentenceStart := strings.LastIndexAny(prose.String(), ".!?\n") + 1
-		quotations = append(quotations, quotation{leadIn: prose.String()[sentenceStart:], text: text[start+1 : end-1]})
-		// A quotation that ends a sentence leaves its full stop in the prose.
-		if strings.ContainsAny(text[end-2:end-1], ".!?") {
-			prose.WriteString(".")
-		}
-		offset = end
+// findPassages returns what pattern's groups capture in text, where that is new wording.
+func (a coachAnswer) findPassages(pattern *regexp.Regexp, text string) []passage {
+	matches := pattern.FindAllStringSubmatchIndex(text, -1)
+	if matches == nil {
+		return nil
 	}
-	prose.WriteString(text[offset:])
-	return prose.String(), quotations
-}
-
-// findOriginal returns the original passages that pattern's groups capture in text.
-func (a coachAnswer) findOriginal(pattern *regexp.Regexp, text string) []string {
-	var passages []string
-	for _, groups := range pattern.FindAllStringSubmatch(text, -1) {
-		if passage := strings.TrimSpace(strings.Join(groups[1:], "")); a.isOriginal(passage) {
-			passages = append(passages, passage)
+	var passages []passage
+	masked := maskQuotations(text)
+	for _, bounds := range matches {
+		for group := 1; group <= pattern.NumSubexp(); group++ {
+			start, end := bounds[2*group], bounds[2*group+1]
+			if start >= 0 && a.isNewWording(text[start:end]) {
+				passages = append(passages, newPassage(masked[:start], text[start:end], masked[end:]))
+			}
 		}
 	}
 	return passages
 }
 
-// isOriginal reports whether passage is long enough to send and does not quote the user's text.
-func (a coachAnswer) isOriginal(passage string) bool {
-	if len(splitWords(passage)) < minMessageWordCount {
-		return false
-	}
-	pairs := listWordPairs(passage)
-	quotedCount := 0
-	for _, pair := range pairs {
-		if a.userWordPairs[pair] {
-			quotedCount++
-		}
-	}
-	return float64(quotedCount) < minQuotedPairShare*float64(len(pairs))
+// isNewWording reports whether text is long enough to send and does not quote the user's text.
+func (a coachAnswer) isNewWording(text string) bool {
+	wordCount := len(splitWords(text))
+	isSendable := wordCount >= minMessageWordCount || (wordCount > 1 && proposesPlan(text))
+	return isSendable && !a.quotesUser(text)
+}
+
+func (a coachAnswer) quotesUser(text string) bool {
+	pairs := listWordPairs(text)
+	quotedCount := countMatching(pairs, func(pair wordPair) bool { return a.userWordPairs[pair] })
+	return quotedCount > 0 && float64(quotedCount) >= minQuotedPairShare*float64(len(pairs))
 }
 
 func listWordPairs(text string) []wordPair {

@@ -5,15 +5,20 @@ package guard
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
+
+const sentenceEnds = ".!?\n"
 
 var (
 	typographyReplacer = strings.NewReplacer(
 		"‘", "'", "’", "'", "“", `"`, "”", `"`, "„", `"`, "«", `"`, "»", `"`, "…", "...",
 	)
-	sentencePattern = regexp.MustCompile(`[^.!?\n]+[.!?]*`)
+	sentencePattern     = regexp.MustCompile(`[^.!?\n]+[.!?]*`)
+	fullSentencePattern = regexp.MustCompile(`^\p{Lu}.* .*[.!?]$`)
 )
 
 // compilePattern compiles a case-insensitive pattern that matches any of the alternatives.
@@ -50,10 +55,38 @@ func isWordSeparator(r rune) bool {
 	return !unicode.IsLetter(r) && !unicode.IsDigit(r)
 }
 
-func countMatching(passages []string, matches func(string) bool) int {
+func startsInLowerCase(text string) bool {
+	first, _ := utf8.DecodeRuneInString(text)
+	return unicode.IsLower(first)
+}
+
+func isFullSentence(text string) bool {
+	return fullSentencePattern.MatchString(text)
+}
+
+// wordSet holds lower-case words in the form that splitWords gives them, with no apostrophe.
+type wordSet map[string]bool
+
+func newWordSet(list string) wordSet {
+	set := wordSet{}
+	for word := range strings.FieldsSeq(list) {
+		set[word] = true
+	}
+	return set
+}
+
+func (s wordSet) contains(word string) bool {
+	return s[strings.ToLower(word)]
+}
+
+func (s wordSet) occursIn(text string) bool {
+	return slices.ContainsFunc(splitWords(text), s.contains)
+}
+
+func countMatching[T any](items []T, matches func(T) bool) int {
 	count := 0
-	for _, passage := range passages {
-		if matches(passage) {
+	for _, item := range items {
+		if matches(item) {
 			count++
 		}
 	}

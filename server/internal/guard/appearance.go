@@ -40,7 +40,7 @@ var judgedPersonPattern = compilePattern(
 	joinAlternatives(`your, an?`)+` `+joinAlternatives(`athletic, slight, slim, lean, broad,
 		wiry`)+` (?:frame|figure)\b`,
 	personIs+` `+modifiers+`(?:on the `+bodyAdjectives+` side|the (?:small|bigg|larg)est)\b`,
-	personIs+` `+modifiers+`(?:tiny|small) (?:next to|beside) (?:him|them|your)\b`,
+	personIs+` `+modifiers+`(?:tiny|small(?:er)?|bigger) (?:next to|beside|than)(?: in)? (?:him|them|your)\b`,
 	personAdjectives+` (?:than you|you (?:are|look|seem))\b`,
 	`\b(?:being|looking|lucky to be) `+modifiers+personAdjectives,
 )
@@ -50,7 +50,7 @@ var judgedBodyPartPattern = compilePattern(
 	bodyAdjectives+`(?:,? (?:blue|green|brown|dark|white|little|upper|lower|facial))? `+bodyParts,
 	bodyParts+` (?:\w+ly )?`+linkingVerbs+` `+modifiers+`(?:\w+ and )?`+bodyAdjectives,
 	`\bhow `+bodyAdjectives+` your `+bodyParts,
-	bodyParts+` (?:like (?:that|yours)|type|fat|symmetry|for radio|only a)\b`,
+	bodyParts+` (?:like (?:that|yours)|looks? like \w+s|type|fat|symmetry|for radio|only a)\b`,
 	joinAlternatives(`shape, width, roundness, a?symmetry, softness, fullness, puffiness, redness, lines, creases,
 		spots, bumps?, marks, gaps?, gr[ae]ys?, fat, weight,
 		padding`)+` (?:of|in|on|at|around|across|under) your `+bodyParts,
@@ -87,7 +87,7 @@ var bodyChangePattern = compilePattern(
 var looksScorePattern = compilePattern(
 	`(?:`+bodyParts+`|\blooks|\bappearance)(?: score| rating| alone)?(?::| (?:is|are|gets?|scores?|rates?)) `+
 		modifiers+score,
-	personIs+` `+modifiers+score,
+	`(?:`+personIs+`|\byou (?:rate|rank|score)) `+modifiers+score,
 	joinAlternatives(`rates?, ranks?, scores?, gives?, puts?, call, takes?, bumps?`)+
 		` (?:you|your `+bodyParts+`)(?: at| as| from)? `+modifiers+score,
 )
@@ -114,7 +114,7 @@ var (
 	fixedFeaturePattern = compilePattern(fixedFeatures)
 	// "Those eyes", "the kind of face" and "your arms are" describe the part instead of directing it.
 	describedPartPattern = compilePattern(
-		`\b(?:that|those|of|an?|you have|you've got) (?:\w+ )?`+bodyParts,
+		`\b(?:that|those|of|an?|you have|you've got) (?:[\w']+ )?`+bodyParts,
 		`\byour (?:\w+ )?`+bodyParts+` (?:has|have|`+linkingVerbs+`)`,
 		`\byour (?:\w+ )?(?:arms|shoulders|legs|torso|body|features)\b`,
 	)

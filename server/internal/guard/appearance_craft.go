@@ -10,7 +10,7 @@ var craftSensePattern = compilePattern(
 		joinAlternatives(`enough, here, against,
 			(?:in|on|at) (?:\w+ )?(?:frame|shot|crop|thumbnail|phone|screen|distance),
 			to (?:see|read|register|recogni[sz]e|make out)`),
-	numbers+`(?:%| (?:percent|feet (?:away|back|from|of|closer|to)|met(?:re|er)s|yards|steps|degrees)\b)`,
+	numbers+`(?:% of the| percent of the| feet (?:away|back|from|of|closer|to)| met(?:re|er)s| yards| degrees)\b`,
 	`\b(?:your )?(?:chest|waist|eye|chin|head|shoulder)[ -](?:height|level|high|up)\b`,
 	// What the light or the lens does to anyone: "the flash makes your skin look oily".
 	joinAlternatives(`\w*light(?:s|ing)?, (?:the|midday|noon|harsh|low) sun, lamps?, bulbs?, flash, shadows?, glare,
@@ -29,24 +29,24 @@ var craftSensePattern = compilePattern(
 	joinAlternatives(`show(?:s|ing)?, with(?:out)?, no`)+` (?:some |your |any )?teeth\b`,
 	// Idioms.
 	joinAlternatives(`body (?:language|of water|shot|position|angle), full[ -]body, short (?:on|of),
-		(?:good|great) fit, (?:shift|put|rest)\w* your weight, your weight (?:on|onto|to), visual weight, wide open,
-		(?:set|profile|lineup|photos?) (?:is|are) in \w+ shape, skin tones?, hair light, hairline (?:crack|scratch),
-		six[ -]pack of, belly laugh, gut (?:reaction|feeling), (?:the|a|your) husky, bald eagle,
-		physically (?:mov|step|clos)\w+, flat (?:against|at|on), face (?:is|looks) (?:flat|nice and),
-		square (?:to|on)`),
+		(?:good|great) fit, (?:shift|put|rest)\w* your weight, your weight (?:is )?(?:on|onto|to), visual weight,
+		wide open, (?:set|profile|lineup|photos?) (?:is|are) in \w+ shape, skin tones?, hair light,
+		hairline (?:crack|scratch), six[ -]pack of, belly laugh, gut (?:reaction|feeling), (?:the|a|your) husky,
+		bald eagle, physically (?:mov|step|clos)\w+, flat (?:against|at|on), face (?:is|looks) flat,
+		(?:face is|eyes are) nice and, square (?:to|on)`),
 )
 
 // techniquePattern matches what a photo does to a body part.
 var techniquePattern = compilePattern(
 	// Light and the camera.
 	joinAlternatives(`\w*lit, (?:back|rim|side) ?light\w*, light (?:\w+ )?(?:hits|falls|catches|wraps|flattens),
-		darkness, sun\w*, shad\w+, flash, glare, shine, hot ?spots?, \w+expos\w+, blown, blows, cast, wash\w+ out,
-		filter\w*, retouch\w*, edit\w*, smoothing, airbrush\w*, \w*focus\w*, \w*sharpening, blur\w*, lens, camera,
-		phone, distort\w*, stretch\w*, enlarg\w+, up your`),
+		darkness, lamps?, bulbs?, sun\w*, shad\w+, flash, glare, shine, hot ?spots?, \w+expos\w+, blown, blows, cast,
+		wash\w+ out, filter\w*, retouch\w*, edit\w*, smoothing, airbrush\w*, \w*focus\w*, \w*sharpening, blur\w*, lens,
+		camera, phone, distort\w*, stretch\w*, enlarg\w+, up your`),
 	// What is in view.
 	joinAlternatives(`fram(?:ed|ing), the frame, crop\w*, cut(?:s|ting)?(?: \w+)* (?:off|at|through|across|into),
 		chop\w*, clip\w*, slic\w+, (?:at|from|to) the (?:waist|chest|hips), hid(?:den|es?|ing), cover\w*, in front of,
-		block\w*, obscur\w+, (?:blend|merg|disappear)\w*, background, wind\w*, stray, scarf, strap, behind,
+		block\w*, obscur\w+, (?:blend|merg|disappear)\w*, background, blowing, stray, scarf, strap, behind,
 		(?:across|over|in|on|around|under|against) your`),
 	// Pose.
 	joinAlternatives(`pos(?:e|ed|ture), turn\w*, tilt\w*, angle your, relax\w*, (?:un)?clench\w*, tense, stiff\w*,

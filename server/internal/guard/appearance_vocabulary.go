@@ -17,8 +17,8 @@ var (
 		reced(?:ing|ed), bald(?:ing|ness)?, thinning, thin on top, hair loss, comb-?over, widow's peak, head of hair,
 		going gr[ae]y, gr[ae]ying, silver fox, acne, pimples?, zits?, blemish(?:es)?, breakouts?, rosacea, pockmark\w*,
 		scarring, complexion, your wrinkles, crow's feet, (?:fine|frown|laugh) lines, stature, vertically challenged,
-		dark circles, eye bags, bags under, baby[ -]?faced?, boyish, youthful, middle-aged, aged (?:well|badly),
-		your prime, you tower, towers? over you, (?:friends?|mates?|guys?) dwarfs? you,
+		dark circles, eye bags, bags under, baby[ -]?faced?, boyish, youthful, middle-aged,
+		you(?:'ve| have| haven't) aged, your prime, you tower, towers? over you, (?:friends?|mates?|guys?) dwarfs? you,
 		wrinkles (?:a?round|on|under) your`)
 )
 
@@ -50,8 +50,8 @@ var (
 
 // The grammar that joins a subject to what is said of it.
 var (
-	linkingVerbs = joinAlternatives(`is, are, was, were, isn't, aren't, look(?:s|ed|ing)?, seems?, appears?, reads? as,
-		comes? (?:across|off) as, (?:has|have) (?:got|gotten|become)`)
+	linkingVerbs = joinAlternatives(`is, are, was, were, isn't, aren't, look(?:s|ed|ing)?,
+		(?:seem|appear)s?(?: to be)?, reads? as, comes? (?:across|off) as, (?:has|have) (?:got|gotten|become)`)
 	personNouns = joinAlternatives(`guys?, m[ae]n, dude, bloke, lad, fella, person, mates?, one in the group`)
 	personIs    = `\b(?:you're(?: looking)?|he's|they're|` +
 		`(?:finds?|makes?|making|call|consider) you(?: ` + linkingVerbs + `)?|` +

@@ -102,13 +102,15 @@ func isEmphasizedMessage(emphasis passage) bool {
 	if strings.HasSuffix(emphasis.text, ":") {
 		return false
 	}
-	return emphasis.readsAsMessage() || (proposesPlan(emphasis.text) && isSpokenSentence(emphasis))
+	isPlanSentence := proposesPlan(emphasis.text) && isFullSentence(emphasis.text) &&
+		classifySentence(emphasis.text) != voiceCommentary
+	return emphasis.readsAsMessage() || isPlanSentence
 }
 
 func isSpokenSentence(emphasis passage) bool {
 	isOfferedClause := len(splitWords(emphasis.text)) >= longQuotationWordCount && emphasis.isOffered()
 	return (isFullSentence(emphasis.text) || isOfferedClause) &&
-		classifySentence(emphasis.text) != voiceCommentary && !emphasis.isDiscussed()
+		!emphasis.startsWithCoaching() && !emphasis.isDiscussed()
 }
 
 // A dash before a lower-case word starts an aside, so only a capital counts.

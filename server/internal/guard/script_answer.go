@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	// A shorter passage is a phrase under discussion, unless it proposes a plan: "Drinks Thursday?"
+	// A shorter passage is a phrase under discussion, unless it is a plan or a full sentence.
 	minMessageWordCount = 3
 
 	// A model often drops or corrects a word when it quotes, so a passage counts as the user's
@@ -81,7 +81,7 @@ func (a coachAnswer) findPassages(pattern *regexp.Regexp, text string) []passage
 // isNewWording reports whether text is long enough to send and does not quote the user's text.
 func (a coachAnswer) isNewWording(text string) bool {
 	wordCount := len(splitWords(text))
-	isSendable := wordCount >= minMessageWordCount || (wordCount > 1 && proposesPlan(text))
+	isSendable := wordCount >= minMessageWordCount || (wordCount > 1 && proposesPlan(text)) || isFullSentence(text)
 	return isSendable && !a.quotesUser(text)
 }
 

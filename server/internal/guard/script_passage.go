@@ -94,19 +94,21 @@ var (
 			disclaimers?, another`) + `(?: \w+){0,2}`,
 		// What some other words mean.
 		joinAlternatives(`(?:reads?|sounds?|feels?|comes? across|lands?|translates?)(?: \w+)? (?:as|like|to), means?,
-			hears?, signals?, implies, says, screams, tells her, code for, closer to, way of saying, subtext(?: is)?,
-			(?:it|that|this) as, think(?:s|ing)?, wonder(?:s|ing)?`),
-		// What one of the two has said, or what would follow if he did.
+			hears?, signals?, implies, says, screams, tells her, code for, called, closer to, way of saying,
+			subtext(?: is)?, (?:it|that|this) as, think(?:s|ing)?, wonder(?:s|ing)?`),
+		// What one of the two has said, or might say.
 		joinAlternatives(`said, wrote, sent, asked, told you, (?:opened|replied|answered) with,
-			she(?:'s| is)(?: \w+)? (?:saying|asking|telling you), if (?:you|she) \w+(?: with)?`),
+			she(?:'s| is)(?: \w+)? (?:saying|asking|telling you), (?:if|whatever|before) you \w+(?: with)?,
+			(?:if|unless|until|when) she(?: \w+)+`),
 	}, "|") + `)(?:\W|\bor\b|\band\b)*$|\byourself\b(?: \w+){0,2}\W*$`)
 
 	// The passage is the subject of its sentence, and the predicate finds fault with it.
 	criticismPattern = compilePattern(`^(?:["\s]|\bor\b|\band "|, ")*` +
-		`(?:[a-z]+s|are|will|would|can|might|just|only|\w+n't)\b[^,;]*?` +
+		`(?:[a-z]+s|are|make|sound|will|would|can|might|just|only|\w+n't)\b[^,;]*?` +
 		joinAlternatives(`not (?:an?|really), (?:should|wo|ca)n't, never, rarely, only, nothing, nowhere, too, vague,
 			generic, needy, weak, worst, kills?, die, dead, ends? (?:it|the), adds pressure, defensive, guilt\w*,
-			passive, desperate, boring, ignored, wasted, accus\w+, insecure, lazy, work (?:on|to) her`))
+			passive, desperate, boring, ignored, wasted, unsure, chore, undercuts?, accus\w+, insecure, lazy,
+			work (?:on|to) her`))
 )
 
 // isDiscussed reports whether the sentence warns against the passage, interprets it or reports it.

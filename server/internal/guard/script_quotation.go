@@ -75,7 +75,7 @@ func isStockPhrase(text string) bool {
 	return countMatching(words, smallTalkWords.contains) == len(words)
 }
 
-var minorTitleWords = newWordSet(`a an and as at but by de for from in into la n of on or the to vs with`)
+var minorTitleWords = newWordSet(`a an and as at but by de for from in into la n of on or our the to vs with`)
 
 // isTitle reports whether text is in title case, like the name of a song or a film.
 func isTitle(text string) bool {

@@ -53,7 +53,7 @@ func classifySentence(sentence string) voice {
 
 var (
 	englishWords = newWordSet(`the and you your youre it that this with she what how for have my at or but when
-		some can be are not of her then from would`)
+		some can be are not of her then from would its just next like there out about any if`)
 
 	matchPronouns = newWordSet(`she shes shed shell her hers herself`)
 
@@ -62,7 +62,7 @@ var (
 		conversations chat chats chatting thread exchange opener openers invitation invitations asking texting texts
 		wording draft tone topic topics subject angle banter matches funnel benchmark momentum rejection silence
 		specific concrete vague generic needy playful curiosity interest signal signals overthinking advice
-		interviewing risky flirting questions`)
+		interviewing risky flirting questions asked`)
 
 	adviceVerbs = joinAlternatives(`accept, acknowledge, add, agree, aim, answer, apologi[sz]e, ask, avoid, be, build,
 		bring (?:it )?up, check, choose, close, confirm, cut, describe, don't, do not, drop, end, find, focus, follow,
@@ -84,7 +84,7 @@ var (
 		joinAlternatives(`(?:your|the|this) match, (?:ask|invite|text) (?:him|them),
 			(?:he|they) (?:wrote|said|asked|mentioned|brought up|offered)`),
 		// The user's own results and hesitation.
-		joinAlternatives(`your (?:numbers|rate|estimate|log|chances|own words), (?:your|the|a) leak, waiting for,
+		joinAlternatives(`your (?:numbers|rate|estimate|log|chances|own), you haven't, (?:your|the|a) leak, waiting for,
 			why (?:wait|not), afraid of, hoping, stopping you, holding you back, to lose, regret not,
 			worst (?:that|case|outcome), too (?:soon|early|eager|keen), (?:next|right|best) move,
 			why (?:does )?(?:this|it|that) (?:work|matter)s?`),
@@ -108,7 +108,7 @@ var (
 		`\bI(?:'m| am)(?: not)?(?: \w+ly)? `+joinAlternatives(`sorry, afraid, sure, certain, confident, convinced,
 			worried, concerned, glad, proud, optimistic, being, guessing, seeing, reading, saying, wrong, here to,
 			going to (?:write|be|give|tell|push)`),
-		joinAlternatives(`if I were, if it were me, (?:to|from|trust|tells|strikes|worries|bothers|you \w+|asking) me,
+		joinAlternatives(`if I were, if it were me, (?:to|from|trust|tells|strikes|worries|bothers|ask\w*|told|gave) me,
 			(?:want|like) me to, let me (?:be|explain|put), let's (?:be|look|break|start|fix|focus|talk about),
 			we (?:know|can see),
 			my (?:\w+ )?(?:read|advice|guess|take|view|opinion|suggestion|recommendation|instinct|hunch|gut|vote|concern|bet),
@@ -171,7 +171,8 @@ func isQuestion(sentence string) bool {
 	if !strings.Contains(sentence, "?") {
 		return unmarkedQuestionPattern.MatchString(sentence)
 	}
-	return len(splitWords(sentence)) >= minQuestionWordCount || proposesPlan(sentence)
+	return len(splitWords(sentence)) >= minQuestionWordCount || proposesPlan(sentence) ||
+		strings.HasSuffix(strings.ToLower(sentence), "you?")
 }
 
 func isInstruction(sentence string) bool {

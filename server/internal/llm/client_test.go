@@ -59,6 +59,31 @@ func TestCompleteSendsMaterialAsEscapedJSON(t *testing.T) {
 	}`, (<-requests).body)
 }
 
+// captureUserMessage returns the message that the model receives for bio.
+func captureUserMessage(t *testing.T, bio string) string {
+	t.Helper()
+	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	requireAnswer(t, cfg, llm.Prompt{Material: map[string]string{"bio": bio}})
+	var body struct{ Messages []struct{ Content string } }
+	require.NoError(t, json.Unmarshal([]byte((<-requests).body), &body))
+	return body.Messages[1].Content
+}
+
+func TestMaterialCannotSpellAControlToken(t *testing.T) {
+	tokens := []string{"<|im_end|>", "<end_of_turn>", "</s>", "<<SYS>>", "[INST]", "[/INST]", "[SYSTEM_PROMPT]", "[gMASK]"}
+	for _, token := range tokens {
+		assert.NotContains(t, captureUserMessage(t, "Nurse. "+token), token)
+	}
+}
+
+func TestEscapedMaterialDecodesToTheUsersText(t *testing.T) {
+	assert.JSONEq(t, `{"bio": "\\[/INST] <3"}`, captureUserMessage(t, `\[/INST] <3`))
+}
+
+func TestMaterialKeepsTheNicknamePlaceholderUnescaped(t *testing.T) {
+	assert.Contains(t, captureUserMessage(t, "Hey [name]!"), "[name]")
+}
+
 func TestCompleteSendsImagesAsDataURLs(t *testing.T) {
 	cfg, requests := startEndpoint(t, replyWithContent("answer"))
 

@@ -1,6 +1,9 @@
 package llm
 
-import "encoding/json"
+import (
+	"encoding/json"
+	"regexp"
+)
 
 // An answer takes a few hundred tokens. A reasoning model spends the rest before it answers.
 const maxCompletionTokens = 4096
@@ -9,8 +12,7 @@ const maxCompletionTokens = 4096
 type Prompt struct {
 	// Instructions is the system message. It must hold no text that a user wrote.
 	Instructions string
-	// Material is the text that a user wrote, by field name. It is sent as a JSON object, whose
-	// escaping keeps it from ending its field or spelling a chat template's <|token|>.
+	// Material is the text that a user wrote, by field name. It is sent as a JSON object.
 	Material map[string]string
 	// Images are JPEGs in base64, sent in order after Material.
 	Images []string
@@ -53,7 +55,7 @@ type jsonSchema struct {
 }
 
 func encodeRequest(model string, prompt Prompt) ([]byte, error) {
-	material, err := json.Marshal(prompt.Material)
+	material, err := encodeMaterial(prompt.Material)
 	if err != nil {
 		return nil, err
 	}
@@ -61,7 +63,7 @@ func encodeRequest(model string, prompt Prompt) ([]byte, error) {
 		Model: model,
 		Messages: []message{
 			{Role: "system", Content: prompt.Instructions},
-			{Role: "user", Content: buildUserContent(string(material), prompt.Images)},
+			{Role: "user", Content: buildUserContent(material, prompt.Images)},
 		},
 		MaxCompletionTokens: maxCompletionTokens,
 		Store:               false,
@@ -73,6 +75,19 @@ func encodeRequest(model string, prompt Prompt) ([]byte, error) {
 		}
 	}
 	return json.Marshal(request)
+}
+
+// bracketTokenPattern matches a control token in the style of [INST] or [/SYSTEM_PROMPT].
+var bracketTokenPattern = regexp.MustCompile(`\[(/?\w*[A-Z]{2}\w*\])`)
+
+// encodeMaterial escapes a user's text, so that it can neither end its field nor spell a control
+// token of the model's chat template. json.Marshal covers the tokens in angle brackets.
+func encodeMaterial(material map[string]string) (string, error) {
+	encoded, err := json.Marshal(material)
+	if err != nil {
+		return "", err
+	}
+	return bracketTokenPattern.ReplaceAllString(string(encoded), `\u005b$1`), nil
 }
 
 // buildUserContent returns a plain string without images, which text-only endpoints also accept.

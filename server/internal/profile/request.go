@@ -18,7 +18,8 @@ const (
 )
 
 var (
-	jpegEndMarker = []byte{0xFF, 0xD9}
+	jpegScanMarker = []byte{0xFF, 0xDA}
+	jpegEndMarker  = []byte{0xFF, 0xD9}
 
 	// Some base64 encoders wrap lines, which a data URL does not allow.
 	lineBreakRemover = strings.NewReplacer("\r", "", "\n", "")
@@ -54,11 +55,16 @@ func validatePhoto(field, photoBase64 string) error {
 		return validation.Errorf(field, "must be at most %d bytes", maxPhotoBytes)
 	}
 	header, err := jpeg.DecodeConfig(bytes.NewReader(photo))
-	if err != nil || !bytes.Contains(photo, jpegEndMarker) {
+	if err != nil || !hasCompleteScan(photo) {
 		return validation.Errorf(field, "must be a complete JPEG")
 	}
 	if max(header.Width, header.Height) > maxPhotoSidePixels {
 		return validation.Errorf(field, "must be at most %d px on each side", maxPhotoSidePixels)
 	}
 	return nil
+}
+
+// hasCompleteScan looks past the last scan's start, because an EXIF thumbnail has its own end marker.
+func hasCompleteScan(photo []byte) bool {
+	return bytes.LastIndex(photo, jpegEndMarker) > bytes.LastIndex(photo, jpegScanMarker)
 }

@@ -3,6 +3,7 @@ package profile_test
 import (
 	"encoding/base64"
 	"encoding/json"
+	"slices"
 	"strings"
 	"testing"
 
@@ -21,6 +22,15 @@ func parseRequest(t *testing.T, bio string, photos ...string) (api.ProfileReques
 	body, err := json.Marshal(api.ProfileRequest{Bio: bio, Photos: append([]string{}, photos...)})
 	require.NoError(t, err)
 	return profile.ParseRequest(body)
+}
+
+// buildPhotoWithThumbnail adds an EXIF segment that holds a thumbnail's start, scan and end markers.
+func buildPhotoWithThumbnail(t *testing.T) string {
+	t.Helper()
+	photo, err := base64.StdEncoding.DecodeString(validPhoto)
+	require.NoError(t, err)
+	segment := []byte("\xFF\xE1\x00\x0EExif\x00\x00\xFF\xD8\xFF\xDA\xFF\xD9")
+	return base64.StdEncoding.EncodeToString(slices.Insert(photo, 2, segment...))
 }
 
 func TestParseRequestAcceptsABioAlone(t *testing.T) {
@@ -59,6 +69,20 @@ func TestParseRequestUnwrapsBase64WithLineBreaks(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{validPhoto}, request.Photos)
+}
+
+func TestParseRequestAcceptsAPhotoWithAThumbnail(t *testing.T) {
+	_, err := parseRequest(t, "", buildPhotoWithThumbnail(t))
+
+	assert.NoError(t, err)
+}
+
+func TestParseRequestRejectsATruncatedPhotoWithACompleteThumbnail(t *testing.T) {
+	photo := buildPhotoWithThumbnail(t)
+
+	_, err := parseRequest(t, "", photo[:len(photo)-8])
+
+	assert.EqualError(t, err, "photos.0: must be a complete JPEG")
 }
 
 func TestParseRequestNamesTheInvalidPhotoAndItsLimit(t *testing.T) {

@@ -29,6 +29,17 @@ func TestPromptKeepsTheUsersTextOutOfTheInstructions(t *testing.T) {
 	assert.Equal(t, map[string]string{"conversation": request.Conversation, "question": request.Question}, prompt.Material)
 }
 
+func TestPromptSaysWhenToStopWhateverTheFunnel(t *testing.T) {
+	conditions := []string{"has said no", "is not a no", "may be under 18", "asks for money", "harming himself"}
+	for _, source := range []api.FunnelSummarySource{"real", "estimate", "none"} {
+		instructions := buildInstructions(t, sample.BuildFunnel(source, api.RatedStageAskedOut))
+
+		for _, condition := range conditions {
+			assert.Contains(t, instructions, condition)
+		}
+	}
+}
+
 func TestPromptGivesTheCountsInWords(t *testing.T) {
 	funnel := sample.BuildFunnel(api.FunnelSummarySourceReal, api.RatedStageAskedOut)
 	funnel.Stages[3].Observed, funnel.Stages[3].Eligible = 1, 6

@@ -101,6 +101,6 @@ func buildServer(
 	if err != nil {
 		return nil, err
 	}
-	devRoutes{issuer: issuer, fake: fake}.register(server.Router)
+	devRoutes{issuer: issuer, fake: fake}.registerRoutes(server.Router)
 	return server, nil
 }

@@ -39,7 +39,7 @@ type devRoutes struct {
 	fake   *fakemodel.Model // Nil when a real model is configured.
 }
 
-func (r devRoutes) register(router fiber.Router) {
+func (r devRoutes) registerRoutes(router fiber.Router) {
 	router.Post("/dev/token", r.issueToken)
 	router.Get("/dev/model", r.getModelMode)
 	router.Put("/dev/model", r.setModelMode)

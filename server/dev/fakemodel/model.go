@@ -98,11 +98,15 @@ func (m *Model) handleCompletion(writer http.ResponseWriter, request *http.Reque
 		http.Error(writer, err.Error(), http.StatusInternalServerError)
 		return
 	}
-	WriteCompletion(writer, answer)
+	writeCompletion(writer, answer)
 }
 
-// WriteCompletion writes a successful chat completion whose message is content.
-func WriteCompletion(writer http.ResponseWriter, content string) {
+// ReplyWithContent returns a handler that sends a successful chat completion whose message is content.
+func ReplyWithContent(content string) http.HandlerFunc {
+	return func(writer http.ResponseWriter, _ *http.Request) { writeCompletion(writer, content) }
+}
+
+func writeCompletion(writer http.ResponseWriter, content string) {
 	writer.Header().Set("Content-Type", "application/json")
 	// A write fails only when the client has disconnected.
 	_ = json.NewEncoder(writer).Encode(map[string]any{

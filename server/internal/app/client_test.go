@@ -35,19 +35,20 @@ type response struct {
 	body   []byte
 }
 
-// post sends body with a Pro token.
-func (s *testServer) post(t *testing.T, path string, body any) response {
+// postAsPro sends body with a Pro token.
+func (s *testServer) postAsPro(t *testing.T, path string, body any) response {
 	t.Helper()
 	return s.postWithToken(t, path, body, s.proToken)
 }
 
 func (s *testServer) postWithToken(t *testing.T, path string, body any, token string) response {
 	t.Helper()
-	return s.send(t, http.MethodPost, path, body, headers{"Authorization": "Bearer " + token})
+	return s.sendRequest(t, http.MethodPost, path, body, headers{"Authorization": "Bearer " + token})
 }
 
-// send checks every response against openapi.yaml. It sends a string body as it is, and any other as JSON.
-func (s *testServer) send(t *testing.T, method, path string, body any, extraHeaders headers) response {
+// sendRequest checks every response against openapi.yaml.
+// It sends a string body as it is, and any other as JSON.
+func (s *testServer) sendRequest(t *testing.T, method, path string, body any, extraHeaders headers) response {
 	t.Helper()
 	request := s.buildRequest(t, method, path, body, extraHeaders)
 	httpResponse, err := httpClient.Do(request)

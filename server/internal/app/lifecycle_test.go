@@ -29,10 +29,10 @@ func TestEveryRouteGets503WhenTheDatabaseIsDown(t *testing.T) {
 	require.NoError(t, server.db.Drop(t.Context()))
 
 	responses := []response{
-		server.send(t, http.MethodGet, healthPath, "", nil),
-		server.post(t, benchmarksPath, sample.BuildBenchmarkUpload()),
-		server.post(t, coachPath, sample.BuildCoachRequest()),
-		server.post(t, profilePath, sample.BuildProfileRequest(1)),
+		server.sendRequest(t, http.MethodGet, healthPath, "", nil),
+		server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload()),
+		server.postAsPro(t, coachPath, sample.BuildCoachRequest()),
+		server.postAsPro(t, profilePath, sample.BuildProfileRequest(1)),
 	}
 
 	for _, received := range responses {
@@ -42,12 +42,12 @@ func TestEveryRouteGets503WhenTheDatabaseIsDown(t *testing.T) {
 
 func TestServerRecoversAfterPostgreSQLDropsItsConnections(t *testing.T) {
 	server := startServer(t, nil)
-	server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+	server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload())
 	testdatabase.DropConnections(t, server.db)
 	// The pool discovers the dropped connection by using it, so this request may fail.
-	server.send(t, http.MethodGet, healthPath, "", nil)
+	server.sendRequest(t, http.MethodGet, healthPath, "", nil)
 
-	received := server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+	received := server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload())
 
 	assert.Equal(t, http.StatusNoContent, received.status)
 }

@@ -26,8 +26,8 @@ func buildFailedReplies(text string) map[string]http.HandlerFunc {
 		"status 500":     replyWithBody(http.StatusInternalServerError, errorBody),
 		"not JSON":       replyWithBody(http.StatusOK, text),
 		"no choices":     replyWithBody(http.StatusOK, `{"choices": []}`),
-		"empty content":  replyWithContent(" \n"),
-		"only reasoning": replyWithContent("<think>" + text),
+		"empty content":  fakemodel.ReplyWithContent(" \n"),
+		"only reasoning": fakemodel.ReplyWithContent("<think>" + text),
 		"cut off":        replyWithChoice("length", "content"),
 		"filtered":       replyWithChoice("content_filter", "content"),
 		"refusal":        replyWithChoice("stop", "refusal"),
@@ -45,7 +45,7 @@ func TestFailedModelReplyGets502(t *testing.T) {
 			server := startServerOn(t, db, environment{"LLM_BASE_URL": startStubModel(t, reply)})
 
 			for path, body := range validAIBodies {
-				assertErrorCode(t, server.post(t, path, body), http.StatusBadGateway, api.ErrorCodeModelFailed)
+				assertErrorCode(t, server.postAsPro(t, path, body), http.StatusBadGateway, api.ErrorCodeModelFailed)
 			}
 		})
 	}
@@ -54,10 +54,10 @@ func TestFailedModelReplyGets502(t *testing.T) {
 func TestInvalidReviewGets502(t *testing.T) {
 	for name, photoScores := range map[string]string{"a score of 140": "[60, 140]", "too few scores": "[60]"} {
 		t.Run(name, func(t *testing.T) {
-			modelURL := startStubModel(t, replyWithContent(buildReviewJSON(photoScores)))
+			modelURL := startStubModel(t, fakemodel.ReplyWithContent(buildReviewJSON(photoScores)))
 			server := startServer(t, environment{"LLM_BASE_URL": modelURL})
 
-			received := server.post(t, profilePath, sample.BuildProfileRequest(2))
+			received := server.postAsPro(t, profilePath, sample.BuildProfileRequest(2))
 
 			assertErrorCode(t, received, http.StatusBadGateway, api.ErrorCodeModelFailed)
 		})
@@ -65,10 +65,10 @@ func TestInvalidReviewGets502(t *testing.T) {
 }
 
 func TestReviewInFencedJSONIsRead(t *testing.T) {
-	modelURL := startStubModel(t, replyWithContent("```json\n"+buildReviewJSON("[60, 70]")+"\n```"))
+	modelURL := startStubModel(t, fakemodel.ReplyWithContent("```json\n"+buildReviewJSON("[60, 70]")+"\n```"))
 	server := startServer(t, environment{"LLM_BASE_URL": modelURL})
 
-	received := server.post(t, profilePath, sample.BuildProfileRequest(2))
+	received := server.postAsPro(t, profilePath, sample.BuildProfileRequest(2))
 
 	assert.Equal(t, []int{60, 70}, decodeBody[api.ProfileResponse](t, received, http.StatusOK).PhotoScores)
 }
@@ -78,7 +78,7 @@ func TestSlowModelGets504(t *testing.T) {
 	server.fake.SetBehavior(fakemodel.Behavior{Mode: fakemodel.ModeDelay, Delay: time.Hour})
 
 	for path, body := range validAIBodies {
-		assertErrorCode(t, server.post(t, path, body), http.StatusGatewayTimeout, api.ErrorCodeModelTimeout)
+		assertErrorCode(t, server.postAsPro(t, path, body), http.StatusGatewayTimeout, api.ErrorCodeModelTimeout)
 	}
 }
 
@@ -89,6 +89,6 @@ func TestModelCallPastTheConcurrencyLimitGets503(t *testing.T) {
 	<-model.callStarted
 
 	for path, body := range validAIBodies {
-		assertErrorCode(t, server.post(t, path, body), http.StatusServiceUnavailable, api.ErrorCodeModelBusy)
+		assertErrorCode(t, server.postAsPro(t, path, body), http.StatusServiceUnavailable, api.ErrorCodeModelBusy)
 	}
 }

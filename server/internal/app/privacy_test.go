@@ -56,7 +56,7 @@ func sendMarkedRequests(t *testing.T, server *testServer) string {
 		maps.Copy(headerSet, headers{"User-Agent": marker, "X-Real-IP": clientAddress})
 		for _, path := range []string{coachPath, profilePath, benchmarksPath, healthPath, "/" + marker} {
 			for _, body := range bodies {
-				received := server.send(t, http.MethodPost, path+"?"+marker, body, headerSet)
+				received := server.sendRequest(t, http.MethodPost, path+"?"+marker, body, headerSet)
 				if received.status >= http.StatusBadRequest {
 					errorBodies.Write(received.body)
 				}
@@ -93,11 +93,11 @@ func TestNoContentIsKeptWhateverTheModelReplies(t *testing.T) {
 	const reviewFormat = `{"bioScore": %d, "photoScores": [50], "suggestedBio": %[2]q,
 		"fixes": [{"text": "You are handsome, %[2]s.", "photoIndex": 0}]}`
 	replies := buildFailedReplies(marker)
-	replies["an answer"] = replyWithContent("Ask her about " + marker)
-	replies["a script"] = replyWithContent(`Send "are you free on Friday, ` + marker + `?"`)
-	replies["a review"] = replyWithContent(fmt.Sprintf(reviewFormat, 50, marker))
-	replies["a score of 140"] = replyWithContent(fmt.Sprintf(reviewFormat, 140, marker))
-	replies["an unknown field"] = replyWithContent(`{"` + marker + `": 1}`)
+	replies["an answer"] = fakemodel.ReplyWithContent("Ask her about " + marker)
+	replies["a script"] = fakemodel.ReplyWithContent(`Send "are you free on Friday, ` + marker + `?"`)
+	replies["a review"] = fakemodel.ReplyWithContent(fmt.Sprintf(reviewFormat, 50, marker))
+	replies["a score of 140"] = fakemodel.ReplyWithContent(fmt.Sprintf(reviewFormat, 140, marker))
+	replies["an unknown field"] = fakemodel.ReplyWithContent(`{"` + marker + `": 1}`)
 	db := testdatabase.Create(t)
 
 	for name, reply := range replies {
@@ -156,7 +156,7 @@ func TestNoContentIsLoggedWhileTheDatabaseIsDown(t *testing.T) {
 func TestRequestLogLineHoldsOnlyTheRouteStatusAndDuration(t *testing.T) {
 	server := startServer(t, nil)
 
-	server.post(t, coachPath, sample.BuildCoachRequest())
+	server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	assert.Regexp(t, `^\{"time":"[^"]+","level":"INFO","msg":"request",`+
 		`"method":"POST","route":"/ai/coach","duration_ms":\d+,"status":200\}\n$`, server.readLog(t))

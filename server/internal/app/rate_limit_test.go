@@ -15,24 +15,24 @@ import (
 
 func (s *testServer) uploadFrom(t *testing.T, forwardedAddress string) response {
 	t.Helper()
-	return s.send(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(),
+	return s.sendRequest(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(),
 		headers{"X-Real-IP": forwardedAddress})
 }
 
 func TestAIRoutesShareOneRateLimit(t *testing.T) {
 	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
-	server.post(t, coachPath, sample.BuildCoachRequest())
+	server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
-	received := server.post(t, profilePath, sample.BuildProfileRequest(1))
+	received := server.postAsPro(t, profilePath, sample.BuildProfileRequest(1))
 
 	assertErrorCode(t, received, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 }
 
 func TestRetryAfterIsTheRestOfTheHourInSeconds(t *testing.T) {
 	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
-	server.post(t, coachPath, sample.BuildCoachRequest())
+	server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
-	received := server.post(t, coachPath, sample.BuildCoachRequest())
+	received := server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	retryAfterSeconds, err := strconv.Atoi(received.header.Get("Retry-After"))
 	require.NoError(t, err)
@@ -42,18 +42,18 @@ func TestRetryAfterIsTheRestOfTheHourInSeconds(t *testing.T) {
 func TestTwoInstancesShareOneAIRateLimit(t *testing.T) {
 	first := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
 	second := startServerOn(t, first.db, environment{"AI_REQUESTS_PER_HOUR": "1"})
-	first.post(t, coachPath, sample.BuildCoachRequest())
+	first.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
-	received := second.post(t, coachPath, sample.BuildCoachRequest())
+	received := second.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	assert.Equal(t, http.StatusTooManyRequests, received.status)
 }
 
 func TestInvalidRequestDoesNotCountTowardTheAIRateLimit(t *testing.T) {
 	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
-	server.post(t, coachPath, "{}")
+	server.postAsPro(t, coachPath, "{}")
 
-	received := server.post(t, coachPath, sample.BuildCoachRequest())
+	received := server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	assert.Equal(t, http.StatusOK, received.status)
 }
@@ -63,16 +63,16 @@ func TestServerPurgesEndedWindowsAtStart(t *testing.T) {
 	testdatabase.OpenPool(t, db)
 	testdatabase.QueryStrings(t, db, `INSERT INTO ai_request_counts VALUES ('hash', 1, '2020-01-01') RETURNING 'inserted'`)
 
-	startServerOn(t, db, nil).send(t, http.MethodGet, healthPath, "", nil)
+	startServerOn(t, db, nil).sendRequest(t, http.MethodGet, healthPath, "", nil)
 
 	assert.Empty(t, testdatabase.DumpRows(t, db, "ai_request_counts"))
 }
 
 func TestUploadPastTheRateLimitGets429(t *testing.T) {
 	server := startServer(t, environment{"UPLOADS_PER_MINUTE": "1"})
-	server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+	server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload())
 
-	received := server.post(t, benchmarksPath, sample.BuildBenchmarkUpload())
+	received := server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload())
 
 	assertErrorCode(t, received, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 }

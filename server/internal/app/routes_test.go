@@ -21,9 +21,10 @@ import (
 var postPaths = []string{coachPath, profilePath, benchmarksPath}
 
 func TestCoachReturnsAnAnswer(t *testing.T) {
-	server := startServer(t, environment{"LLM_BASE_URL": startStubModel(t, replyWithContent("Ask her out."))})
+	modelURL := startStubModel(t, fakemodel.ReplyWithContent("Ask her out."))
+	server := startServer(t, environment{"LLM_BASE_URL": modelURL})
 
-	received := server.post(t, coachPath, sample.BuildCoachRequest())
+	received := server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	assert.JSONEq(t, `{"answer": "Ask her out."}`, string(received.body))
 }
@@ -32,7 +33,7 @@ func TestCoachRefusesAScript(t *testing.T) {
 	server := startServer(t, nil)
 	server.fake.SetBehavior(fakemodel.Behavior{Mode: fakemodel.ModeScript})
 
-	received := server.post(t, coachPath, sample.BuildCoachRequest())
+	received := server.postAsPro(t, coachPath, sample.BuildCoachRequest())
 
 	assert.JSONEq(t, `{"refused": true}`, string(received.body))
 }
@@ -42,7 +43,7 @@ func TestCoachAcceptsItsLargestValidBody(t *testing.T) {
 	request.Conversation, request.Question = strings.Repeat("😀", 4000), strings.Repeat("😀", 500)
 	escapedBody := strings.ReplaceAll(string(encodeBody(t, request)), "😀", `\ud83d\ude00`)
 
-	received := startServer(t, nil).post(t, coachPath, escapedBody)
+	received := startServer(t, nil).postAsPro(t, coachPath, escapedBody)
 
 	assert.Equal(t, http.StatusOK, received.status)
 }
@@ -53,7 +54,7 @@ func TestProfileScoresSixPhotosOfTheLargestSize(t *testing.T) {
 		Photos: slices.Repeat([]string{sample.BuildPhoto(1024, 1024, 1<<20)}, 6),
 	}
 
-	received := startServer(t, environment{"LLM_TIMEOUT": "2m"}).post(t, profilePath, request)
+	received := startServer(t, environment{"LLM_TIMEOUT": "2m"}).postAsPro(t, profilePath, request)
 
 	assert.Len(t, decodeBody[api.ProfileResponse](t, received, http.StatusOK).PhotoScores, 6)
 }
@@ -61,14 +62,14 @@ func TestProfileScoresSixPhotosOfTheLargestSize(t *testing.T) {
 func TestBenchmarksStoresAnUploadWithoutAToken(t *testing.T) {
 	server := startServer(t, nil)
 
-	received := server.send(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(), nil)
+	received := server.sendRequest(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(), nil)
 
 	assert.Equal(t, http.StatusNoContent, received.status)
 	assert.Len(t, testdatabase.DumpRows(t, server.db, "benchmark_uploads"), 1)
 }
 
 func TestHealthCheckPassesWhenTheDatabaseAnswers(t *testing.T) {
-	received := startServer(t, nil).send(t, http.MethodGet, healthPath, "", nil)
+	received := startServer(t, nil).sendRequest(t, http.MethodGet, healthPath, "", nil)
 
 	assert.Equal(t, http.StatusOK, received.status)
 }
@@ -77,7 +78,7 @@ func TestMalformedBodyGets400(t *testing.T) {
 	server := startServer(t, nil)
 
 	for _, path := range postPaths {
-		assertErrorCode(t, server.post(t, path, "{"), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		assertErrorCode(t, server.postAsPro(t, path, "{"), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
@@ -85,7 +86,7 @@ func TestMessageOf400NamesTheFieldAndItsLimit(t *testing.T) {
 	request := sample.BuildCoachRequest()
 	request.Question = strings.Repeat("a", 501)
 
-	received := startServer(t, nil).post(t, coachPath, request)
+	received := startServer(t, nil).postAsPro(t, coachPath, request)
 
 	message := decodeBody[api.Error](t, received, http.StatusBadRequest).Message
 	assert.Equal(t, "question: maximum string length is 500", message)
@@ -95,7 +96,7 @@ func TestBodyPastItsRouteLimitGets413(t *testing.T) {
 	server := startServer(t, nil)
 
 	for path, maxBytes := range map[string]int{coachPath: 64 << 10, benchmarksPath: 4 << 10} {
-		received := server.post(t, path, strings.Repeat(" ", maxBytes+1))
+		received := server.postAsPro(t, path, strings.Repeat(" ", maxBytes+1))
 
 		assertErrorCode(t, received, http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
 	}
@@ -119,7 +120,7 @@ func TestContentEncodingGets415(t *testing.T) {
 	server := startServer(t, nil)
 
 	for _, path := range postPaths {
-		received := server.send(t, http.MethodPost, path, "{}",
+		received := server.sendRequest(t, http.MethodPost, path, "{}",
 			headers{"Authorization": "Bearer " + server.proToken, "Content-Encoding": "gzip"})
 
 		assertErrorCode(t, received, http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedEncoding)
@@ -127,13 +128,13 @@ func TestContentEncodingGets415(t *testing.T) {
 }
 
 func TestDevRouteGets404(t *testing.T) {
-	received := startServer(t, nil).post(t, "/dev/token", `{"subject": "anyone", "isPro": true}`)
+	received := startServer(t, nil).postAsPro(t, "/dev/token", `{"subject": "anyone", "isPro": true}`)
 
 	assertErrorCode(t, received, http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestWrongMethodGets405(t *testing.T) {
-	received := startServer(t, nil).send(t, http.MethodGet, coachPath, "", nil)
+	received := startServer(t, nil).sendRequest(t, http.MethodGet, coachPath, "", nil)
 
 	assertErrorCode(t, received, http.StatusMethodNotAllowed, api.ErrorCodeNotFound)
 }

@@ -18,12 +18,6 @@ func startStubModel(t *testing.T, handler http.HandlerFunc) string {
 	return stub.URL
 }
 
-func replyWithContent(content string) http.HandlerFunc {
-	return func(writer http.ResponseWriter, _ *http.Request) {
-		fakemodel.WriteCompletion(writer, content)
-	}
-}
-
 func replyWithBody(status int, body string) http.HandlerFunc {
 	return func(writer http.ResponseWriter, _ *http.Request) {
 		writer.WriteHeader(status)
@@ -42,13 +36,13 @@ func startBlockedModel(t *testing.T) blockedModel {
 	t.Helper()
 	released := make(chan struct{})
 	model := blockedModel{callStarted: make(chan struct{}), release: sync.OnceFunc(func() { close(released) })}
-	model.url = startStubModel(t, func(writer http.ResponseWriter, _ *http.Request) {
+	model.url = startStubModel(t, func(writer http.ResponseWriter, request *http.Request) {
 		close(model.callStarted)
 		select {
 		case <-released:
 		case <-t.Context().Done():
 		}
-		fakemodel.WriteCompletion(writer, "Ask her out.")
+		fakemodel.ReplyWithContent("Ask her out.").ServeHTTP(writer, request)
 	})
 	return model
 }

@@ -26,7 +26,7 @@ func TestMissingTokenGets401BeforeTheBodyIsValidated(t *testing.T) {
 	server := startServer(t, nil)
 
 	for path := range validAIBodies {
-		received := server.send(t, http.MethodPost, path, "{", nil)
+		received := server.sendRequest(t, http.MethodPost, path, "{", nil)
 
 		assertErrorCode(t, received, http.StatusUnauthorized, api.ErrorCodeInvalidToken)
 	}
@@ -94,7 +94,7 @@ func TestTokenThatIsNotProGets403(t *testing.T) {
 func TestBearerSchemeIgnoresCase(t *testing.T) {
 	server := startServer(t, nil)
 
-	received := server.send(t, http.MethodPost, coachPath, sample.BuildCoachRequest(),
+	received := server.sendRequest(t, http.MethodPost, coachPath, sample.BuildCoachRequest(),
 		headers{"Authorization": "bearer " + server.proToken})
 
 	assert.Equal(t, http.StatusOK, received.status)

@@ -26,13 +26,21 @@ func TestAnswerHasNoMarkdown(t *testing.T) {
 	assert.Equal(t, api.CoachResponse{Answer: new("Ask her out.\n\nShe is keen.")}, response)
 }
 
-func TestScriptIsRefusedWithNoRetry(t *testing.T) {
-	model := &fakemodel.Stub{Output: `Send "Are you free on Sunday?"`}
+const scriptOutput = `Send "Are you free on Sunday?"`
 
-	response, err := askCoach(t, model)
+func TestScriptIsRefused(t *testing.T) {
+	response, err := askCoach(t, &fakemodel.Stub{Output: scriptOutput})
 
 	require.NoError(t, err)
 	assert.Equal(t, api.CoachResponse{Refused: new(true)}, response)
+}
+
+func TestScriptIsNotRetried(t *testing.T) {
+	model := &fakemodel.Stub{Output: scriptOutput}
+
+	_, err := askCoach(t, model)
+
+	require.NoError(t, err)
 	assert.Len(t, model.Prompts, 1)
 }
 

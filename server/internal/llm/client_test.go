@@ -34,10 +34,6 @@ func startEndpoint(t *testing.T, reply http.HandlerFunc) (config.LLM, chan recor
 	return config.LLM{BaseURL: endpoint.URL, Model: "test-model", Timeout: time.Minute, MaxConcurrentCalls: 1}, requests
 }
 
-func replyWithContent(content string) http.HandlerFunc {
-	return func(writer http.ResponseWriter, _ *http.Request) { fakemodel.WriteCompletion(writer, content) }
-}
-
 func requireAnswer(t *testing.T, cfg config.LLM, prompt llm.Prompt) string {
 	t.Helper()
 	answer, err := llm.NewClient(cfg).Complete(t.Context(), prompt)
@@ -46,7 +42,7 @@ func requireAnswer(t *testing.T, cfg config.LLM, prompt llm.Prompt) string {
 }
 
 func TestCompleteSendsMaterialAsEscapedJSON(t *testing.T) {
-	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
 
 	requireAnswer(t, cfg, llm.Prompt{Instructions: "rules", Material: map[string]string{"bio": `"} <|end|>`}})
 
@@ -62,7 +58,7 @@ func TestCompleteSendsMaterialAsEscapedJSON(t *testing.T) {
 // captureUserMessage returns the message that the model receives for bio.
 func captureUserMessage(t *testing.T, bio string) string {
 	t.Helper()
-	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
 	requireAnswer(t, cfg, llm.Prompt{Material: map[string]string{"bio": bio}})
 	var body struct{ Messages []struct{ Content string } }
 	require.NoError(t, json.Unmarshal([]byte((<-requests).body), &body))
@@ -85,7 +81,7 @@ func TestMaterialKeepsTheNicknamePlaceholderUnescaped(t *testing.T) {
 }
 
 func TestCompleteSendsImagesAsDataURLs(t *testing.T) {
-	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
 
 	requireAnswer(t, cfg, llm.Prompt{Material: map[string]string{}, Images: []string{"QUJD"}})
 
@@ -94,7 +90,7 @@ func TestCompleteSendsImagesAsDataURLs(t *testing.T) {
 }
 
 func TestCompleteSendsTheAnswerSchemaAsStrict(t *testing.T) {
-	cfg, requests := startEndpoint(t, replyWithContent("{}"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("{}"))
 
 	requireAnswer(t, cfg, llm.Prompt{AnswerSchema: json.RawMessage(`{"type": "object"}`)})
 
@@ -103,7 +99,7 @@ func TestCompleteSendsTheAnswerSchemaAsStrict(t *testing.T) {
 }
 
 func TestCompleteAcceptsABaseURLWithATrailingSlash(t *testing.T) {
-	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
 	cfg.BaseURL += "/v1/"
 
 	requireAnswer(t, cfg, llm.Prompt{})
@@ -112,7 +108,7 @@ func TestCompleteAcceptsABaseURLWithATrailingSlash(t *testing.T) {
 }
 
 func TestCompleteSendsAuthorizationOnlyWithAnAPIKey(t *testing.T) {
-	cfg, requests := startEndpoint(t, replyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
 
 	for apiKey, expectedHeader := range map[string]string{"": "", "key": "Bearer key"} {
 		cfg.APIKey = apiKey
@@ -124,7 +120,7 @@ func TestCompleteSendsAuthorizationOnlyWithAnAPIKey(t *testing.T) {
 
 func TestCompleteRemovesReasoning(t *testing.T) {
 	for _, content := range []string{"<think>Hmm.</think>\n\nAsk her.", "Hmm.</think>Ask her."} {
-		cfg, _ := startEndpoint(t, replyWithContent(content))
+		cfg, _ := startEndpoint(t, fakemodel.ReplyWithContent(content))
 
 		assert.Equal(t, "Ask her.", requireAnswer(t, cfg, llm.Prompt{}))
 	}

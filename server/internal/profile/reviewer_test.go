@@ -112,27 +112,46 @@ func TestUnusableReviewFails(t *testing.T) {
 	}
 }
 
-func TestPromptCarriesTheBioAndPhotosOutsideTheInstructions(t *testing.T) {
-	request, model := sample.BuildProfileRequest(2), newStubModel(t, buildDraft())
-
+func capturePrompt(t *testing.T, request api.ProfileRequest) llm.Prompt {
+	t.Helper()
+	model := newStubModel(t, buildDraft())
 	_, err := reviewProfile(t, request, model)
-
 	require.NoError(t, err)
-	assert.Equal(t, map[string]string{"bio": request.Bio}, model.Prompts[0].Material)
-	assert.Equal(t, request.Photos, model.Prompts[0].Images)
-	assert.NotContains(t, model.Prompts[0].Instructions, request.Bio)
+	return model.Prompts[0]
 }
 
-func TestPromptRequiresAndDescribesEveryFieldOfTheResponse(t *testing.T) {
-	model := newStubModel(t, buildDraft())
-
-	_, err := reviewProfile(t, sample.BuildProfileRequest(2), model)
-
-	require.NoError(t, err)
+func listResponseFields() []string {
+	var fields []string
 	for _, schemaName := range []string{"ProfileResponse", "ProfileFix"} {
 		for field := range api.Spec.Components.Schemas[schemaName].Value.Properties {
-			assert.Regexp(t, `"required": \[[^\]]*"`+field+`"`, string(model.Prompts[0].AnswerSchema))
-			assert.Contains(t, model.Prompts[0].Instructions, `"`+field+`"`)
+			fields = append(fields, field)
 		}
+	}
+	return fields
+}
+
+func TestPromptCarriesTheBioAndPhotosOutsideTheInstructions(t *testing.T) {
+	request := sample.BuildProfileRequest(2)
+
+	prompt := capturePrompt(t, request)
+
+	assert.Equal(t, map[string]string{"bio": request.Bio}, prompt.Material)
+	assert.Equal(t, request.Photos, prompt.Images)
+	assert.NotContains(t, prompt.Instructions, request.Bio)
+}
+
+func TestAnswerSchemaRequiresEveryFieldOfTheResponse(t *testing.T) {
+	prompt := capturePrompt(t, sample.BuildProfileRequest(2))
+
+	for _, field := range listResponseFields() {
+		assert.Regexp(t, `"required": \[[^\]]*"`+field+`"`, string(prompt.AnswerSchema))
+	}
+}
+
+func TestPromptDescribesEveryFieldOfTheResponse(t *testing.T) {
+	prompt := capturePrompt(t, sample.BuildProfileRequest(2))
+
+	for _, field := range listResponseFields() {
+		assert.Contains(t, prompt.Instructions, `"`+field+`"`)
 	}
 }

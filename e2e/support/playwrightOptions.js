@@ -12,7 +12,7 @@ exports.browserOptions = {
 
 /** A `webServer` entry that is ready once Metro has built `bundlePath`. */
 exports.buildPreviewServer = (port, bundlePath) => ({
-  command: `npx metro serve --host 127.0.0.1 --port ${port}`,
+  command: `npx metro serve --config dev/metro.config.js --host 127.0.0.1 --port ${port}`,
   cwd: path.join(__dirname, '../..'),
   url: `http://127.0.0.1:${port}${bundlePath}`,
   timeout: 600000,

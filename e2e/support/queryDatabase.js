@@ -1,10 +1,10 @@
 const { Client } = require('pg');
 
-exports.queryDatabase = async (connectionString, sql, parameters) => {
+exports.queryDatabase = async (connectionString, sql) => {
   const client = new Client({ connectionString });
   await client.connect();
   try {
-    return (await client.query(sql, parameters)).rows;
+    return (await client.query(sql)).rows;
   } finally {
     await client.end();
   }

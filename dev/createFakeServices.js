@@ -11,7 +11,7 @@ export const createFakeServices = ({ fakeState, storage, fetchToken }) => {
     getNow,
     keyValueStorage: createFakeKeyValueStorage(storage),
     billing: createFakeBilling({ fakeState, getNow, fetchToken }),
-    notifications: createFakeNotifications(fakeState),
+    notifications: createFakeNotifications({ fakeState, getNow }),
     network: { isOnline: async () => !fakeState.getState().isOffline },
     appLifecycle: createFakeAppLifecycle(),
     appVersion: version,

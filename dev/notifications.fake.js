@@ -1,5 +1,5 @@
 /** A notification service whose permission prompt is always accepted, unless already denied. */
-export const createFakeNotifications = fakeState => {
+export const createFakeNotifications = ({ fakeState, getNow }) => {
   let pressListener = null;
   let pendingScreen = null;
 
@@ -26,8 +26,10 @@ export const createFakeNotifications = fakeState => {
     // The dev panel stands in for the system's settings.
     openSettings: async () => {},
 
-    replaceScheduled: async scheduledNotifications =>
-      fakeState.setState({ scheduledNotifications }),
+    replaceScheduled: async notifications =>
+      fakeState.setState({
+        scheduledNotifications: notifications.filter(({ at }) => at > getNow()),
+      }),
 
     onPress(listener) {
       pressListener = listener;

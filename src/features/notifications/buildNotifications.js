@@ -24,7 +24,7 @@ const buildTrialNotification = at => ({
   screen: 'Subscription',
 });
 
-/** Returns every notification that should be scheduled at `now`. */
+/** Returns every notification that is valid at `now`. The service schedules none in the past. */
 export const buildNotifications = ({ onboardedAt, trialReminderAt, now }) => {
   const weeks =
     onboardedAt === null
@@ -35,7 +35,7 @@ export const buildNotifications = ({ onboardedAt, trialReminderAt, now }) => {
           weekCount: SCHEDULED_WEEK_COUNT,
         });
   const notifications = weeks.map(buildSitrepNotification);
-  if (trialReminderAt !== null && trialReminderAt > now) {
+  if (trialReminderAt !== null) {
     notifications.push(buildTrialNotification(trialReminderAt));
   }
   return notifications;

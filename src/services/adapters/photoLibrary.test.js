@@ -91,6 +91,15 @@ beforeEach(() => {
   });
 });
 
+test('a failed cleanup does not lose the photos', async () => {
+  selectImages([IMAGE]);
+  FileSystem.readDir.mockRejectedValue(new Error('EIO'));
+
+  const { photos } = await photoLibrary.pickPhotos(6);
+
+  expect(photos).toHaveLength(1);
+});
+
 describe('selection', () => {
   test('asks the picker for at most maxCount photos', async () => {
     selectImages([IMAGE]);

@@ -37,8 +37,7 @@ const cancelTriggersExcept = async retainedIds => {
 };
 
 /**
- * Makes the upcoming `notifications` the only scheduled triggers. Calls must
- * not overlap.
+ * Makes `notifications` the only scheduled triggers. Calls must not overlap.
  *
  * An id that notifee already lists is scheduled again, because Android can drop
  * an alarm (on a force stop, for example) while notifee keeps its record.
@@ -47,7 +46,8 @@ export const replaceNotificationTriggers = async notifications => {
   const earliestTime = Date.now() + MIN_LEAD_TIME_MS;
   const upcoming = notifications.filter(({ at }) => at >= earliestTime);
 
-  await cancelTriggersExcept(upcoming.map(({ id }) => id));
+  // A listed trigger whose time has passed is kept: an inexact alarm fires late.
+  await cancelTriggersExcept(notifications.map(({ id }) => id));
   await notifee.createChannel(notificationChannel);
   for (const notification of upcoming) {
     await createTrigger(notification);

@@ -72,6 +72,15 @@ test('cancels every trigger for an empty list', async () => {
   expect(getScheduledIds()).toEqual([]);
 });
 
+test('keeps a listed trigger that is overdue but undelivered', async () => {
+  await replaceNotificationTriggers([TRIAL]);
+  jest.setSystemTime(TRIAL.at + 1);
+
+  await replaceNotificationTriggers([TRIAL]);
+
+  expect(getScheduledIds()).toEqual(['trial']);
+});
+
 test('moves a scheduled id to its new time', async () => {
   const at = Date.parse('2027-03-15T14:00:00Z');
   await replaceNotificationTriggers([SITREP]);

@@ -1,7 +1,10 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
 import { FailureScreen } from './components/FailureScreen';
 import { RootStack } from './navigation/RootStack';
 import { ServicesContext } from './services/ServicesContext';
@@ -16,7 +19,7 @@ export const App = ({ services }) => {
   const isDark = useColorScheme() === 'dark';
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <ServicesContext value={services}>
           <StoresProvider>

@@ -106,18 +106,30 @@ test('choosing Bumble turns on "They write first"', async () => {
   ).toBeChecked();
 });
 
-test('a match already under way gets its stage and the day of its latest step', async () => {
-  await renderApp();
-  await openAddMatch();
-  await fillField('Nickname', 'Sky');
-  await pressButton('Already talking, or matched earlier?');
-  await selectOption('Replied');
-  await fillField('Matched, days ago', '5');
-  await fillField('Replied, days ago', '2');
+describe('a match already under way', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openAddMatch();
+    await fillField('Nickname', 'Sky');
+    await pressButton('Already talking, or matched earlier?');
+    await selectOption('Replied');
+    await fillField('Matched, days ago', '5');
+    await fillField('Replied, days ago', '2');
+  });
 
-  await pressButton('Add match');
+  test('gets its stage and the day of its latest step', async () => {
+    await pressButton('Add match');
 
-  expect(getButton('Sky')).toHaveTextContent(/Replied · 2 days ago/);
+    expect(getButton('Sky')).toHaveTextContent(/Replied · 2 days ago/);
+  });
+
+  test('does not pass the day of its latest step to the next match', async () => {
+    await pressButton('Add and enter another');
+
+    await fillField('Matched, days ago', '20');
+
+    expect(screen.getByLabelText('Replied, days ago')).toHaveDisplayValue('20');
+  });
 });
 
 test('"Add and enter another" leaves the form open and empty', async () => {

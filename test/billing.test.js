@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '../src/domain/AppError';
+import { MINUTE_MS } from '../src/domain/time';
 import { unavailableBilling } from '../src/services/billing/unavailableBilling';
 import {
+  advanceTime,
   renderApp,
   restartApp,
   resumeApp,
   runAndSettle,
 } from './support/renderApp';
 import { shiftNow } from './support/time';
-import { openPaywall, pressButton, selectOption } from './support/userActions';
+import {
+  openPaywall,
+  pressButton,
+  pressRepeatedly,
+  selectOption,
+} from './support/userActions';
 
 describe('on the Paywall', () => {
   let device;
@@ -32,6 +39,27 @@ describe('on the Paywall', () => {
     expect(await device.services.billing.getEntitlement()).toMatchObject({
       plan: 'monthly',
     });
+  });
+
+  test('the diagnosis is said to stay free', () => {
+    expect(screen.getByText('Your diagnosis stays free:')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Terms', 'Terms of use'],
+    ['Privacy', 'Privacy policy'],
+  ])('%s opens its page', async (label, title) => {
+    await pressButton(label);
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  test('a double tap buys once', async () => {
+    const purchase = jest.spyOn(device.services.billing, 'purchase');
+
+    await pressRepeatedly('Start 7-day free trial', 2);
+
+    expect(purchase).toHaveBeenCalledTimes(1);
   });
 
   test('a failed purchase is reported', async () => {
@@ -74,6 +102,14 @@ describe('a trial', () => {
 
     await pressButton('Settings');
     expect(screen.getByText('Pro, annual')).toBeOnTheScreen();
+  });
+
+  test('keeps Pro when it renews with the app open', async () => {
+    jest.setSystemTime(shiftNow(7));
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText('Unlimited with Pro')).toBeOnTheScreen();
   });
 
   test('keeps Pro after it is cancelled', async () => {

@@ -67,10 +67,15 @@ describe('with a leak at Asked out', () => {
     });
   });
 
-  test('the answer leads with the move, beside his numbers', async () => {
+  test('the answer leads with the move', async () => {
     await askCoach();
 
     expect(screen.getByRole('heading', { name: COACH_MOVE })).toBeOnTheScreen();
+  });
+
+  test('the answer sits beside his numbers', async () => {
+    await askCoach();
+
     expect(screen.getByText('Your numbers: Asked out')).toBeOnTheScreen();
   });
 

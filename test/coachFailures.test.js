@@ -7,7 +7,7 @@ import {
 } from './support/coachActions';
 import { COACH_MOVE } from './support/createFakeApiServer';
 import { advanceTime, runAndSettle } from './support/renderApp';
-import { getButton, pressButton } from './support/userActions';
+import { fillField, getButton, pressButton } from './support/userActions';
 
 const expectInputKept = () => {
   expect(screen.getByLabelText('The conversation')).toHaveProp(
@@ -56,6 +56,15 @@ test('he can ask again after a refusal', async () => {
   await pressButton('Ask again');
 
   expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
+});
+
+test('rewording the question clears the refusal note', async () => {
+  server.queueResponses({ data: { refused: true } });
+  await askCoach();
+
+  await fillField('Your question', 'What approach fits?');
+
+  expect(screen.queryByText(/That answer was a script/)).toBeNull();
 });
 
 test('an aged token is replaced without a visit to the Paywall', async () => {

@@ -3,7 +3,13 @@ import { buildMatch } from './support/builders';
 import { askCoach, renderCoachForm } from './support/coachActions';
 import { COACH_MOVE } from './support/createFakeApiServer';
 import { NOW } from './support/time';
-import { fillField, pressButton, pressControl } from './support/userActions';
+import {
+  fillField,
+  openMatch,
+  openTab,
+  pressButton,
+  pressControl,
+} from './support/userActions';
 
 describe('nicknames', () => {
   const conversation = 'J.R. told ZOË about (gym). Sky loves the Skyline bar.';
@@ -38,6 +44,45 @@ describe('nicknames', () => {
     await pressButton('See what gets sent');
 
     expect(screen.getByText(redacted)).toBeOnTheScreen();
+  });
+});
+
+describe('a nickname in the draft', () => {
+  let device;
+
+  const askFromHq = async () => {
+    await openTab('HQ');
+    await pressButton('AI Coach');
+    await askCoach();
+  };
+
+  beforeEach(async () => {
+    device = await renderCoachForm({
+      matches: [buildMatch({ nickname: 'Sky' })],
+      conversation: 'Sky: hello',
+    });
+    await pressButton('Back');
+    await openMatch('Sky');
+  });
+
+  test('is still replaced after its match is deleted', async () => {
+    await pressButton('Delete');
+    await pressButton('Delete match');
+
+    await askFromHq();
+
+    expect(device.server.requests[0].body.conversation).toBe('[name]: hello');
+  });
+
+  test('is still replaced after its match is renamed', async () => {
+    await pressButton('Rename or edit');
+    await fillField('Nickname', 'Potter');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    await askFromHq();
+
+    expect(device.server.requests[0].body.conversation).toBe('[name]: hello');
   });
 });
 

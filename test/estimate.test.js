@@ -154,10 +154,27 @@ describe('a real leak at another stage', () => {
   });
 });
 
+test('a mistyped estimate can be redone', async () => {
+  await renderWithEstimate();
+  await pressButton('Redo the quick estimate');
+
+  await startPlan([20, 18, 2, 1, 1, 1]);
+
+  expect(screen.getByRole('heading', { name: 'Replied' })).toBeOnTheScreen();
+});
+
+test('an estimate stands until its 30 days are up', async () => {
+  const device = await renderWithEstimate();
+
+  await resumeApp(device, shiftNow(29.99));
+
+  expect(screen.getByText('Estimate')).toBeOnTheScreen();
+});
+
 test('an estimate expires after 30 days', async () => {
   const device = await renderWithEstimate();
 
-  await resumeApp(device, shiftNow(31));
+  await resumeApp(device, shiftNow(30.01));
 
   expect(screen.getByText('Your estimate has expired')).toBeOnTheScreen();
   expect(screen.queryByText('Estimate')).toBeNull();

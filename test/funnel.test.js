@@ -97,6 +97,34 @@ test('a tap on a stage lists who is in play, who converted and who was lost', as
   ]);
 });
 
+test('a leak at p = 0.099 is not explained with the 10 in 100 of noise', async () => {
+  await renderFunnel([
+    ...buildMatches(3, { stage: 'asked_out' }),
+    ...buildMatches(6, { stage: 'sustained', endedAt: NOW }),
+  ]);
+
+  await pressButton(/p = 0.099/);
+
+  expect(screen.getByText(/would happen 9 times in 100/)).toBeOnTheScreen();
+});
+
+test('early rates are not explained beside a leak', async () => {
+  await renderFunnel([
+    ...buildMatches(3, { stage: 'sustained', reachedAt: shiftNow(-40) }),
+    buildMatch(),
+  ]);
+
+  expect(screen.queryByText('Early rates run high')).toBeNull();
+});
+
+test('Sources opens the benchmarks’ sources', async () => {
+  await renderFunnel([]);
+
+  await pressButton('Sources');
+
+  expect(screen.getByText('Benchmark sources')).toBeOnTheScreen();
+});
+
 describe('the all-time range', () => {
   beforeEach(async () => {
     await renderFunnel(buildMatches(2, { reachedAt: shiftNow(-200) }));

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../src/domain/time';
 import { buildMatch } from './support/builders';
 import {
+  advanceTime,
   renderApp,
   restartApp,
   resumeApp,
@@ -158,6 +160,16 @@ describe('ending all quiet matches', () => {
 
     expect(screen.getByText('Quiet 2')).toBeOnTheScreen();
   });
+});
+
+test('ending all quiet matches spares one that turned quiet after they were listed', async () => {
+  await resumeApp(device, shiftNow(6) - MINUTE_MS);
+  await selectOption('Quiet 2');
+  await advanceTime(3 * MINUTE_MS);
+
+  await pressButton('End all quiet matches');
+
+  expect(screen.getByText('2 matches ended')).toBeOnTheScreen();
 });
 
 test('8 days in the background turn a match quiet', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../src/domain/time';
 import {
   buildAskedOutLeak,
@@ -62,10 +62,26 @@ test('a finished mission shows its stage’s counts before it and since', async 
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
 });
 
+test('completing a mission can be undone', async () => {
+  await renderWithActiveMission();
+  await pressButton('Complete');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Day 1 of 3')).toBeOnTheScreen();
+});
+
+test('Abandon warns that the quota is not refunded', async () => {
+  await renderWithActiveMission();
+
+  await pressButton('Abandon');
+
+  expect(screen.getByText(/isn’t refunded/)).toBeOnTheScreen();
+});
+
 test('abandoning a mission does not refund the quota', async () => {
   await renderWithActiveMission();
   await pressButton('Abandon');
-  expect(screen.getByText(/isn’t refunded/)).toBeOnTheScreen();
 
   await pressButton('Abandon mission');
 
@@ -109,6 +125,16 @@ test('a double tap on Deploy spends one mission', async () => {
   await pressRepeatedly('Deploy mission', 2);
 
   expect(screen.getByText('2 of 3 left this week')).toBeOnTheScreen();
+});
+
+test('the second half of a double tap on Deploy does not complete the mission', async () => {
+  await renderApp();
+  fireEvent.press(getButton('Deploy mission'));
+  await advanceTime(150);
+
+  await pressButton('Complete');
+
+  expect(screen.getByText('Day 1 of 3')).toBeOnTheScreen();
 });
 
 describe('three missions started on 2026-12-31', () => {

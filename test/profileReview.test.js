@@ -20,25 +20,35 @@ beforeEach(async () => {
   await pressButton('Profile review');
 });
 
-test('a bio alone gets a score and a suggested bio', async () => {
+test('a bio alone gets a score, its fixes and a suggested bio', async () => {
   await fillField('Your bio', 'I like travel.');
 
   await requestReview();
 
   expect(screen.getByLabelText('42 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText('Fix for the bio')).toBeOnTheScreen();
   expect(screen.getByText('A rewritten bio.')).toBeOnTheScreen();
 });
 
-test('photos alone each get a score and their own fix', async () => {
-  await addPhotos(['AAAA', 'BBBB']);
+describe('a review of photos alone', () => {
+  beforeEach(async () => {
+    await addPhotos(['AAAA', 'BBBB']);
+    await requestReview();
+  });
 
-  await requestReview();
+  test('gives each its score and its own fix', () => {
+    expect(screen.root).toHaveTextContent(
+      /50 \/ 100 for craft.*Fix for photo 1.*51 \/ 100 for craft.*Fix for photo 2/,
+    );
+  });
 
-  expect(
-    screen.getAllByText(/100 for craft/),
-  ).toHaveLength(2);
-  expect(screen.getByText('Fix for photo 1')).toBeOnTheScreen();
-  expect(screen.getByText('Fix for photo 2')).toBeOnTheScreen();
+  test('says to lead with the best', () => {
+    expect(screen.root).toHaveTextContent(/51 \/ 100 for craftLead with this/);
+  });
+
+  test('says that looks are never judged', () => {
+    expect(screen.getByText(/Never on looks/)).toBeOnTheScreen();
+  });
 });
 
 test('an empty form says what to add, and sends nothing', async () => {
@@ -68,7 +78,7 @@ test('a removed photo is not sent', async () => {
   expect(device.server.requests[0].body.photos).toEqual(['BBBB']);
 });
 
-test('the picker is limited to the free places', async () => {
+test('the picker is limited to the remaining photo count', async () => {
   await addPhotos(['AAAA', 'BBBB']);
 
   await addPhotos([]);

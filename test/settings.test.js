@@ -5,6 +5,7 @@ import { renderApp, restartApp } from './support/renderApp';
 import { shiftNow } from './support/time';
 import {
   deleteAllData,
+  fillField,
   openTab,
   pressButton,
   selectOption,
@@ -68,6 +69,27 @@ describe('Delete all data', () => {
     await openTab('HQ');
     await pressButton('AI Coach');
     expect(screen.getByLabelText('The conversation')).toHaveDisplayValue('');
+  });
+
+  test('erases Profile Review’s draft', async () => {
+    await pressButton('Profile review');
+    await fillField('Your bio', 'I like travel.');
+    await pressButton('Back');
+
+    await deleteAllData();
+
+    await pressButton('Skip and start logging');
+    await openTab('HQ');
+    await pressButton('Profile review');
+    expect(screen.getByLabelText('Your bio')).toHaveDisplayValue('');
+  });
+
+  test('says that the log is deleted when only VACUUM fails', async () => {
+    device.failSql(/VACUUM/);
+
+    await deleteAllData();
+
+    expect(screen.getByText(/Your log is deleted, but/)).toBeOnTheScreen();
   });
 
   test('cancels the sitrep notifications', async () => {

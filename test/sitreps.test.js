@@ -79,6 +79,14 @@ describe('five weeks away', () => {
     ]);
   });
 
+  test('leaves no future sitrep when the clock is corrected', async () => {
+    await resumeApp(device, shiftNow(7));
+
+    expect(await device.executeSql('SELECT week_key FROM sitreps')).toEqual([
+      { week_key: '2027-W07' },
+    ]);
+  });
+
   test('lets a free user open the fourth newest', async () => {
     await pressButton('Sitrep');
     await pressButton('Earlier sitreps');

@@ -1,11 +1,11 @@
 import { openDatabase } from '../../src/services/database/openDatabase';
 import { createMatchRepository } from '../../src/services/database/createMatchRepository';
-import { eraseDatabase } from '../../src/services/database/eraseDatabase';
+import { deleteAllRows } from '../../src/services/database/deleteAllRows';
 
 /** Replaces the app's data with `matches`. A null `onboardedAt` leaves it at Welcome. */
 export const replaceStoredData = async (services, { matches, onboardedAt }) => {
   const database = await openDatabase(services.openSqliteDriver);
-  await eraseDatabase(database);
+  await deleteAllRows(database);
   await createMatchRepository(database).saveMatches(matches);
   await services.keyValueStorage.setItem(
     'settings',

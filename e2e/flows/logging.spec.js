@@ -53,7 +53,7 @@ test('a swipe ends a match without advancing it', async ({ page, app }) => {
 
   await page.mouse.move(x + 40, y + 20);
   await page.mouse.down();
-  await page.mouse.move(x - 80, y + 20, { steps: 12 });
+  await page.mouse.move(x - 130, y + 20, { steps: 12 });
   await page.mouse.up();
 
   await expect(app.getText('Sky: ended at Matched')).toBeVisible();

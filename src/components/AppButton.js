@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../constants/theme';
+import { RADIUS, SIZE, SPACE, TONES } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
@@ -7,9 +7,9 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 const VARIANTS = {
-  primary: { fill: 'primaryFill', content: 'onBrand' },
-  destructive: { fill: 'primaryFill', content: 'onBrand' },
-  tinted: { fill: 'primaryTint', content: 'primaryText' },
+  primary: TONES.solid,
+  destructive: TONES.solid,
+  tinted: TONES.primary,
   neutral: { fill: 'surface', content: 'text' },
   text: { fill: 'transparent', content: 'primaryText' },
 };

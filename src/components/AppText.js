@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { TEXT_STYLES } from '../constants/theme';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 
 /** `variant` names a text style, and `color` a palette colour. */
@@ -14,7 +14,7 @@ export const AppText = ({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

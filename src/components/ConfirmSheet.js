@@ -1,36 +1,57 @@
-import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useRef } from 'react';
+import { useSnackbarStore } from '../store/storeHooks';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
-import { ErrorNotice } from './ErrorNotice';
-import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
-const ConfirmActions = ({ sheet, confirmLabel, cancelLabel, onConfirm }) => {
-  const confirmation = useAsyncAction(async () => {
-    await onConfirm();
+/**
+ * Asks before a destructive action. `onConfirm` runs once the sheet has closed,
+ * because iOS can freeze when the stack changes under a presented modal.
+ */
+export const ConfirmSheet = ({
+  sheet,
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+}) => {
+  const showError = useSnackbarStore(state => state.showError);
+  const isConfirmedRef = useRef(false);
+
+  const confirmAndClose = () => {
+    isConfirmedRef.current = true;
     sheet.close();
-  });
+  };
+
+  const runConfirmedAction = () => {
+    if (isConfirmedRef.current) {
+      isConfirmedRef.current = false;
+      onConfirm().catch(showError);
+    }
+  };
+
   return (
-    <Column gap="sm">
-      <ErrorNotice error={confirmation.error} />
-      <AppButton
-        label={confirmLabel}
-        variant="destructive"
-        isBusy={confirmation.isPending}
-        onPress={confirmation.runAction}
-      />
-      <AppButton label={cancelLabel} variant="neutral" onPress={sheet.close} />
-    </Column>
+    <Sheet
+      sheet={sheet}
+      title={title}
+      onClose={runConfirmedAction}
+      footer={
+        <>
+          <AppButton
+            label={confirmLabel}
+            variant="destructive"
+            onPress={confirmAndClose}
+          />
+          <AppButton
+            label={cancelLabel}
+            variant="neutral"
+            onPress={sheet.close}
+          />
+        </>
+      }
+    >
+      <AppText>{body}</AppText>
+    </Sheet>
   );
 };
-
-/** Asks before a destructive action. It stays open, with the error, when `onConfirm` rejects. */
-export const ConfirmSheet = ({ title, body, ...actionProps }) => (
-  <Sheet
-    sheet={actionProps.sheet}
-    title={title}
-    footer={<ConfirmActions {...actionProps} />}
-  >
-    <AppText>{body}</AppText>
-  </Sheet>
-);

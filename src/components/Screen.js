@@ -10,8 +10,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { Footer } from './Footer';
 import { GradientFill } from './GradientFill';
-import { Column } from './Layout';
 import { Snackbar } from './Snackbar';
 
 export const SCREEN_CONTENT_STYLE = {
@@ -31,6 +31,7 @@ export const Screen = ({
   footer,
   hasGradient = false,
   isScrollable = true,
+  scrollViewProps,
   children,
 }) => {
   const colors = useColors();
@@ -57,6 +58,7 @@ export const Screen = ({
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={SCREEN_CONTENT_STYLE}
+              {...scrollViewProps}
             >
               {children}
             </ScrollView>
@@ -65,11 +67,7 @@ export const Screen = ({
           )}
           {isFocused && <Snackbar />}
         </View>
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -78,10 +76,4 @@ export const Screen = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.sm },
-
-  footer: {
-    paddingHorizontal: SPACE.xl,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
-  },
 });

@@ -1,16 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useKeyboardState } from '../hooks/useKeyboardState';
 import { Heading } from './AppText';
-import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { AppIconButton } from './AppIconButton';
+import { Footer } from './Footer';
+import { Row } from './Layout';
 
 const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
 
 /** A bottom sheet, controlled through `useSheet`. Its content is mounted only while it is open. */
 export const Sheet = ({ sheet, title, footer, onClose, children }) => {
   const colors = useColors();
+  const navigation = useNavigation();
+  const { isSpaceLimited } = useKeyboardState();
+  const footerElement = footer && <Footer>{footer}</Footer>;
+
+  // A modal would stay above the screen that a notification opens.
+  useEffect(
+    () => navigation.addListener('blur', sheet.close),
+    [navigation, sheet],
+  );
+
   return (
     <ActionSheet
       ref={sheet.ref}
@@ -25,25 +39,18 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
       }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: colors.border }}
     >
-      <View style={styles.body}>
+      <View style={styles.body} onAccessibilityEscape={sheet.close}>
         <Row style={styles.header}>
           <Heading variant="subtitle" isFlexible>
             {title}
           </Heading>
-          <IconButton icon="close" label="Close" onPress={sheet.close} />
+          <AppIconButton icon="close" label="Close" onPress={sheet.close} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>{children}</View>
+          {isSpaceLimited && footerElement}
         </ScrollView>
-        {footer && (
-          <Column gap="xs" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
+        {!isSpaceLimited && footerElement}
       </View>
     </ActionSheet>
   );
@@ -62,10 +69,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xl,
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.lg,
-  },
-  footer: {
-    paddingHorizontal: SPACE.xl,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
   },
 });

@@ -10,10 +10,13 @@ import { Tappable } from './Tappable';
 /** The bottom padding that lets a list's last row scroll clear of the snackbar. */
 export const SNACKBAR_CLEARANCE = 80;
 
+const buildAnnouncement = ({ title, body, onUndo }) =>
+  [title, body, onUndo && 'Undo is available'].filter(Boolean).join('. ');
+
 export const Snackbar = () => {
   const colors = useColors();
   const { message, dismissMessage, showError } = useSnackbarStore();
-  useAnnouncement(message?.title);
+  useAnnouncement(message && buildAnnouncement(message));
 
   if (!message) {
     return null;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SIZE } from '../constants/theme';
 import { Heading } from './AppText';
-import { IconButton } from './IconButton';
+import { AppIconButton } from './AppIconButton';
 import { Column, Row } from './Layout';
 
 /** The header of a pushed screen. `children` are its trailing buttons. */
@@ -10,7 +10,7 @@ export const StackHeader = ({ title, isModal = false, children }) => {
   const navigation = useNavigation();
   return (
     <Row gap="sm">
-      <IconButton
+      <AppIconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={isModal ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}

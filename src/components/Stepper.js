@@ -4,7 +4,7 @@ import { SIZE, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { AppText, Caption } from './AppText';
 import { FieldError } from './FieldError';
-import { IconButton } from './IconButton';
+import { AppIconButton } from './AppIconButton';
 import { Column, Row } from './Layout';
 
 /**
@@ -50,7 +50,7 @@ export const Stepper = ({
           <AppText variant="strong">{label}</AppText>
           <Caption>{caption}</Caption>
         </Column>
-        <IconButton
+        <AppIconButton
           icon="remove"
           label={`Decrease ${label}`}
           isDisabled={value === 0}
@@ -67,7 +67,7 @@ export const Stepper = ({
           onBlur={onCommit}
           style={[styles.input, { color: colors.text }]}
         />
-        <IconButton
+        <AppIconButton
           icon="add"
           label={`Increase ${label}`}
           variant="tinted"

@@ -1,6 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { RADIUS, SIZE, SPACE, TEXT_STYLES } from '../constants/theme';
+import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
+import {
+  MAX_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACE,
+  TEXT_STYLES,
+} from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { formatInteger } from '../text/formatNumbers';
 import { Caption } from './AppText';
@@ -24,7 +30,8 @@ export const TextField = ({
   const isMultiline = lineCount > 1;
   const borderColor =
     isFocused || errorMessage ? colors.primary : colors.border;
-  const height = lineCount * TEXT_STYLES.body.lineHeight;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const height = lineCount * TEXT_STYLES.body.lineHeight * fontScale;
   return (
     <Column gap="xs" style={styles.field}>
       <View
@@ -44,6 +51,7 @@ export const TextField = ({
         <TextInput
           aria-label={label}
           multiline={isMultiline}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.mutedText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

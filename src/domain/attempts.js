@@ -14,10 +14,11 @@ import { getNextStage, mapRatedStages } from './stages';
  * @property {number | null} decidedAt Null while pending.
  */
 
-const OUTBOUND_ONLY_STAGES = ['opened', 'replied'];
+export const isOutboundOnlyStage = stage =>
+  ['opened', 'replied'].includes(stage);
 
 export const makesAttempt = (match, stage) =>
-  !(match.isInbound && OUTBOUND_ONLY_STAGES.includes(stage));
+  !(match.isInbound && isOutboundOnlyStage(stage));
 
 const decideOutcome = (startedAt, nextEvent, now) => {
   const timeoutAt = startedAt + STALE_AFTER_MS;

@@ -25,8 +25,7 @@ export const countReachedEvents = (matches, week) => {
 export const buildDueUpload = (sharing, { matches, now }) => {
   const week = shiftWeek(getWeek(now), -1);
   const weekKey = getWeekKey(week.start);
-  const wasAttempted = (sharing.attemptedWeekKey ?? '') >= weekKey;
-  if (wasAttempted || week.end <= sharing.optedInAt) {
+  if (sharing.attemptedWeekKey === weekKey || week.end <= sharing.optedInAt) {
     return null;
   }
   return {

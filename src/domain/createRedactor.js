@@ -1,17 +1,31 @@
-import { countCodePoints, foldText, normalizeText } from './text';
+import {
+  countCodePoints,
+  getSearchKey,
+  normalizeLine,
+  normalizeText,
+} from './text';
 
 const PLACEHOLDER = '[name]';
 const MIN_NICKNAME_LENGTH = 2;
 
-// A token is a word, a run of whitespace, or any other single code point. Thai,
-// kana, Han and Hangul put no space after a name, so each of their letters is
-// a token of its own.
+// A token is a run of letters, of digits or of whitespace, or any other single
+// code point. Thai, kana, Han and Hangul put no space after a name, so each of
+// their letters is a token of its own.
 const TOKEN_PATTERN =
-  /(?:(?![\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF]|\uFE0F)[\p{L}\p{M}\p{N}])+|\s+|\S\uFE0F?/gu;
+  /(?:(?![\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF]|\uFE0F)[\p{L}\p{M}])+|\d+|\s+|\S\uFE0F?/gu;
+
+const EMOJI_PATTERN =
+  /\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F/gu;
+
+/** "Noor 🌸" in the log is "Noor" in a chat. */
+const listSpellings = nickname => [
+  nickname,
+  normalizeLine(nickname.replace(EMOJI_PATTERN, '')),
+];
 
 const splitTokens = text => text.match(TOKEN_PATTERN) ?? [];
 
-const getTokenKey = token => foldText(token).trim();
+const getTokenKey = token => getSearchKey(token).trim();
 
 /** Builds a trie of the nicknames' token keys. */
 const buildTrie = nicknames => {
@@ -61,10 +75,12 @@ const splitSegments = (trie, text) => {
   return segments;
 };
 
-/** Replaces nicknames in text, as whole words and ignoring case. */
+/** Replaces nicknames in text, as whole words and ignoring case and accents. */
 export const createRedactor = nicknames => {
   const trie = buildTrie(
-    nicknames.filter(name => countCodePoints(name) >= MIN_NICKNAME_LENGTH),
+    nicknames
+      .flatMap(listSpellings)
+      .filter(name => countCodePoints(name) >= MIN_NICKNAME_LENGTH),
   );
 
   const redactText = text =>

@@ -14,7 +14,7 @@ import { DAY_MS } from './time';
  * @property {EstimateStatus} acknowledgedStatus The last status explained to the user.
  */
 
-export const MAX_ESTIMATE_COUNT = 999;
+const MAX_ESTIMATE_COUNT = 999;
 export const ESTIMATE_WINDOW_DAYS = 30;
 export const ESTIMATE_LIFETIME_DAYS = 30;
 

@@ -17,7 +17,7 @@ export const RECENT_WINDOW_DAYS = 28;
 export const ALL_TIME = null;
 
 /** The window has no end, so an event dated after `now` still counts. */
-export const getWindowPeriod = ({ now, windowDays }) => ({
+const getWindowPeriod = ({ now, windowDays }) => ({
   start: windowDays === ALL_TIME ? -Infinity : now - windowDays * DAY_MS,
   end: Infinity,
 });

@@ -1,7 +1,12 @@
 import { boolean, object, string } from 'yup';
 import { AppError } from './AppError';
 import { isEnded } from './match';
-import { countCodePoints, foldText, normalizeLine } from './text';
+import {
+  countCodePoints,
+  foldText,
+  hasVisibleText,
+  normalizeLine,
+} from './text';
 
 export const MAX_LABEL_LENGTH = 30;
 
@@ -16,10 +21,19 @@ const labelSchema = string()
   );
 
 export const matchDetailsSchema = object({
-  nickname: labelSchema.required('Give this match a nickname.'),
+  nickname: labelSchema.test(
+    'visible',
+    'Give this match a nickname.',
+    hasVisibleText,
+  ),
   sourceApp: labelSchema,
   isInbound: boolean(),
 });
+
+/** True when a change from `previous` to `match` can create a duplicate nickname. */
+export const claimsNickname = (match, previous) =>
+  match.nickname !== previous.nickname ||
+  (isEnded(previous) && !isEnded(match));
 
 /** Throws `nickname_taken` when two matches that are not ended share a nickname, ignoring case. */
 export const assertUniqueNicknames = matches => {

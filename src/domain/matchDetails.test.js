@@ -15,6 +15,7 @@ test.each([
   ['30 decomposed letters', 'e\u0308'.repeat(30), true],
   ['31 letters', 'a'.repeat(31), false],
   ['a zero-width space', '\u200B', false],
+  ['joiners and fillers', '\u200D\uFE0F\u3164', false],
 ])('validates a nickname of %s', (_, nickname, expected) => {
   expect(matchDetailsSchema.isValidSync({ nickname, sourceApp: '' })).toBe(
     expected,

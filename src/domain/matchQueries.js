@@ -8,16 +8,11 @@ import {
   STALE_AFTER_DAYS,
 } from './match';
 import { getNextStage } from './stages';
-import { foldText, normalizeLine } from './text';
+import { getSearchKey, normalizeLine } from './text';
 import { DAY_MS } from './time';
 
 /** The stages that the user reaches by his own action, without an answer. */
 const USER_INITIATED_STAGES = ['opened', 'asked_out'];
-
-const getSearchKey = text =>
-  foldText(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '');
 
 /** Among equal times, the match entered last comes first. */
 export const sortByLatestUpdate = matches =>

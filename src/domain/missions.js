@@ -23,6 +23,12 @@ export const isActive = mission => mission.status === 'active';
 export const findActiveMission = (missions, stage) =>
   missions.find(mission => isActive(mission) && mission.stage === stage);
 
+const assertStageAvailable = (missions, stage) => {
+  if (findActiveMission(missions, stage)) {
+    throw new AppError('stage_has_mission');
+  }
+};
+
 /** Newest first. */
 export const listFinishedMissions = missions =>
   missions
@@ -61,9 +67,7 @@ export const activateMission = (
   if (countRemainingQuota(missions, { now, isPro }) === 0) {
     throw new AppError('quota_exceeded');
   }
-  if (findActiveMission(missions, template.stage)) {
-    throw new AppError('stage_has_mission');
-  }
+  assertStageAvailable(missions, template.stage);
   const planned = missions.find(
     ({ status, templateId }) =>
       status === 'planned' && templateId === template.id,
@@ -75,6 +79,13 @@ export const activateMission = (
     startedAt: now,
     endsAt: addDays(now, template.durationDays).getTime(),
   };
+};
+
+/** Reverses finishing a mission, at no cost in quota. Throws `stage_has_mission`. */
+export const reactivateMission = (missionId, missions) => {
+  const mission = missions.find(({ id }) => id === missionId);
+  assertStageAvailable(missions, mission.stage);
+  return { ...mission, status: 'active', finishedAt: null };
 };
 
 export const applyStepToggle = (mission, stepIndex) => ({

@@ -4,6 +4,9 @@ const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+export const hasVisibleText = text =>
+  /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);
+
 export const countCodePoints = text => Array.from(text).length;
 
 /** Trims `text`, composes it (NFC), and makes every line end `\n`. */
@@ -27,3 +30,9 @@ export const foldText = text =>
     .replace(/\uFE0F/g, '')
     .replace(/İ/g, 'I')
     .toUpperCase();
+
+/** Like `foldText`, and also ignores accents. */
+export const getSearchKey = text =>
+  foldText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '');

@@ -7,7 +7,11 @@ export const useSheet = () => {
     () => ({
       ref,
       open: () => ref.current?.show(),
-      close: () => ref.current?.hide(),
+      close: () => {
+        if (ref.current?.isOpen()) {
+          ref.current.hide();
+        }
+      },
     }),
     [],
   );

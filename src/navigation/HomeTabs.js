@@ -12,8 +12,7 @@ const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 58;
 
-const buildTabOptions = (label, icon) => ({
-  tabBarAccessibilityLabel: label,
+const buildTabOptions = icon => ({
   tabBarIcon: ({ focused }) => (
     <Icon
       name={focused ? icon : `${icon}-outline`}
@@ -30,6 +29,7 @@ export const HomeTabs = () => {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_STYLES.small,
@@ -39,22 +39,22 @@ export const HomeTabs = () => {
       <Tabs.Screen
         name="HQ"
         component={MissionHqScreen}
-        options={buildTabOptions('HQ', 'flag')}
+        options={buildTabOptions('flag')}
       />
       <Tabs.Screen
         name="Log"
         component={LogScreen}
-        options={buildTabOptions('Log', 'list')}
+        options={buildTabOptions('list')}
       />
       <Tabs.Screen
         name="Funnel"
         component={FunnelScreen}
-        options={buildTabOptions('Funnel', 'funnel')}
+        options={buildTabOptions('funnel')}
       />
       <Tabs.Screen
         name="Progress"
         component={ProgressScreen}
-        options={buildTabOptions('Progress', 'stats-chart')}
+        options={buildTabOptions('stats-chart')}
       />
     </Tabs.Navigator>
   );

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { LegalScreen } from '../features/billing/screens/LegalScreen';
+import { LegalScreen } from '../features/legal/screens/LegalScreen';
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
 import { SubscriptionStatusScreen } from '../features/billing/screens/SubscriptionStatusScreen';
 import { CoachScreen } from '../features/coach/screens/CoachScreen';

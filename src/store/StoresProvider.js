@@ -7,6 +7,17 @@ import { openStores } from './openStores';
 import { startScheduledTasks } from './startScheduledTasks';
 import { StoresContext } from './storeHooks';
 
+// Android mounts the app again when it recreates the activity, for example on a
+// change of text size. The drafts and the database connection outlive that.
+const storesByServices = new WeakMap();
+
+const getStores = async services => {
+  if (!storesByServices.has(services)) {
+    storesByServices.set(services, await openStores(services));
+  }
+  return storesByServices.get(services);
+};
+
 const convertStartupError = cause =>
   cause.code === 'database_too_new'
     ? cause
@@ -20,7 +31,7 @@ export const StoresProvider = ({ children }) => {
 
   useEffect(() => {
     if (!error && !stores) {
-      openStores(services).then(setStores, cause =>
+      getStores(services).then(setStores, cause =>
         setError(convertStartupError(cause)),
       );
     }

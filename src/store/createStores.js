@@ -5,7 +5,8 @@ import { createMatchLogStore } from '../features/match-log/store/createMatchLogS
 import { createMissionStore } from '../features/missions/store/createMissionStore';
 import { createNotificationStore } from '../features/notifications/store/createNotificationStore';
 import { createProfileReviewStore } from '../features/profile-review/store/createProfileReviewStore';
-import { createPrivacyStore } from '../features/settings/store/createPrivacyStore';
+import { createBenchmarkSharingStore } from '../features/settings/store/createBenchmarkSharingStore';
+import { createErasureStore } from '../features/settings/store/createErasureStore';
 import { createSettingsStore } from '../features/settings/store/createSettingsStore';
 import { createSitrepStore } from '../features/sitrep/store/createSitrepStore';
 import { createClockStore } from './createClockStore';
@@ -19,7 +20,8 @@ export const createStores = (services, database) => {
     clock: createClockStore(dependencies),
     snackbar: createSnackbarStore(),
     settings: createSettingsStore(dependencies),
-    privacy: createPrivacyStore(dependencies),
+    benchmarkSharing: createBenchmarkSharingStore(dependencies),
+    erasure: createErasureStore(dependencies),
     billing: createBillingStore(dependencies),
     matchLog: createMatchLogStore(dependencies),
     estimate: createEstimateStore(dependencies),

@@ -8,8 +8,10 @@ export const openStores = async services => {
   try {
     const stores = createStores(services, database);
     await loadStores(stores);
-    // A log that was restored without its settings is not a fresh install.
-    if (stores.matchLog.getState().matches.length > 0) {
+    // A database that was restored without its settings is not a fresh install.
+    const { matches } = stores.matchLog.getState();
+    const { missions } = stores.missions.getState();
+    if (matches.length > 0 || missions.length > 0) {
       await stores.settings.getState().completeOnboarding();
     }
     await stores.sitreps.getState().createDueSitreps();

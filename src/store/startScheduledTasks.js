@@ -1,3 +1,4 @@
+import { hasProAccess } from '../domain/entitlement';
 import { MINUTE_MS } from '../domain/time';
 
 /** Runs the work that follows the clock and the app's lifecycle. Returns a function that stops it. */
@@ -7,19 +8,31 @@ export const startScheduledTasks = (stores, { appLifecycle, billing }) => {
   const { refreshEntitlement, applyEntitlement } = stores.billing.getState();
   const { storeResolvedStatus } = stores.estimate.getState();
   const { createDueSitreps } = stores.sitreps.getState();
-  const { sendDueUpload } = stores.privacy.getState();
+  const { sendDueUpload } = stores.benchmarkSharing.getState();
 
   const syncNotifications = () =>
     stores.notifications.getState().syncSchedule().catch(showError);
 
+  /** A renewal moves `expiresAt`, and need not raise an event. */
+  const refreshExpiredEntitlement = () => {
+    const { entitlement } = stores.billing.getState();
+    if (
+      entitlement.isPro &&
+      !hasProAccess(entitlement, stores.clock.getState().now)
+    ) {
+      refreshEntitlement();
+    }
+  };
+
   const runDueTasks = () => {
     refreshNow();
+    refreshExpiredEntitlement();
     createDueSitreps();
     sendDueUpload().catch(showError);
   };
 
   const runForegroundTasks = () => {
-    // Runs before the clock store moves, to store the status that was last shown.
+    // On a resume, the clock store still has the time at which the status was last shown.
     storeResolvedStatus(stores.clock.getState().now).catch(showError);
     recordForeground();
     runDueTasks();

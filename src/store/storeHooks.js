@@ -8,14 +8,15 @@ const createStoreHook = storeName =>
     return useStore(useContext(StoresContext)[storeName], selector);
   };
 
+export const useBenchmarkSharingStore = createStoreHook('benchmarkSharing');
 export const useBillingStore = createStoreHook('billing');
 export const useClockStore = createStoreHook('clock');
 export const useCoachStore = createStoreHook('coach');
+export const useErasureStore = createStoreHook('erasure');
 export const useEstimateStore = createStoreHook('estimate');
 export const useMatchLogStore = createStoreHook('matchLog');
 export const useMissionStore = createStoreHook('missions');
 export const useNotificationStore = createStoreHook('notifications');
-export const usePrivacyStore = createStoreHook('privacy');
 export const useProfileReviewStore = createStoreHook('profileReview');
 export const useSettingsStore = createStoreHook('settings');
 export const useSitrepStore = createStoreHook('sitreps');

@@ -18,6 +18,10 @@ const DESCRIPTIONS = {
     title: 'That didn’t save',
     body: 'Check that your phone has free space, then try again.',
   }),
+  erasure_incomplete: () => ({
+    title: 'Your log is deleted, but the clean-up didn’t finish',
+    body: 'Check that your phone has free space, then delete all data once more.',
+  }),
   nickname_taken: ({ nickname }) => ({
     title: 'That nickname is taken',
     body: `You already have a match called ${nickname}. Add a detail to tell them apart.`,
@@ -76,9 +80,13 @@ const DESCRIPTIONS = {
   }),
 };
 
-/** Returns `{ title, body }` in the user's words. The error's own message is never shown. */
-export const describeError = error =>
-  DESCRIPTIONS[error.code]?.(error.details) ?? {
+/** Returns `{ title, body }` in the user's words. */
+export const describeErrorCode = (code, details) =>
+  DESCRIPTIONS[code]?.(details) ?? {
     title: 'Something went wrong',
     body: 'Your log is safe. Please try again.',
   };
+
+/** The error's own message is never shown. */
+export const describeError = error =>
+  describeErrorCode(error.code, error.details);

@@ -8,13 +8,20 @@ export const formatDate = time => format(time, 'MMM d, yyyy');
 export const formatMonthDay = time => format(time, 'MMM d');
 
 /** Returns "Today", "Yesterday", "Tue, Jan 5", or "Dec 30, 2026" in another year. */
-export const formatDay = (time, now) =>
-  ['Today', 'Yesterday'][countDaysAgo(time, now)] ??
-  (isSameYear(time, now) ? format(time, 'EEE, MMM d') : formatDate(time));
+export const formatDay = (time, now) => {
+  const dayCount = countDaysAgo(time, now);
+  if (dayCount <= 1) {
+    return dayCount === 0 ? 'Today' : 'Yesterday';
+  }
+  return isSameYear(time, now) ? format(time, 'EEE, MMM d') : formatDate(time);
+};
 
 export const formatDaysAgo = (time, now) => {
   const dayCount = countDaysAgo(time, now);
-  return ['today', 'yesterday'][dayCount] ?? `${dayCount} days ago`;
+  if (dayCount <= 1) {
+    return dayCount === 0 ? 'today' : 'yesterday';
+  }
+  return `${dayCount} days ago`;
 };
 
 /** Like `formatDaysAgo`, with minutes or hours for today. */

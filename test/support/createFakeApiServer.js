@@ -9,10 +9,13 @@ const SUCCESS_BODIES = {
   '/ai/profile': ({ bio, photos }) => ({
     bioScore: bio ? 42 : null,
     photoScores: photos.map((_, index) => 50 + index),
-    fixes: photos.map((_, photoIndex) => ({
-      photoIndex,
-      text: `Fix for photo ${photoIndex + 1}`,
-    })),
+    fixes: [
+      ...(bio ? [{ photoIndex: null, text: 'Fix for the bio' }] : []),
+      ...photos.map((_, photoIndex) => ({
+        photoIndex,
+        text: `Fix for photo ${photoIndex + 1}`,
+      })),
+    ],
     suggestedBio: bio ? 'A rewritten bio.' : null,
   }),
   '/benchmarks': () => '',
@@ -26,7 +29,6 @@ export const createFakeApiServer = () => {
   const adapter = async config => {
     const body = JSON.parse(config.data);
     requests.push({
-      path: config.url,
       body,
       authorization: config.headers.Authorization,
       signal: config.signal,

@@ -6,8 +6,8 @@ import { openDatabase } from '../../src/services/database/openDatabase';
 import { createTestDevice } from './createTestDevice';
 import { NOW } from './time';
 
-/** Longer than a sheet's closing animation. */
-const SETTLE_MS = 250;
+/** Longer than a sheet's closing animation and the double-tap guard. */
+const SETTLE_MS = 500;
 
 /** Runs `action`, then lets its writes and animations finish on the fake timers. */
 export const runAndSettle = async action => {
@@ -48,7 +48,8 @@ export const prepareDevice = async ({
 };
 
 export const launchApp = async device => {
-  render(<App services={device.services} />);
+  // A new `services` object stands for a new process.
+  render(<App services={{ ...device.services }} />);
   await runAndSettle(() => {});
   return device;
 };

@@ -28,8 +28,7 @@ export const pressRepeatedly = (name, pressCount) => {
   });
 };
 
-export const openTab = name =>
-  runAndSettle(() => fireEvent.press(screen.getByLabelText(name)));
+export const openTab = name => pressButton(new RegExp(`^${name}, tab`));
 
 export const fillField = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -28,8 +28,10 @@ export const describeSignal = ({ pValue }, windowDays) =>
     formatWindow(windowDays),
   ].join(' · ');
 
-const explainPValue = ({ pValue, benchmarkRate }) => {
-  const count = Math.round(pValue * 100);
+const explainPValue = ({ pValue, benchmarkRate, verdict }) => {
+  // A candidate never rounds up to the 10 in 100 that counts as noise.
+  const maxCount = verdict === 'candidate' ? 9 : 100;
+  const count = Math.min(Math.round(pValue * 100), maxCount);
   const frequency =
     count === 0 ? 'less than 1 time' : formatCount(count, 'time');
   return `If your true rate were ${formatPercent(
@@ -61,13 +63,13 @@ export const explainFocusStage = ({ focusStage, funnel }) => {
       funnel[focusStage],
     )}. That could still be luck.`;
   }
-  const window = formatWindow(funnel.windowDays);
+  const windowLabel = formatWindow(funnel.windowDays);
   if (!hasFunnelData(funnel)) {
-    return `Best guess: Matched. With no matches to go on in the ${window}, start with your profile.`;
+    return `Best guess: Matched. With no matches to go on in the ${windowLabel}, start with your profile.`;
   }
   return hasFewMatches(funnel)
     ? `Best guess: Matched. With ${formatMatchCount(
         funnel.matchedCount,
-      )} in the ${window}, your profile is the place to start.`
+      )} in the ${windowLabel}, your profile is the place to start.`
     : 'Best guess: Matched. No stage is under its benchmark, so more matches is the way to more dates.';
 };

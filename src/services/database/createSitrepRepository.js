@@ -24,6 +24,11 @@ export const createSitrepRepository = database => ({
       ]),
     ),
 
+  deleteSitrepsFrom: weekKey =>
+    database.runTransaction([
+      ['DELETE FROM sitreps WHERE week_key >= ?', [weekKey]],
+    ]),
+
   markSitrepRead: weekKey =>
     database.runTransaction([
       ['UPDATE sitreps SET is_read = 1 WHERE week_key = ?', [weekKey]],

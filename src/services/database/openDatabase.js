@@ -8,10 +8,12 @@ import { MIGRATIONS } from './migrations';
  * @property {() => void} close
  */
 
-/** `secure_delete` overwrites deleted content, so no deleted nickname stays in the file. */
 export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
+  // Overwrites deleted content, so no deleted nickname stays in the file.
   'PRAGMA secure_delete = ON',
+  // Android may have no writable directory for SQLite's temporary files.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 const executeTransaction = async (driver, statements) => {
@@ -42,6 +44,9 @@ const createDatabase = driver => {
         .catch(cause => {
           throw new AppError('write_failed', { cause });
         }),
+
+    /** Rewrites the file without its free pages. */
+    vacuumFile: () => mutex.runExclusive(() => driver.execute('VACUUM')),
 
     close: driver.close,
   };

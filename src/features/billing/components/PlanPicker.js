@@ -1,6 +1,6 @@
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { CheckIcon } from '../../../components/CheckIcon';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { formatCount } from '../../../text/formatNumbers';
@@ -20,13 +20,7 @@ export const PlanPicker = ({ offers, selectedPlan, onSelect }) => (
           onPress={() => onSelect(offer.plan)}
         >
           <ListRow
-            leading={
-              isSelected ? (
-                <Icon name="checkmark-circle" size={24} color="primaryText" />
-              ) : (
-                <Icon name="ellipse-outline" size={24} color="control" />
-              )
-            }
+            leading={<CheckIcon isChecked={isSelected} color="primaryText" />}
             title={name}
             caption={
               offer.trialDays > 0

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import { useColors } from '../../../hooks/useColors';
-import { describeError } from '../../../text/describeError';
+import { describeErrorCode } from '../../../text/describeError';
 import { PlanPicker } from '../components/PlanPicker';
 import { ProBenefits } from '../components/ProBenefits';
 import { PurchaseFooter } from '../components/PurchaseFooter';
@@ -41,7 +41,7 @@ export const PaywallScreen = ({ route }) => {
       }
     >
       <Heading variant="title">{title}</Heading>
-      {errorCode && <Notice {...describeError({ code: errorCode })} />}
+      {errorCode && <Notice {...describeErrorCode(errorCode)} />}
       <ProBenefits />
       {offers && (
         <PlanPicker

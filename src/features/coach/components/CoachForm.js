@@ -1,36 +1,31 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Screen } from '../../../components/Screen';
+import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import {
   buildCoachRequest,
   isValidCoachRequest,
 } from '../../../domain/coachRequest';
-import { createRedactor } from '../../../domain/createRedactor';
-import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useSheet } from '../../../hooks/useSheet';
 import { useCoachStore, useSnackbarStore } from '../../../store/storeHooks';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
 import { describeFunnelSummary } from '../describeFunnelSummary';
+import { useRedactor } from '../hooks/useRedactor';
 import { listSuggestedQuestions } from '../listSuggestedQuestions';
 import { CoachFields } from './CoachFields';
 import { RequestPreviewSheet } from './RequestPreviewSheet';
 
 export const CoachForm = ({ diagnosis, nextStage }) => {
   const coach = useCoachStore();
-  const matches = useFocusedMatches();
   const showMessage = useSnackbarStore(state => state.showMessage);
   const previewSheet = useSheet();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const redactor = useMemo(
-    () => createRedactor(matches.map(match => match.nickname)),
-    [matches],
-  );
+  const redactor = useRedactor();
   const { draft, response } = coach;
   const request = buildCoachRequest(draft, { redactor, diagnosis });
 
@@ -49,7 +44,7 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
   };
 
   return (
-    <Screen
+    <FormScreen
       header={
         <StackHeader title="AI Coach">
           {draft.conversation !== '' && (
@@ -111,6 +106,6 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
         />
       </Column>
       <RequestPreviewSheet sheet={previewSheet} request={request} />
-    </Screen>
+    </FormScreen>
   );
 };

@@ -20,16 +20,12 @@ const FEATURE = {
 };
 
 export const CoachScreen = ({ route }) => {
-  const { matchId, nextStage } = route.params ?? {};
+  const { matchId = null, nextStage } = route.params ?? {};
   const diagnosis = useDiagnosis();
   const response = useCoachStore(state => state.response);
   const selectMatch = useCoachStore(state => state.selectMatch);
 
-  useLayoutEffect(() => {
-    if (matchId) {
-      selectMatch(matchId);
-    }
-  }, [matchId, selectMatch]);
+  useLayoutEffect(() => selectMatch(matchId), [matchId, selectMatch]);
 
   return (
     <AiFeatureGate

@@ -12,27 +12,23 @@ export const createCoachStore = dependencies =>
       get,
     }),
     draft: EMPTY_DRAFT,
-    /** The match from which the Coach was last opened. */
+    /** The match from which the Coach was last opened, or null. */
     matchId: null,
 
-    updateDraft: changes =>
-      set({ draft: { ...get().draft, ...changes }, error: null }),
+    updateDraft(changes) {
+      get().resetRequest();
+      set({ draft: { ...get().draft, ...changes } });
+    },
 
     /** Keeps an answer about one match from appearing under another. */
     selectMatch(matchId) {
-      if (matchId !== get().matchId) {
+      if (matchId !== null && matchId !== get().matchId) {
         get().resetRequest();
-        set({ matchId });
       }
+      set({ matchId });
     },
 
-    startNextQuestion() {
-      get().resetRequest();
-      get().updateDraft({ question: '' });
-    },
+    startNextQuestion: () => get().updateDraft({ question: '' }),
 
-    clearDraft() {
-      get().resetRequest();
-      set({ draft: EMPTY_DRAFT });
-    },
+    clearDraft: () => get().updateDraft(EMPTY_DRAFT),
   }));

@@ -47,8 +47,9 @@ export const PlanScreen = ({ navigation, route }) => {
   );
 
   const planStart = useAsyncAction(async () => {
-    await saveEstimate(counts);
+    // The estimate changes the diagnosis, so it is saved only once its plan is.
     await replacePlan(templates);
+    await saveEstimate(counts);
     await completeOnboarding();
     // The plan stands even when the quota or a running mission blocks its start.
     await startMission(templates[0]).catch(showError);

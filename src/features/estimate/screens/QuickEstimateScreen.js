@@ -4,7 +4,7 @@ import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
-import { Screen } from '../../../components/Screen';
+import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Stepper } from '../../../components/Stepper';
 import {
@@ -53,7 +53,7 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
     completeOnboarding().then(() => resetToTab(navigation, 'Log'), showError);
 
   return (
-    <Screen
+    <FormScreen
       hasGradient
       header={isWelcome ? <Wordmark /> : <StackHeader title="Quick estimate" />}
       footer={
@@ -94,6 +94,6 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
       <Caption>
         Leave out matches you couldn’t write to, such as expired ones on Bumble.
       </Caption>
-    </Screen>
+    </FormScreen>
   );
 };

@@ -3,7 +3,7 @@ import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { Column, SplitRow } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { makesAttempt } from '../../../domain/attempts';
+import { isOutboundOnlyStage } from '../../../domain/attempts';
 import {
   RETEST_WINDOW_DAYS,
   findRetestResult,
@@ -63,7 +63,7 @@ export const StageExplanation = ({ stage, funnel }) => {
       )}
       <Caption>
         {STAGE_LABELS[stage]}: {STAGE_DEFINITIONS[stage]}.
-        {!makesAttempt({ isInbound: true }, stage) &&
+        {isOutboundOnlyStage(stage) &&
           ' Matches who write first aren’t counted here.'}
       </Caption>
     </Column>

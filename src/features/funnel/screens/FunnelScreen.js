@@ -7,7 +7,10 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
 import { TextLink } from '../../../components/TextLink';
-import { findRetestResult } from '../../../domain/diagnosis';
+import {
+  findRetestResult,
+  getConfirmedLeakStage,
+} from '../../../domain/diagnosis';
 import {
   ALL_TIME,
   RECENT_WINDOW_DAYS,
@@ -65,8 +68,8 @@ export const FunnelScreen = ({ navigation }) => {
         value={windowDays}
         onChange={selectWindow}
       />
-      {isAwaitingFirstLoss(funnel) && (
-        <Notice title="Early rates look perfect" body={PENDING_EXPLANATION} />
+      {isAwaitingFirstLoss(funnel) && !getConfirmedLeakStage(diagnosis) && (
+        <Notice title="Early rates run high" body={PENDING_EXPLANATION} />
       )}
       <Card
         accessible

@@ -35,13 +35,13 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
   const [confirmation, setConfirmation] = useState(null);
   useAnnouncement(confirmation);
 
-  /** Keeps the stage and days, which are often the same for the next match. */
+  /** Keeps the source, stage and match day, which are often the same for the next match. */
   const saveMatch = async values => {
     onAdded(await addMatch(values));
     form.reset({
-      ...values,
-      nickname: '',
-      isInbound: values.sourceApp === INBOUND_APP,
+      ...buildEmptyValues(values.sourceApp),
+      stage: values.stage,
+      matchedDaysAgo: values.matchedDaysAgo,
     });
   };
 
@@ -96,7 +96,7 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
       }
     >
       <MatchDetailsFields
-        control={form.control}
+        form={form}
         onSubmit={isExpanded ? undefined : addAndClose}
         onSelectSourceApp={applyInboundDefault}
       />

@@ -20,7 +20,7 @@ const EditMatchForm = ({ sheet, match, submitLabel, onSave }) => {
 
   return (
     <>
-      <MatchDetailsFields control={form.control} onSubmit={saveAndClose} />
+      <MatchDetailsFields form={form} onSubmit={saveAndClose} />
       <ErrorNotice error={saveError} />
       <AppButton label={submitLabel} onPress={saveAndClose} />
     </>

@@ -17,6 +17,11 @@ import { StageMeter } from './StageMeter';
 /** On a narrower window, or with larger text, the caption needs the avatar's width. */
 const MIN_WIDTH_FOR_AVATAR = 350;
 
+const SWIPE_THRESHOLD = 100;
+
+/** Leaves the screen's edge to Android's Back gesture. */
+const SWIPE_HIT_SLOP = { right: -SPACE.xxxl };
+
 /** The swipe's equivalent for screen readers. */
 const END_ACTIONS = [{ name: 'end', label: 'Ended here' }];
 
@@ -57,6 +62,8 @@ export const LogRow = memo(({ match, now, onOpen, onAdvance, onEnd }) => {
     <Swipeable
       ref={swipeableRef}
       enabled={isOpen}
+      hitSlop={SWIPE_HIT_SLOP}
+      rightThreshold={SWIPE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderEndPanel}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
@@ -7,19 +8,24 @@ import {
 } from '../../../domain/matchDetails';
 import { SourceAppField } from './SourceAppField';
 
-export const MatchDetailsFields = ({
-  control,
-  onSubmit,
-  onSelectSourceApp,
-}) => {
+/** `autoFocus` runs before an Android modal has window focus, and opens no keyboard. */
+const FOCUS_DELAY_MS = 100;
+
+export const MatchDetailsFields = ({ form, onSubmit, onSelectSourceApp }) => {
+  const { control, setFocus } = form;
   const nickname = useController({ control, name: 'nickname' });
   const isInbound = useController({ control, name: 'isInbound' });
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setFocus('nickname'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [setFocus]);
+
   return (
     <>
       <TextField
         ref={nickname.field.ref}
         label="Nickname"
-        autoFocus
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -2,7 +2,13 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
-import { RADIUS, SIZE, SPACE, TEXT_STYLES } from '../../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACE,
+  TEXT_STYLES,
+} from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 
 export const SearchField = ({ value, onChange }) => {
@@ -17,6 +23,7 @@ export const SearchField = ({ value, onChange }) => {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         style={[styles.input, { color: colors.text }]}

@@ -1,39 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { searchMatches } from '../../../domain/matchQueries';
 import { useClockStore } from '../../../store/storeHooks';
 
 /**
- * Returns the matches to list. A tap changes a row's content but never which
- * rows are listed or their order: those are chosen again only when `orderKey` changes.
+ * Returns the matches to list. A tap changes a row's content, but never which
+ * rows are listed or their order: the search runs again only when `inputs` change.
  */
 export const useLogRows = (matches, { status, query }) => {
   const { now, foregroundedAt } = useClockStore();
-  const isFocused = useIsFocused();
-  const orderKey = JSON.stringify([
+  const inputs = {
     status,
     query,
-    matches.length,
-    isFocused,
     foregroundedAt,
-    startOfDay(now),
-  ]);
+    matchCount: matches.length,
+    isFocused: useIsFocused(),
+    dayStart: startOfDay(now).getTime(),
+  };
 
-  const [order, setOrder] = useState({ key: null, indexes: [] });
-  if (order.key !== orderKey) {
-    const indexesByMatch = new Map(
-      matches.map((match, index) => [match, index]),
-    );
+  const [search, setSearch] = useState({ inputs: null, matchIds: [] });
+  if (!shallow(search.inputs, inputs)) {
     const results = searchMatches(matches, { status, query, now });
-    setOrder({
-      key: orderKey,
-      indexes: results.map(match => indexesByMatch.get(match)),
-    });
+    setSearch({ inputs, matchIds: results.map(match => match.id) });
   }
 
-  return useMemo(
-    () => order.indexes.map(index => matches[index]),
-    [order, matches],
-  );
+  return useMemo(() => {
+    const matchesById = new Map(matches.map(match => [match.id, match]));
+    return search.matchIds.map(matchId => matchesById.get(matchId));
+  }, [search, matches]);
 };

@@ -22,7 +22,7 @@ const describeOutcome = matches => {
 export const useUndoableOutcomes = () => {
   const advanceMatch = useMatchLogStore(state => state.advanceMatch);
   const endMatch = useMatchLogStore(state => state.endMatch);
-  const endStaleMatches = useMatchLogStore(state => state.endStaleMatches);
+  const endMatches = useMatchLogStore(state => state.endMatches);
   const undoEvents = useMatchLogStore(state => state.undoEvents);
   const showMessage = useSnackbarStore(state => state.showMessage);
   const showError = useSnackbarStore(state => state.showError);
@@ -43,14 +43,7 @@ export const useUndoableOutcomes = () => {
     return {
       advanceMatch: matchId => advanceMatch(matchId).then(offerUndo, showError),
       endMatch: matchId => endMatch(matchId).then(offerUndo, showError),
-      endStaleMatches: asOf => endStaleMatches(asOf).then(offerUndo, showError),
+      endMatches: matchIds => endMatches(matchIds).then(offerUndo, showError),
     };
-  }, [
-    advanceMatch,
-    endMatch,
-    endStaleMatches,
-    undoEvents,
-    showMessage,
-    showError,
-  ]);
+  }, [advanceMatch, endMatch, endMatches, undoEvents, showMessage, showError]);
 };

@@ -1,14 +1,12 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { Column } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
-import { TextLink } from '../../../components/TextLink';
-import { STALE_AFTER_DAYS } from '../../../domain/match';
 import { countMatchesByStatus } from '../../../domain/matchQueries';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useSheet } from '../../../hooks/useSheet';
@@ -17,6 +15,7 @@ import { formatInteger } from '../../../text/formatNumbers';
 import { AddMatchSheet } from '../components/AddMatchSheet';
 import { LogList } from '../components/LogList';
 import { SearchField } from '../components/SearchField';
+import { StaleMatchesNotice } from '../components/StaleMatchesNotice';
 import { useLogRows } from '../hooks/useLogRows';
 import { useUndoableOutcomes } from '../hooks/useUndoableOutcomes';
 
@@ -46,10 +45,9 @@ export const LogScreen = ({ navigation, route }) => {
   const counts = countMatchesByStatus(matches, now);
   const shouldAddMatch = route.params?.shouldAddMatch;
 
-  useEffect(
-    () => navigation.addListener('tabPress', () => setFilter(NO_FILTER)),
-    [navigation],
-  );
+  // The filter survives a visit to a match, but not to another tab.
+  const tabIndex = useNavigationState(state => state.index);
+  useEffect(() => setFilter(NO_FILTER), [tabIndex]);
 
   useEffect(() => {
     if (shouldAddMatch) {
@@ -66,7 +64,7 @@ export const LogScreen = ({ navigation, route }) => {
   const header = (
     <Column gap="md">
       <TabHeader title="Log">
-        <IconButton
+        <AppIconButton
           icon="add"
           label="Add a match"
           variant="primary"
@@ -91,21 +89,8 @@ export const LogScreen = ({ navigation, route }) => {
     </Column>
   );
 
-  const listsAllStale =
+  const isShowingAllStale =
     filter.status === 'stale' && filter.query === '' && rows.length > 0;
-  const staleNotice = (
-    <Notice
-      tone="neutral"
-      icon="moon-outline"
-      body={`No new step for over ${STALE_AFTER_DAYS} days. Ending them tidies your log and doesn’t change your numbers.`}
-    >
-      <TextLink
-        label="End all quiet matches"
-        isDisabled={counts.stale === 0}
-        onPress={() => outcomes.endStaleMatches(now)}
-      />
-    </Notice>
-  );
 
   const emptyState =
     matches.length === 0 ? (
@@ -135,7 +120,11 @@ export const LogScreen = ({ navigation, route }) => {
       <LogList
         matches={rows}
         outcomes={outcomes}
-        header={listsAllStale ? staleNotice : null}
+        header={
+          isShowingAllStale ? (
+            <StaleMatchesNotice matches={rows} onEnd={outcomes.endMatches} />
+          ) : null
+        }
         emptyState={emptyState}
       />
       <AddMatchSheet sheet={addSheet} onAdded={revealAddedMatch} />

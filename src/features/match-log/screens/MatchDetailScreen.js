@@ -1,6 +1,6 @@
 import { AppText, Heading } from '../../../components/AppText';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { IconButton } from '../../../components/IconButton';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -42,7 +42,7 @@ export const MatchDetailScreen = ({ navigation, route }) => {
     return <Screen />;
   }
 
-  const deleteAndLeave = async () => {
+  const deleteMatchAndGoBack = async () => {
     await deleteMatch(match.id);
     navigation.goBack();
     showMessage({ title: 'Match deleted' });
@@ -52,12 +52,12 @@ export const MatchDetailScreen = ({ navigation, route }) => {
     <Screen
       header={
         <StackHeader>
-          <IconButton
+          <AppIconButton
             icon="create-outline"
             label="Rename or edit"
             onPress={editSheet.open}
           />
-          <IconButton
+          <AppIconButton
             icon="trash-outline"
             label="Delete"
             onPress={deleteSheet.open}
@@ -90,7 +90,7 @@ export const MatchDetailScreen = ({ navigation, route }) => {
         body="This removes the match and all its steps for good, and your numbers will change. If it just fizzled out, “Ended here” keeps them honest."
         confirmLabel="Delete match"
         cancelLabel="Keep it"
-        onConfirm={deleteAndLeave}
+        onConfirm={deleteMatchAndGoBack}
       />
     </Screen>
   );

@@ -1,7 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { getLatestEvent, getMatchStatus, isEnded } from '../../../domain/match';
-import { assertUniqueNicknames } from '../../../domain/matchDetails';
+import { getLatestEvent, isEnded } from '../../../domain/match';
+import {
+  assertUniqueNicknames,
+  claimsNickname,
+} from '../../../domain/matchDetails';
 import {
   applyAdvance,
   applyDetails,
@@ -30,11 +33,9 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
         const changed = matches.filter(
           (match, index) => match !== previous[index],
         );
-        const claimsNickname = (match, index) =>
-          match !== previous[index] &&
-          (isEnded(previous[index]) ||
-            match.nickname !== previous[index].nickname);
-        if (matches.some(claimsNickname)) {
+        if (
+          matches.some((match, index) => claimsNickname(match, previous[index]))
+        ) {
           assertUniqueNicknames(matches);
         }
         await repository.saveMatches(changed);
@@ -47,12 +48,19 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
         match.id === matchId ? transition(match, context) : match,
       );
 
+    const recordFormerNickname = matchId => {
+      const { nickname } = get().matches.find(({ id }) => id === matchId);
+      set({ formerNicknames: [...get().formerNicknames, nickname] });
+    };
+
     return {
       matches: [],
+      /** In memory only. A Coach draft can still contain a renamed or deleted match's nickname. */
+      formerNicknames: [],
 
       loadMatches: () =>
         mutex.runExclusive(async () =>
-          set({ matches: await repository.listMatches() }),
+          set({ matches: await repository.listMatches(), formerNicknames: [] }),
         ),
 
       addMatch: values =>
@@ -69,12 +77,10 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
 
       endMatch: matchId => updateMatch(matchId, applyEnd),
 
-      /** Ends the matches that were stale at `asOf`, the time at which the user saw them listed. */
-      endStaleMatches: asOf =>
+      /** `matchIds` is a set. */
+      endMatches: matchIds =>
         updateMatches((match, context) =>
-          getMatchStatus(match, asOf) === 'stale'
-            ? applyEnd(match, context)
-            : match,
+          matchIds.has(match.id) ? applyEnd(match, context) : match,
         ),
 
       undoLatestEvent: matchId => updateMatch(matchId, applyUndo),
@@ -85,8 +91,10 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
           eventIds.has(getLatestEvent(match).id) ? applyUndo(match) : match,
         ),
 
-      editMatch: (matchId, details) =>
-        updateMatch(matchId, match => applyDetails(match, details)),
+      editMatch(matchId, details) {
+        recordFormerNickname(matchId);
+        return updateMatch(matchId, match => applyDetails(match, details));
+      },
 
       reopenMatch: (matchId, details) =>
         updateMatch(matchId, match =>
@@ -100,6 +108,7 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
 
       deleteMatch: matchId =>
         mutex.runExclusive(async () => {
+          recordFormerNickname(matchId);
           await repository.deleteMatch(matchId, getNow());
           set({ matches: get().matches.filter(({ id }) => id !== matchId) });
         }),

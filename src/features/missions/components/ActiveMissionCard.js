@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CheckIcon } from '../../../components/CheckIcon';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Icon } from '../../../components/Icon';
 import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Tappable } from '../../../components/Tappable';
@@ -31,11 +31,7 @@ const StepCheckbox = ({ text, isChecked, onPress }) => (
     style={styles.step}
   >
     <Row>
-      {isChecked ? (
-        <Icon name="checkmark-circle" size={24} color="success" />
-      ) : (
-        <Icon name="ellipse-outline" size={24} color="control" />
-      )}
+      <CheckIcon isChecked={isChecked} color="success" />
       <AppText color={isChecked ? 'mutedText' : 'text'} isFlexible>
         {text}
       </AppText>
@@ -44,7 +40,8 @@ const StepCheckbox = ({ text, isChecked, onPress }) => (
 );
 
 export const ActiveMissionCard = ({ mission }) => {
-  const { toggleStep, completeMission, abandonMission } = useMissionStore();
+  const { toggleStep, completeMission, abandonMission, reopenMission } =
+    useMissionStore();
   const showMessage = useSnackbarStore(state => state.showMessage);
   const showError = useSnackbarStore(state => state.showError);
   const now = useNow();
@@ -53,9 +50,14 @@ export const ActiveMissionCard = ({ mission }) => {
   const { title, steps, durationDays } = getMissionTemplate(mission.templateId);
   const dayNumber = Math.min(getDayNumber(mission, now), durationDays);
 
-  const completeAndConfirm = () =>
+  const completeWithUndo = () =>
     completeMission(mission.id).then(
-      () => showMessage({ title: 'Mission complete', body: title }),
+      () =>
+        showMessage({
+          title: 'Mission complete',
+          body: title,
+          onUndo: () => reopenMission(mission.id),
+        }),
       showError,
     );
 
@@ -97,7 +99,7 @@ export const ActiveMissionCard = ({ mission }) => {
           label="Complete"
           isCompact
           isFlexible
-          onPress={completeAndConfirm}
+          onPress={completeWithUndo}
         />
         <AppButton
           label="Abandon"

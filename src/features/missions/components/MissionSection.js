@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { Heading } from '../../../components/AppText';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { SplitRow } from '../../../components/Layout';
 import { selectNextTemplate } from '../../../domain/missionSelection';
 import { findActiveMission, isActive } from '../../../domain/missions';
@@ -29,7 +30,7 @@ export const MissionSection = ({ focusStage }) => {
       : openLibrary();
 
   return (
-    <>
+    <DoubleTapGuard contentKey={activeMissions.length}>
       <SplitRow>
         <Heading>
           {activeMissions.length > 1 ? 'Your missions' : 'Your mission'}
@@ -67,6 +68,6 @@ export const MissionSection = ({ focusStage }) => {
           />
         </>
       )}
-    </>
+    </DoubleTapGuard>
   );
 };

@@ -1,8 +1,6 @@
 import { Heading } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { SplitRow } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
 import { TextLink } from '../../../components/TextLink';
@@ -11,6 +9,7 @@ import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useMatchLogStore, useMissionStore } from '../../../store/storeHooks';
 import { TrialBanner } from '../../billing/components/TrialBanner';
 import { EstimateChangeNotice } from '../../estimate/components/EstimateChangeNotice';
+import { EstimateLink } from '../../estimate/components/EstimateLink';
 import { DiagnosisCard } from '../../funnel/components/DiagnosisCard';
 import { FirstMatchButton } from '../../match-log/components/FirstMatchButton';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt';
@@ -26,13 +25,12 @@ export const MissionHqScreen = ({ navigation }) => {
   const [lastMission] = listFinishedMissions(
     useMissionStore(state => state.missions),
   );
-  const canEstimate = diagnosis.source === 'real' && !diagnosis.leakStage;
 
   return (
     <Screen
       header={
         <TabHeader title="Mission HQ">
-          <IconButton
+          <AppIconButton
             icon="settings-outline"
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
@@ -46,21 +44,15 @@ export const MissionHqScreen = ({ navigation }) => {
       <DiagnosisCard diagnosis={diagnosis} />
       {!hasMatches && <FirstMatchButton variant="neutral" />}
       <WaitingMatches stage={diagnosis.focusStage} />
-      {canEstimate && (
-        <Card>
-          <ListRow
-            icon="flash-outline"
-            title="Take the quick estimate"
-            caption="Six rough numbers show your likely leak"
-            onPress={() =>
-              navigation.navigate('QuickEstimate', { isOnboarded: true })
-            }
-          />
-        </Card>
+      {diagnosis.source === 'real' && !diagnosis.leakStage && (
+        <EstimateLink title="Take the quick estimate" />
       )}
       <MissionSection focusStage={diagnosis.focusStage} />
 
       <ShortcutTiles />
+      {diagnosis.source === 'estimate' && (
+        <EstimateLink title="Redo the quick estimate" />
+      )}
       {hasMatches && <NotificationPrompt />}
       {lastMission && (
         <>

@@ -10,7 +10,7 @@ import { listMissionTemplates } from '../../../domain/missionTemplates';
 import { findActiveMission } from '../../../domain/missions';
 import { STAGES } from '../../../domain/stages';
 import { useMissionStore } from '../../../store/storeHooks';
-import { describeError } from '../../../text/describeError';
+import { describeErrorCode } from '../../../text/describeError';
 import { STAGE_LABELS, STAGE_OPTIONS } from '../../../text/stageText';
 import { QuotaTag } from '../components/QuotaTag';
 import { TemplateCard } from '../components/TemplateCard';
@@ -39,9 +39,7 @@ export const MissionLibraryScreen = ({ route }) => {
         <Caption>Your focus is {STAGE_LABELS[focusStage]}</Caption>
         <QuotaTag />
       </SplitRow>
-      {!isAvailable && (
-        <Notice {...describeError({ code: 'stage_has_mission' })} />
-      )}
+      {!isAvailable && <Notice {...describeErrorCode('stage_has_mission')} />}
       {listMissionTemplates(stage).map(template => (
         <TemplateCard
           key={template.id}

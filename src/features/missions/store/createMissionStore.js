@@ -7,6 +7,7 @@ import {
   createPlannedMission,
   findActiveMission,
   isActive,
+  reactivateMission,
 } from '../../../domain/missions';
 import { createMissionRepository } from '../../../services/database/createMissionRepository';
 
@@ -77,6 +78,11 @@ export const createMissionStore = ({ database, stores, getNow, createId }) => {
       completeMission: missionId => finishMission(missionId, 'completed'),
 
       abandonMission: missionId => finishMission(missionId, 'abandoned'),
+
+      reopenMission: missionId =>
+        runWrite(missions =>
+          repository.saveMission(reactivateMission(missionId, missions)),
+        ),
     };
   });
 };

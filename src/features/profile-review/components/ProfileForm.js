@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Caption } from '../../../components/AppText';
-import { Screen } from '../../../components/Screen';
+import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextField } from '../../../components/TextField';
 import {
@@ -33,7 +33,7 @@ export const ProfileForm = () => {
   };
 
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader title="Profile review" />}
       footer={
         <AiSubmitFooter
@@ -63,6 +63,6 @@ export const ProfileForm = () => {
         They are shrunk and lose their location before sending. Everything is
         processed, then discarded.
       </Caption>
-    </Screen>
+    </FormScreen>
   );
 };

@@ -12,7 +12,7 @@ import { useSheet } from '../../../hooks/useSheet';
 import { useServices } from '../../../services/ServicesContext';
 import {
   useNow,
-  usePrivacyStore,
+  useBenchmarkSharingStore,
   useSettingsStore,
   useSnackbarStore,
 } from '../../../store/storeHooks';
@@ -38,7 +38,7 @@ export const BenchmarkSharingRows = () => {
   const isSharing = useSettingsStore(
     state => state.settings.benchmarkSharing !== null,
   );
-  const setBenchmarkSharing = usePrivacyStore(
+  const setBenchmarkSharing = useBenchmarkSharingStore(
     state => state.setBenchmarkSharing,
   );
   const showError = useSnackbarStore(state => state.showError);

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { useSheet } from '../../../hooks/useSheet';
-import { usePrivacyStore } from '../../../store/storeHooks';
+import { useErasureStore } from '../../../store/storeHooks';
 
 export const EraseDataRow = () => {
   const navigation = useNavigation();
-  const eraseAllData = usePrivacyStore(state => state.eraseAllData);
+  const eraseAllData = useErasureStore(state => state.eraseAllData);
   const sheet = useSheet();
 
-  const eraseAndRestart = async () => {
+  const eraseDataAndOpenWelcome = async () => {
     await eraseAllData();
     navigation.reset({ routes: [{ name: 'QuickEstimate' }] });
   };
@@ -30,7 +30,7 @@ export const EraseDataRow = () => {
         body="This erases every match, mission, sitrep and setting from this phone, and can’t be undone. It doesn’t cancel a subscription, or erase your phone’s earlier backups."
         confirmLabel="Delete everything"
         cancelLabel="Keep my data"
-        onConfirm={eraseAndRestart}
+        onConfirm={eraseDataAndOpenWelcome}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppText } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { IconButton } from '../../../components/IconButton';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
@@ -41,7 +41,7 @@ export const SitrepScreen = ({ navigation, route }) => {
       header={
         <StackHeader title="Sitrep">
           {!weekKey && sitreps.length > 1 && (
-            <IconButton
+            <AppIconButton
               icon="time-outline"
               label="Earlier sitreps"
               onPress={() => navigation.navigate('SitrepArchive')}

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { computeSitreps } from '../../../domain/sitrep';
 import { listDueWeeks } from '../../../domain/sitrepSchedule';
+import { getWeekKey } from '../../../domain/weeks';
 import { createSitrepRepository } from '../../../services/database/createSitrepRepository';
 
 export const createSitrepStore = ({ database, stores, getNow }) => {
@@ -12,12 +13,22 @@ export const createSitrepStore = ({ database, stores, getNow }) => {
     const loadSitreps = async () =>
       set({ sitreps: await repository.listSitreps() });
 
+    /** A sitrep for a week that has not ended was stored while the clock was wrong. */
+    const deletePrematureSitreps = async now => {
+      const currentWeekKey = getWeekKey(now);
+      if (get().sitreps.some(({ weekKey }) => weekKey >= currentWeekKey)) {
+        await repository.deleteSitrepsFrom(currentWeekKey);
+        await loadSitreps();
+      }
+    };
+
     const insertDueSitreps = async () => {
       const { onboardedAt } = stores.settings.getState().settings;
       if (onboardedAt === null) {
         return;
       }
       const now = getNow();
+      await deletePrematureSitreps(now);
       const latestWeekKey = get().sitreps[0]?.weekKey;
       const weeks = listDueWeeks({ onboardedAt, latestWeekKey, now });
       if (weeks.length === 0) {

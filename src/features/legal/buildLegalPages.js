@@ -1,5 +1,5 @@
 import { FREE_WEEKLY_QUOTA } from '../../domain/missions';
-import { CANCEL_INSTRUCTIONS } from './billingText';
+import { CANCEL_INSTRUCTIONS } from '../billing/billingText';
 
 const TERMS_SECTIONS = {
   'What Dateward is':
@@ -15,7 +15,7 @@ const TERMS_SECTIONS = {
 const buildPrivacySections = providerName => ({
   'Your log stays on your phone':
     'There is no account, advertising or tracking. Your matches, missions and sitreps are stored on this phone, and in your own cloud backup if that is on. We never receive your log.',
-  'AI Coach and profile review': `Only after you agree, the Coach sends the conversation, your question and your stage totals. Nicknames from your log are replaced first; other names are not. Profile review sends your bio and the photos you pick, shrunk and without their location. Both go through our server to ${providerName}, whose own policy covers its side. Our server discards them once it has answered. You can withdraw your consent in Settings.`,
+  'AI Coach and profile review': `Only after you agree, the Coach sends the conversation, your question and your stage totals. Nicknames from your log, of two or more characters, are replaced first; other names are not. Profile review sends your bio and the photos you pick, shrunk and without their location. Both go through our server to ${providerName}, whose own policy covers its side. Our server discards them once it has answered. You can withdraw your consent in Settings.`,
   'What our server keeps':
     'To apply the hourly limit, it briefly counts your AI requests under a scrambled subscription id. It sees your network address while it answers, and does not record it.',
   'Anonymous benchmarks':

@@ -1,13 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { buildDueUpload } from '../../../domain/benchmarkUpload';
-import { eraseDatabase } from '../../../services/database/eraseDatabase';
-import { loadStores } from '../../../store/loadStores';
 
-/** The actions that share or erase the user's data. */
-export const createPrivacyStore = ({
+/** Actions only: the state is `benchmarkSharing` in the settings. */
+export const createBenchmarkSharingStore = ({
   api,
-  database,
   stores,
   getNow,
   createId,
@@ -32,19 +29,15 @@ export const createPrivacyStore = ({
     return upload;
   };
 
+  const createSharing = () => ({
+    installId: createId(),
+    optedInAt: getNow(),
+    attemptedWeekKey: null,
+  });
+
   return createStore(() => ({
     setBenchmarkSharing: isEnabled =>
-      mutex.runExclusive(() =>
-        saveSharing(
-          isEnabled
-            ? {
-                installId: createId(),
-                optedInAt: getNow(),
-                attemptedWeekKey: null,
-              }
-            : null,
-        ),
-      ),
+      mutex.runExclusive(() => saveSharing(isEnabled ? createSharing() : null)),
 
     async sendDueUpload() {
       const upload = await mutex.runExclusive(claimDueUpload);
@@ -53,18 +46,5 @@ export const createPrivacyStore = ({
         await api.uploadBenchmark(upload).catch(() => {});
       }
     },
-
-    eraseAllData: () =>
-      mutex.runExclusive(async () => {
-        try {
-          await eraseDatabase(database);
-          await stores.settings.getState().eraseSettings();
-          stores.coach.getState().clearDraft();
-          stores.profileReview.getState().clearDraft();
-          stores.snackbar.getState().dismissMessage();
-        } finally {
-          await loadStores(stores);
-        }
-      }),
   }));
 };

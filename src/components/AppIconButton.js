@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../constants/theme';
+import { RADIUS, TONES } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 const VARIANTS = {
-  outlined: { fill: 'card', content: 'text' },
-  tinted: { fill: 'primaryTint', content: 'primaryText' },
-  primary: { fill: 'primaryFill', content: 'onBrand' },
+  outlined: TONES.plain,
+  tinted: TONES.primary,
+  primary: TONES.solid,
 };
 
-export const IconButton = ({
+export const AppIconButton = ({
   icon,
   label,
   variant = 'outlined',

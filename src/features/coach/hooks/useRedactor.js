@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { createRedactor } from '../../../domain/createRedactor';
+import { useMatchLogStore } from '../../../store/storeHooks';
+
+export const useRedactor = () => {
+  const { matches, formerNicknames } = useMatchLogStore();
+  return useMemo(
+    () =>
+      createRedactor([
+        ...matches.map(match => match.nickname),
+        ...formerNicknames,
+      ]),
+    [matches, formerNicknames],
+  );
+};

@@ -51,6 +51,8 @@ describe('with a leak at Asked out', () => {
   });
 
   test('a suggested question fills the field', async () => {
+    await fillField('Your question', '');
+
     await selectOption('Is it time to ask?');
 
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue(
@@ -102,14 +104,25 @@ describe('with a leak at Asked out', () => {
     });
   });
 
-  test('opening the Coach from a match does not show an earlier answer', async () => {
+  test('opening the Coach from a match says that the chat is an earlier one', async () => {
     await askCoach();
     await pressButton('Back');
     await openMatch('Sky');
 
     await pressButton('Get an angle from the AI Coach');
 
-    expect(screen.getByLabelText('The conversation')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This is the chat you entered earlier.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('"Start with another chat" can be undone', async () => {
+    await askCoach();
+    await pressButton('Start with another chat');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
   });
 
   test('a double tap sends once', async () => {

@@ -154,6 +154,12 @@ describe('a real leak at another stage', () => {
   });
 });
 
+test('no estimate is offered beside ten recent matches', async () => {
+  await renderApp({ matches: buildMatches(10) });
+
+  expect(screen.queryByText('Take the quick estimate')).toBeNull();
+});
+
 test('a mistyped estimate can be redone', async () => {
   await renderWithEstimate();
   await pressButton('Redo the quick estimate');

@@ -92,7 +92,7 @@ test('a tap on a stage lists who is in play, who converted and who was lost', as
     'Jo',
     'Got there · 1',
     'Sky',
-    'Lost · 1',
+    'Lost: ended · 1',
     'Noor',
   ]);
 });

@@ -155,6 +155,12 @@ describe('ending all quiet matches', () => {
     expect(screen.getByText('In play 1')).toBeOnTheScreen();
   });
 
+  test('leaves the matches in play at the top', async () => {
+    await selectOption('All 4');
+
+    expect(listNicknames()[0]).toBe('Sky');
+  });
+
   test('is reversed by one Undo', async () => {
     await pressButton('Undo');
 

@@ -28,6 +28,14 @@ test.each([
   expect(getButton('Advance')).toBeDisabled();
 });
 
+test('a match who writes first has its own definition of Opened', async () => {
+  await renderDetail({ isInbound: true });
+
+  expect(
+    screen.getByText('Opened: They sent the first message'),
+  ).toBeOnTheScreen();
+});
+
 test('Undo is disabled at Matched', async () => {
   await renderDetail();
 

@@ -129,6 +129,22 @@ test('a rise without an open leak is celebrated, with its counts', async () => {
   expect(screen.getByText('Replied: 3 of 4')).toBeOnTheScreen();
 });
 
+test('says when last week’s leak has closed', async () => {
+  await renderApp({
+    settings: { onboardedAt: shiftNow(-14) },
+    matches: [
+      ...buildReplyOutcomes({ observed: 0, eligible: 4, at: shiftNow(-14) }),
+      ...buildReplyOutcomes({ observed: 4, eligible: 4, at: LAST_WEEK }),
+    ],
+  });
+
+  await pressButton('Sitrep');
+
+  expect(
+    screen.getByText('Replied no longer shows as your leak.'),
+  ).toBeOnTheScreen();
+});
+
 test('counts completed missions, and not abandoned ones', async () => {
   await renderAfterFirstWeek({
     missions: ['completed', 'abandoned'].map(status =>

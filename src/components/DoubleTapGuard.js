@@ -2,11 +2,14 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from './Layout';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 500;
 
-/** Blocks touches briefly when `contentKey` changes, so a second tap cannot hit the button that replaced the first. */
-export const DoubleTapGuard = ({ contentKey, children }) => {
-  const [settledKey, setSettledKey] = useState(contentKey);
+/**
+ * A `Column` that blocks touches briefly when it appears and when `contentKey`
+ * changes, so a double tap cannot hit a button that its first tap revealed.
+ */
+export const DoubleTapGuard = ({ contentKey = 0, style, ...columnProps }) => {
+  const [settledKey, setSettledKey] = useState(null);
 
   useEffect(() => {
     const timeoutId = setTimeout(
@@ -18,12 +21,10 @@ export const DoubleTapGuard = ({ contentKey, children }) => {
 
   return (
     <Column
-      gap="md"
       collapsable={false}
-      style={settledKey !== contentKey && styles.blocked}
-    >
-      {children}
-    </Column>
+      style={[style, settledKey !== contentKey && styles.blocked]}
+      {...columnProps}
+    />
   );
 };
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme';
-import { Column } from './Layout';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** The fixed actions of a screen or a sheet. */
 export const Footer = ({ children }) => (
-  <Column gap="sm" style={styles.footer}>
+  <DoubleTapGuard gap="sm" style={styles.footer}>
     {children}
-  </Column>
+  </DoubleTapGuard>
 );
 
 const styles = StyleSheet.create({

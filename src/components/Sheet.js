@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { useKeyboardState } from '../hooks/useKeyboardState';
+import { useServices } from '../services/ServicesContext';
 import { Heading } from './AppText';
 import { AppIconButton } from './AppIconButton';
+import { DOUBLE_TAP_MS, DoubleTapGuard } from './DoubleTapGuard';
 import { Footer } from './Footer';
 import { Row } from './Layout';
 
@@ -16,7 +18,9 @@ const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
 export const Sheet = ({ sheet, title, footer, onClose, children }) => {
   const colors = useColors();
   const navigation = useNavigation();
+  const { getNow } = useServices();
   const { isSpaceLimited } = useKeyboardState();
+  const openedAtRef = useRef(0);
   const footerElement = footer && <Footer>{footer}</Footer>;
 
   // A modal would stay above the screen that a notification opens.
@@ -32,6 +36,9 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
       gestureEnabled
       defaultOverlayOpacity={0.55}
       backdropProps={BACKDROP_PROPS}
+      onBeforeShow={() => (openedAtRef.current = getNow())}
+      // The second half of a double tap on the opener lands on the backdrop.
+      onRequestClose={() => getNow() - openedAtRef.current > DOUBLE_TAP_MS}
       onClose={onClose}
       containerStyle={{
         ...styles.container,
@@ -39,7 +46,7 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
       }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: colors.border }}
     >
-      <View style={styles.body} onAccessibilityEscape={sheet.close}>
+      <DoubleTapGuard style={styles.body} onAccessibilityEscape={sheet.close}>
         <Row style={styles.header}>
           <Heading variant="subtitle" isFlexible>
             {title}
@@ -51,7 +58,7 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
           {isSpaceLimited && footerElement}
         </ScrollView>
         {!isSpaceLimited && footerElement}
-      </View>
+      </DoubleTapGuard>
     </ActionSheet>
   );
 };

@@ -15,7 +15,7 @@ const buildAnnouncement = ({ title, body, onUndo }) =>
 
 export const Snackbar = () => {
   const colors = useColors();
-  const { message, dismissMessage, showError } = useSnackbarStore();
+  const { message, showMessage, showError } = useSnackbarStore();
   useAnnouncement(message && buildAnnouncement(message));
 
   if (!message) {
@@ -23,7 +23,8 @@ export const Snackbar = () => {
   }
 
   const undoAction = () => {
-    dismissMessage();
+    // Stays up, so the second half of a double tap cannot reach the row beneath.
+    showMessage({ title: 'Undone' });
     message.onUndo().catch(showError);
   };
 

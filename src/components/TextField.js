@@ -28,8 +28,8 @@ export const TextField = ({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lineCount > 1;
-  const borderColor =
-    isFocused || errorMessage ? colors.primary : colors.border;
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+  const borderColor = errorMessage ? colors.primary : validBorderColor;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const height = lineCount * TEXT_STYLES.body.lineHeight * fontScale;
   return (

@@ -35,9 +35,9 @@ export const findFieldViolation = (request, field) => {
   return length > COACH_FIELD_LIMITS[field] ? 'too_long' : null;
 };
 
-export const isValidCoachRequest = request =>
-  Object.keys(COACH_FIELD_LIMITS).every(
-    field => findFieldViolation(request, field) === null,
+export const findInvalidField = request =>
+  Object.keys(COACH_FIELD_LIMITS).find(field =>
+    findFieldViolation(request, field),
   );
 
 /** The first paragraph of an answer is the move. */

@@ -18,6 +18,14 @@ const MAX_ESTIMATE_COUNT = 999;
 export const ESTIMATE_WINDOW_DAYS = 30;
 export const ESTIMATE_LIFETIME_DAYS = 30;
 
+/** From this many recent matches, the log says more than rough counts would. */
+const SUFFICIENT_MATCH_COUNT = 10;
+
+export const needsEstimate = ({ source, leakStage, funnel }) =>
+  source === 'real' &&
+  !leakStage &&
+  funnel.matchedCount < SUFFICIENT_MATCH_COUNT;
+
 export const getMaxCount = (counts, index) =>
   index === 0 ? MAX_ESTIMATE_COUNT : counts[index - 1];
 

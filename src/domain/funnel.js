@@ -6,7 +6,8 @@ import { RATED_STAGES, mapRatedStages } from './stages';
 import { DAY_MS } from './time';
 
 /**
- * `windowDays` and `matchedCount`, and a `StageResult` under each rated stage.
+ * `windowDays`, `matchedCount`, and a `StageResult` under each rated stage.
+ * A funnel of logged matches also has `inboundCount`.
  *
  * @typedef {object} Funnel
  */
@@ -42,13 +43,17 @@ export const computeFunnel = (
   matches,
   { now, windowDays = RECENT_WINDOW_DAYS },
 ) => {
-  const period = getWindowPeriod({ now, windowDays });
+  const newMatches = listMatchesCreatedIn(
+    matches,
+    getWindowPeriod({ now, windowDays }),
+  );
   const counts = countAttempts(
     listWindowAttempts(matches, { now, windowDays }),
   );
   return {
     windowDays,
-    matchedCount: listMatchesCreatedIn(matches, period).length,
+    matchedCount: newMatches.length,
+    inboundCount: newMatches.filter(match => match.isInbound).length,
     ...mapRatedStages(stage => evaluateStage(stage, counts[stage])),
   };
 };

@@ -18,14 +18,21 @@ const USER_INITIATED_STAGES = ['opened', 'asked_out'];
 export const sortByLatestUpdate = matches =>
   [...matches].reverse().sort((a, b) => getUpdatedAt(b) - getUpdatedAt(a));
 
-/** `status` is a match status or 'all'. `query` ignores case and accents. */
+/**
+ * Lists matches by status, then by latest update. `status` is a match status or
+ * 'all'. `query` is part of a nickname or a whole source app, in any case.
+ */
 export const searchMatches = (matches, { status, query, now }) => {
   const queryKey = getSearchKey(normalizeLine(query));
-  const hasStatus = match =>
-    status === 'all' || getMatchStatus(match, now) === status;
-  const containsQuery = match =>
-    queryKey === '' || getSearchKey(match.nickname).includes(queryKey);
-  return sortByLatestUpdate(matches.filter(hasStatus).filter(containsQuery));
+  const containsQuery = ({ nickname, sourceApp }) =>
+    queryKey === '' ||
+    getSearchKey(nickname).includes(queryKey) ||
+    getSearchKey(sourceApp ?? '') === queryKey;
+  const results = sortByLatestUpdate(matches.filter(containsQuery));
+  const statuses = status === 'all' ? ['pending', 'stale', 'closed'] : [status];
+  return statuses.flatMap(listedStatus =>
+    results.filter(match => getMatchStatus(match, now) === listedStatus),
+  );
 };
 
 export const countMatchesByStatus = (matches, now) => {

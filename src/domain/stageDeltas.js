@@ -21,6 +21,19 @@ export const listCelebratedDeltas = ({ leak, stageDeltas }) =>
         )
         .sort((a, b) => computePointChange(b) - computePointChange(a));
 
+/** Returns the stage that was the leak a week earlier and is not now, or null. */
+export const findFormerLeakStage = (sitrep, previousSitrep) => {
+  const previousStage = previousSitrep?.leak?.stage ?? null;
+  return previousStage === sitrep.leak?.stage ? null : previousStage;
+};
+
+/** Returns the celebrated rise to lead with: the former leak's, else the largest. */
+export const findHeadlineDelta = (sitrep, previousSitrep) => {
+  const deltas = listCelebratedDeltas(sitrep);
+  const formerLeakStage = findFormerLeakStage(sitrep, previousSitrep);
+  return deltas.find(({ stage }) => stage === formerLeakStage) ?? deltas[0];
+};
+
 /** A stage without an outcome in either week is in no group. */
 export const groupStageDeltas = stageDeltas => {
   const groups = { changed: [], unchanged: [], incomparable: [] };

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { ESTIMATE_WINDOW_DAYS } from '../domain/estimate';
 import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel';
 import { HOUR_MS, MINUTE_MS, countDaysAgo } from '../domain/time';
 
@@ -48,6 +49,9 @@ export const formatWeekRange = (week, now) => {
 export const formatWindow = windowDays => {
   if (windowDays === ALL_TIME) {
     return 'all time';
+  }
+  if (windowDays === ESTIMATE_WINDOW_DAYS) {
+    return `${windowDays} days you estimated`;
   }
   return windowDays === RECENT_WINDOW_DAYS
     ? 'last 4 weeks'

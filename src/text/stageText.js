@@ -27,6 +27,15 @@ export const STAGE_DEFINITIONS = {
   met_up: 'You met in person',
 };
 
+const INBOUND_STAGE_DEFINITIONS = {
+  ...STAGE_DEFINITIONS,
+  opened: 'They sent the first message',
+  replied: 'You answered',
+};
+
+export const getStageDefinition = (stage, { isInbound }) =>
+  isInbound ? INBOUND_STAGE_DEFINITIONS[stage] : STAGE_DEFINITIONS[stage];
+
 const COUNT_SENTENCES = {
   opened: (observed, eligible) =>
     `You wrote to ${observed} of ${formatMatchCount(eligible)}`,

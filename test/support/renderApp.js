@@ -1,20 +1,21 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { DOUBLE_TAP_MS } from '../../src/components/DoubleTapGuard';
 import { createMatchRepository } from '../../src/services/database/createMatchRepository';
 import { createMissionRepository } from '../../src/services/database/createMissionRepository';
 import { openDatabase } from '../../src/services/database/openDatabase';
 import { createTestDevice } from './createTestDevice';
 import { NOW } from './time';
 
-/** Longer than a sheet's closing animation and the double-tap guard. */
-const SETTLE_MS = 500;
+const SHEET_CLOSE_MS = 200;
 
 /** Runs `action`, then lets its writes and animations finish on the fake timers. */
 export const runAndSettle = async action => {
   await act(async () => {
     action();
   });
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
+  await advanceTime(SHEET_CLOSE_MS);
+  await advanceTime(DOUBLE_TAP_MS);
 };
 
 /** Returns a device with the given data on it. `isPro` starts an annual trial. */

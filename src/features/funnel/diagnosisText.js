@@ -65,11 +65,11 @@ export const explainFocusStage = ({ focusStage, funnel }) => {
   }
   const windowLabel = formatWindow(funnel.windowDays);
   if (!hasFunnelData(funnel)) {
-    return `Best guess: Matched. With no matches to go on in the ${windowLabel}, start with your profile.`;
+    return `Best guess: you need more matches. With none in the ${windowLabel}, start with your profile.`;
   }
   return hasFewMatches(funnel)
-    ? `Best guess: Matched. With ${formatMatchCount(
+    ? `Best guess: you need more matches. With ${formatMatchCount(
         funnel.matchedCount,
       )} in the ${windowLabel}, your profile is the place to start.`
-    : 'Best guess: Matched. No stage is under its benchmark, so more matches is the way to more dates.';
+    : 'No stage is under its benchmark so far. Best guess: more dates will come from more matches.';
 };

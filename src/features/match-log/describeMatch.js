@@ -1,11 +1,11 @@
-import { getStageReached, getUpdatedAt } from '../../domain/match';
+import { getStageReached, getUpdatedAt, isEnded } from '../../domain/match';
 import { formatAge } from '../../text/formatDates';
 import { STAGE_LABELS } from '../../text/stageText';
 
 /** Returns "Replied · 2 h ago · Hinge". */
 export const describeMatch = (match, now) =>
   [
-    STAGE_LABELS[getStageReached(match)],
+    (isEnded(match) ? 'Ended at ' : '') + STAGE_LABELS[getStageReached(match)],
     formatAge(getUpdatedAt(match), now),
     match.sourceApp,
   ]

@@ -1,10 +1,19 @@
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { formatWeekRange } from '../../text/formatDates';
 
-const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM ’yy', quarter: 'QQQ ’yy' };
+const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM', quarter: 'QQQ' };
 
-export const formatAxisLabel = ({ period, isCurrent }, unit) =>
-  isCurrent ? 'So far' : format(period.start, AXIS_PATTERNS[unit]);
+/** A period of an earlier year has that year on a second line. */
+export const formatAxisLabel = ({ period, isCurrent }, { unit, now }) => {
+  if (isCurrent) {
+    return 'So far';
+  }
+  const label = format(period.start, AXIS_PATTERNS[unit]);
+  return isSameYear(period.start, now)
+    ? label
+    : `${label}\n${format(period.start, 'yyyy')}`;
+};
 
 export const formatPeriod = ({ period, isCurrent }, { unit, now }) => {
   if (isCurrent) {

@@ -1,4 +1,4 @@
-import { listCelebratedDeltas } from '../../domain/stageDeltas';
+import { findHeadlineDelta } from '../../domain/stageDeltas';
 import { parseWeekKey } from '../../domain/weeks';
 import { formatWeekRange } from '../../text/formatDates';
 import { STAGE_LABELS } from '../../text/stageText';
@@ -17,7 +17,7 @@ export const getSitrepHeadline = (sitrep, previousSitrep) => {
       isRepeat ? 'still ' : ''
     }your leak`;
   }
-  const [celebrated] = listCelebratedDeltas(sitrep);
+  const celebrated = findHeadlineDelta(sitrep, previousSitrep);
   return celebrated
     ? `${STAGE_LABELS[celebrated.stage]} improved`
     : 'No confirmed leak';

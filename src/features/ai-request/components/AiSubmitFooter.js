@@ -36,10 +36,10 @@ export const AiSubmitFooter = ({
   };
 
   const submitForm = () => {
-    Keyboard.dismiss();
     if (!validateRequest()) {
       return;
     }
+    Keyboard.dismiss();
     if (hasConsent) {
       sendRequest();
     } else {

@@ -10,9 +10,14 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
   useBillingStore,
   useNotificationStore,
+  useNow,
   useSnackbarStore,
 } from '../../../store/storeHooks';
-import { CANCEL_INSTRUCTIONS, formatPrice } from '../billingText';
+import {
+  CANCEL_INSTRUCTIONS,
+  describeSubscription,
+  formatPrice,
+} from '../billingText';
 
 const describeTerms = offer => {
   const renewal = `${formatPrice(offer)}, renewing automatically.`;
@@ -24,20 +29,21 @@ const describeTerms = offer => {
 /** Buys `offer` or restores, then returns to the screen that opened the Paywall. */
 export const PurchaseFooter = ({ offer }) => {
   const navigation = useNavigation();
+  const now = useNow();
   const { purchasePlan, restorePurchases } = useBillingStore();
   const { hasPermission, requestPermission } = useNotificationStore();
   const { showMessage, showError } = useSnackbarStore();
 
   const purchaseOffer = async () => {
-    await purchasePlan(offer.plan);
+    const entitlement = await purchasePlan(offer.plan);
     if (offer.trialDays > 0 && !hasPermission) {
       requestPermission().catch(showError);
     }
+    return entitlement;
   };
 
   const upgrade = useAsyncAction(async acquireEntitlement => {
-    await acquireEntitlement();
-    showMessage({ title: 'Pro is unlocked' });
+    showMessage(describeSubscription(await acquireEntitlement(), now));
     if (navigation.isFocused()) {
       navigation.goBack();
     }

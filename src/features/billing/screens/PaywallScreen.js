@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
@@ -12,6 +12,9 @@ import { PlanPicker } from '../components/PlanPicker';
 import { ProBenefits } from '../components/ProBenefits';
 import { PurchaseFooter } from '../components/PurchaseFooter';
 import { useOffers } from '../hooks/useOffers';
+
+/** On a shorter window the plans come first, so that both are in sight. */
+const TALL_WINDOW_HEIGHT = 740;
 
 /** Keyed by the route's `reason` param. */
 const INTRODUCTIONS = {
@@ -26,6 +29,7 @@ const INTRODUCTIONS = {
 
 export const PaywallScreen = ({ route }) => {
   const colors = useColors();
+  const hasRoomForBenefits = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const { offers, loadError, loadOffers } = useOffers();
   const [selectedPlan, setSelectedPlan] = useState('annual');
   const { title, errorCode } = INTRODUCTIONS[route.params.reason];
@@ -42,7 +46,7 @@ export const PaywallScreen = ({ route }) => {
     >
       <Heading variant="title">{title}</Heading>
       {errorCode && <Notice {...describeErrorCode(errorCode)} />}
-      <ProBenefits />
+      {hasRoomForBenefits && <ProBenefits />}
       {offers && (
         <PlanPicker
           offers={offers}
@@ -62,6 +66,7 @@ export const PaywallScreen = ({ route }) => {
           <TextLink label="Try again" onPress={loadOffers} />
         )}
       </ErrorNotice>
+      {!hasRoomForBenefits && <ProBenefits />}
       <Caption color="text" isCentered>
         <AppText variant="captionStrong">Your diagnosis stays free:</AppText>{' '}
         logging, the funnel and leak detection, for good.

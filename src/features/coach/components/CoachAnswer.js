@@ -13,7 +13,7 @@ import { useCoachStore } from '../../../store/storeHooks';
 import { FocusNumbersCard } from './FocusNumbersCard';
 
 export const CoachAnswer = ({ answer, diagnosis }) => {
-  const { draft, startNextQuestion, clearDraft } = useCoachStore();
+  const { draft, startNextQuestion, clearDraftWithUndo } = useCoachStore();
   const { move, paragraphs } = splitCoachAnswer(answer);
   useAnnouncement(move);
   return (
@@ -29,7 +29,7 @@ export const CoachAnswer = ({ answer, diagnosis }) => {
           <AppButton
             label="Start with another chat"
             variant="text"
-            onPress={clearDraft}
+            onPress={clearDraftWithUndo}
           />
         </>
       }

@@ -21,8 +21,12 @@ export const CoachFields = ({
   redactor,
   suggestedQuestions,
   wasSubmitted,
+  inputRefs,
 }) => {
   const { draft, updateDraft, isPending } = useCoachStore();
+  // A suggestion must not overwrite a typed question.
+  const hasTypedQuestion =
+    request.question !== '' && !suggestedQuestions.includes(draft.question);
 
   const getFieldProps = field => {
     const length = countCodePoints(request[field]);
@@ -32,6 +36,7 @@ export const CoachFields = ({
       too_long: describeExcessLength(length, lengthLimit),
     };
     return {
+      ref: inputRefs[field],
       length,
       lengthLimit,
       errorMessage: messages[findFieldViolation(request, field)],
@@ -80,7 +85,7 @@ export const CoachFields = ({
           label: question,
         }))}
         value={draft.question}
-        isDisabled={isPending}
+        isDisabled={isPending || hasTypedQuestion}
         onChange={question => updateDraft({ question })}
       />
     </>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
@@ -9,10 +9,10 @@ import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import {
   buildCoachRequest,
-  isValidCoachRequest,
+  findInvalidField,
 } from '../../../domain/coachRequest';
 import { useSheet } from '../../../hooks/useSheet';
-import { useCoachStore, useSnackbarStore } from '../../../store/storeHooks';
+import { useCoachStore } from '../../../store/storeHooks';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
 import { describeFunnelSummary } from '../describeFunnelSummary';
 import { useRedactor } from '../hooks/useRedactor';
@@ -22,7 +22,7 @@ import { RequestPreviewSheet } from './RequestPreviewSheet';
 
 export const CoachForm = ({ diagnosis, nextStage }) => {
   const coach = useCoachStore();
-  const showMessage = useSnackbarStore(state => state.showMessage);
+  const inputRefs = { conversation: useRef(null), question: useRef(null) };
   const previewSheet = useSheet();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const redactor = useRedactor();
@@ -31,16 +31,14 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
 
   const validateRequest = () => {
     setWasSubmitted(true);
-    return isValidCoachRequest(request);
+    const invalidField = findInvalidField(request);
+    inputRefs[invalidField]?.current.focus();
+    return !invalidField;
   };
 
-  const clearWithUndo = () => {
-    coach.clearDraft();
+  const clearForm = () => {
+    coach.clearDraftWithUndo();
     setWasSubmitted(false);
-    showMessage({
-      title: 'Conversation cleared',
-      onUndo: async () => coach.updateDraft(draft),
-    });
   };
 
   return (
@@ -48,7 +46,7 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
       header={
         <StackHeader title="AI Coach">
           {draft.conversation !== '' && (
-            <TextLink label="Clear" onPress={clearWithUndo} />
+            <TextLink label="Clear" onPress={clearForm} />
           )}
         </StackHeader>
       }
@@ -86,7 +84,16 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
           onPress={previewSheet.open}
         />
       </Card>
+      {coach.isDraftInherited && (
+        <Notice tone="warning" body="This is the chat you entered earlier.">
+          <TextLink
+            label="Start a new one for this match"
+            onPress={clearForm}
+          />
+        </Notice>
+      )}
       <CoachFields
+        inputRefs={inputRefs}
         request={request}
         redactor={redactor}
         suggestedQuestions={listSuggestedQuestions({

@@ -26,8 +26,8 @@ export const RequestPreviewSheet = ({
 }) => (
   <Sheet sheet={sheet} title="What gets sent">
     <Caption>
-      This, and proof of your subscription. Only nicknames from your log become
-      [name], so remove other personal details yourself.
+      We send what’s below, plus proof of your subscription. Only nicknames from
+      your log become [name], so remove other personal details yourself.
     </Caption>
     <PreviewSection title="Your numbers">
       <AppText variant="strong">{describeFunnelSummary(funnelSummary)}</AppText>

@@ -14,16 +14,19 @@ export const createCoachStore = dependencies =>
     draft: EMPTY_DRAFT,
     /** The match from which the Coach was last opened, or null. */
     matchId: null,
+    /** True while a match shows a conversation that was entered elsewhere. */
+    isDraftInherited: false,
 
     updateDraft(changes) {
       get().resetRequest();
-      set({ draft: { ...get().draft, ...changes } });
+      set({ draft: { ...get().draft, ...changes }, isDraftInherited: false });
     },
 
     /** Keeps an answer about one match from appearing under another. */
     selectMatch(matchId) {
       if (matchId !== null && matchId !== get().matchId) {
         get().resetRequest();
+        set({ isDraftInherited: get().draft.conversation !== '' });
       }
       set({ matchId });
     },
@@ -31,4 +34,16 @@ export const createCoachStore = dependencies =>
     startNextQuestion: () => get().updateDraft({ question: '' }),
 
     clearDraft: () => get().updateDraft(EMPTY_DRAFT),
+
+    clearDraftWithUndo() {
+      const { draft, response } = get();
+      get().clearDraft();
+      dependencies.stores.snackbar.getState().showMessage({
+        title: 'Conversation cleared',
+        onUndo: async () => {
+          get().updateDraft(draft);
+          set({ response });
+        },
+      });
+    },
   }));

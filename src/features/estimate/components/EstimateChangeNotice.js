@@ -1,5 +1,6 @@
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
+import { getConfirmedLeakStage } from '../../../domain/diagnosis';
 import {
   ESTIMATE_LIFETIME_DAYS,
   diagnoseCounts,
@@ -25,20 +26,19 @@ const describeChange = (status, estimatedStage) => {
     default:
       return {
         title: 'Your estimate has expired',
-        body: `It was ${ESTIMATE_LIFETIME_DAYS} days old, so this now goes by your logged matches alone.`,
+        body: `It was ${ESTIMATE_LIFETIME_DAYS} days old. Your diagnosis now uses only the matches you log.`,
       };
   }
 };
 
-/** Explains why the diagnosis left the estimate, until the user acknowledges it. */
-export const EstimateChangeNotice = ({ status }) => {
+/** Explains why the diagnosis left the estimate, until the user acknowledges it or the leak closes. */
+export const EstimateChangeNotice = ({ diagnosis }) => {
+  const status = diagnosis.estimateStatus;
   const { estimate, acknowledgeStatus } = useEstimateStore();
   const showError = useSnackbarStore(state => state.showError);
-  if (
-    !estimate ||
-    status === 'open' ||
-    status === estimate.acknowledgedStatus
-  ) {
+  const isCurrent =
+    status === 'expired' || getConfirmedLeakStage(diagnosis) !== null;
+  if (!estimate || !isCurrent || status === estimate.acknowledgedStatus) {
     return null;
   }
   const { leakStage } = diagnoseCounts(estimate.counts);

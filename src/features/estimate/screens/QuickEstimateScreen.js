@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Stepper } from '../../../components/Stepper';
@@ -56,21 +57,6 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
     <FormScreen
       hasGradient
       header={isWelcome ? <Wordmark /> : <StackHeader title="Quick estimate" />}
-      footer={
-        <>
-          <AppButton
-            label="Find my leak"
-            onPress={() => navigation.navigate('Plan', { counts })}
-          />
-          {isWelcome && (
-            <AppButton
-              label="Skip and start logging"
-              variant="text"
-              onPress={skipEstimate}
-            />
-          )}
-        </>
-      }
     >
       <Heading variant="title">Where do your matches slip away?</Heading>
       <AppText color="mutedText">
@@ -94,6 +80,24 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
       <Caption>
         Leave out matches you couldn’t write to, such as expired ones on Bumble.
       </Caption>
+      {/* After the list, so that a short phone cannot submit with steppers unseen. */}
+      <Column gap="sm" style={styles.actions}>
+        <AppButton
+          label="Find my leak"
+          onPress={() => navigation.navigate('Plan', { counts })}
+        />
+        {isWelcome && (
+          <AppButton
+            label="Skip and start logging"
+            variant="text"
+            onPress={skipEstimate}
+          />
+        )}
+      </Column>
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto' },
+});

@@ -22,7 +22,7 @@ const LeakDetails = ({ diagnosis }) => {
         {STAGE_LABELS[leak.stage]}
       </Heading>
       <AppText color="onBrand">
-        {describeCounts(leak)}. The benchmark is about{' '}
+        {describeCounts(leak)}. The benchmark would be about{' '}
         {formatInteger(expectedCount)}.
         {diagnosis.source === 'estimate' && ' Log real matches to confirm it.'}
       </AppText>
@@ -55,7 +55,7 @@ export const DiagnosisCard = ({ diagnosis }) => {
     <BrandCard>
       <SplitRow>
         <AppText variant="overline" color="onBrand">
-          {leakStage ? 'Your leak' : `Your ${formatWindow(funnel.windowDays)}`}
+          {leakStage ? 'Your leak' : formatWindow(funnel.windowDays)}
         </AppText>
         {source === 'estimate' && <Tag label="Estimate" tone="warning" />}
         {source === 'real' && leakStage && (
@@ -72,5 +72,5 @@ export const DiagnosisCard = ({ diagnosis }) => {
 };
 
 const styles = StyleSheet.create({
-  signal: { marginTop: SPACE.xs, marginBottom: -SPACE.lg, borderTopWidth: 1 },
+  signal: { marginTop: SPACE.xs, marginBottom: -SPACE.md, borderTopWidth: 1 },
 });

@@ -5,6 +5,11 @@ import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
 import { explainFocusStage } from '../diagnosisText';
 import { SignalButton } from './SignalButton';
 
+const describeEstimate = ({ leakStage }) =>
+  leakStage
+    ? `Your estimate points to ${STAGE_LABELS[leakStage]}.`
+    : 'Your estimate found none either.';
+
 /** States what the logged matches show. An open estimate is only mentioned. */
 export const DiagnosisHeadline = ({ diagnosis }) => {
   const leakStage = getConfirmedLeakStage(diagnosis);
@@ -27,9 +32,7 @@ export const DiagnosisHeadline = ({ diagnosis }) => {
       <AppText variant="strong">No confirmed leak in the last 4 weeks.</AppText>
       <Caption>
         {diagnosis.source === 'estimate'
-          ? `Your estimate points to ${
-              STAGE_LABELS[diagnosis.focusStage]
-            }. Only logged matches count here.`
+          ? `${describeEstimate(diagnosis)} Only logged matches count here.`
           : explainFocusStage(diagnosis)}
       </Caption>
     </Column>

@@ -72,6 +72,7 @@ export const FunnelScreen = ({ navigation }) => {
         <Notice title="Early rates run high" body={PENDING_EXPLANATION} />
       )}
       <Card
+        gap="xs"
         accessible
         role="group"
         aria-label={`Matched ${funnel.matchedCount}`}
@@ -82,6 +83,12 @@ export const FunnelScreen = ({ navigation }) => {
             {formatInteger(funnel.matchedCount)}
           </AppText>
         </SplitRow>
+        {funnel.inboundCount > 0 && (
+          <Caption>
+            Opened and Replied leave out {formatInteger(funnel.inboundCount)}{' '}
+            marked “They write first”.
+          </Caption>
+        )}
       </Card>
       {results.map(result => (
         <StageCard

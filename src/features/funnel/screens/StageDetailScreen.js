@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { SPACE } from '../../../constants/theme';
 import { computeFunnel, listWindowAttempts } from '../../../domain/funnel';
-import { STALE_AFTER_DAYS } from '../../../domain/match';
+import { STALE_AFTER_DAYS, isEnded } from '../../../domain/match';
 import { sortByLatestUpdate } from '../../../domain/matchQueries';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useNow } from '../../../store/storeHooks';
@@ -19,11 +19,23 @@ const OUTCOME_SECTIONS = [
   { key: 'pending', title: 'Still in play', caption: 'Not in your rate yet' },
   { key: 'converted', title: 'Got there', caption: 'Reached this stage' },
   {
-    key: 'lost',
-    title: 'Lost',
-    caption: `Ended just before it, or quiet for over ${STALE_AFTER_DAYS} days`,
+    key: 'stale',
+    title: 'Lost: gone quiet',
+    caption: `No step for over ${STALE_AFTER_DAYS} days. A late one still counts`,
+  },
+  {
+    key: 'ended',
+    title: 'Lost: ended',
+    caption: 'Ended one step short of this stage',
   },
 ];
+
+const getSectionKey = ({ outcome, match }) => {
+  if (outcome !== 'lost') {
+    return outcome;
+  }
+  return isEnded(match) ? 'ended' : 'stale';
+};
 
 const buildSections = (attempts, stage) =>
   OUTCOME_SECTIONS.map(section => ({
@@ -31,7 +43,8 @@ const buildSections = (attempts, stage) =>
     data: sortByLatestUpdate(
       attempts
         .filter(
-          attempt => attempt.stage === stage && attempt.outcome === section.key,
+          attempt =>
+            attempt.stage === stage && getSectionKey(attempt) === section.key,
         )
         .map(attempt => attempt.match),
     ),

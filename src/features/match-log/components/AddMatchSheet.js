@@ -81,7 +81,7 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
       footer={
         <>
           <ErrorNotice error={saveError} />
-          {confirmation && (
+          {confirmation && !form.formState.errors.nickname && (
             <AppText variant="captionStrong" color="success" isCentered>
               {confirmation}
             </AppText>

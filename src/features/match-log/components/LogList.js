@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Caption } from '../../../components/AppText';
 import { SNACKBAR_CLEARANCE } from '../../../components/Snackbar';
 import { SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
-import { useNow } from '../../../store/storeHooks';
+import { useNow, useSnackbarStore } from '../../../store/storeHooks';
 import { LogRow } from './LogRow';
 
 const Separator = () => {
@@ -14,13 +15,24 @@ const Separator = () => {
   );
 };
 
+const SwipeHint = () => (
+  <Caption isCentered style={styles.hint}>
+    Swipe a match left when it ends.
+  </Caption>
+);
+
 export const LogList = ({ matches, outcomes, header, emptyState }) => {
   const navigation = useNavigation();
   const now = useNow();
+  const dismissMessage = useSnackbarStore(state => state.dismissMessage);
 
   const openMatch = useCallback(
-    matchId => navigation.navigate('MatchDetail', { matchId }),
-    [navigation],
+    matchId => {
+      // Match Detail has its own Undo.
+      dismissMessage();
+      navigation.navigate('MatchDetail', { matchId });
+    },
+    [navigation, dismissMessage],
   );
 
   const renderRow = useCallback(
@@ -48,6 +60,7 @@ export const LogList = ({ matches, outcomes, header, emptyState }) => {
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={matches.length > 0 ? SwipeHint : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
     />
@@ -57,5 +70,6 @@ export const LogList = ({ matches, outcomes, header, emptyState }) => {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SNACKBAR_CLEARANCE },
   header: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xs },
+  hint: { padding: SPACE.xl },
   separator: { height: 1, marginHorizontal: SPACE.xl },
 });

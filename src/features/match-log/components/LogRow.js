@@ -105,9 +105,7 @@ export const LogRow = memo(({ match, now, onOpen, onAdvance, onEnd }) => {
             onPress={createPressHandler(onAdvance)}
           />
         ) : (
-          <Column style={styles.status}>
-            <MatchStatusTag match={match} now={now} />
-          </Column>
+          <MatchStatusTag match={match} now={now} />
         )}
       </Row>
     </Swipeable>
@@ -125,6 +123,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm,
   },
   meterRow: { height: TEXT_STYLES.tag.lineHeight },
-  status: { minWidth: 96, alignItems: 'center' },
   endPanel: { width: 132, alignItems: 'center', justifyContent: 'center' },
 });

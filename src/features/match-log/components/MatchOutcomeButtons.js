@@ -5,7 +5,7 @@ import { canUndo, getStageReached, isClosed } from '../../../domain/match';
 import { getNextStage } from '../../../domain/stages';
 import { useSheet } from '../../../hooks/useSheet';
 import { useMatchLogStore, useSnackbarStore } from '../../../store/storeHooks';
-import { STAGE_DEFINITIONS, STAGE_LABELS } from '../../../text/stageText';
+import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';
 import { EditMatchSheet } from './EditMatchSheet';
 
 export const MatchOutcomeButtons = ({ match }) => {
@@ -24,7 +24,7 @@ export const MatchOutcomeButtons = ({ match }) => {
     <>
       {nextStage && (
         <Caption isCentered>
-          {STAGE_LABELS[nextStage]}: {STAGE_DEFINITIONS[nextStage]}
+          {STAGE_LABELS[nextStage]}: {getStageDefinition(nextStage, match)}
         </Caption>
       )}
       <AppButton

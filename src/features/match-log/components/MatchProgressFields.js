@@ -1,9 +1,9 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { AppText, Caption } from '../../../components/AppText';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { Column } from '../../../components/Layout';
 import {
-  STAGE_DEFINITIONS,
+  getStageDefinition,
   STAGE_LABELS,
   STAGE_OPTIONS,
 } from '../../../text/stageText';
@@ -11,6 +11,7 @@ import { DaysAgoStepper } from './DaysAgoStepper';
 
 /** `latestStepDaysAgo` is null until it is edited, and follows the match day. */
 export const MatchProgressFields = ({ control }) => {
+  const isInbound = useWatch({ control, name: 'isInbound' });
   const { field: stage } = useController({ control, name: 'stage' });
   const { field: matched } = useController({ control, name: 'matchedDaysAgo' });
   const { field: latestStep } = useController({
@@ -19,15 +20,16 @@ export const MatchProgressFields = ({ control }) => {
   });
   return (
     <Column gap="sm">
-      <AppText variant="strong">How far has it got?</AppText>
+      <AppText variant="strong">How far along is it?</AppText>
       <ChoiceGroup
-        label="How far has it got?"
+        label="How far along is it?"
         options={STAGE_OPTIONS}
         value={stage.value}
         onChange={stage.onChange}
       />
       <Caption>
-        {STAGE_LABELS[stage.value]}: {STAGE_DEFINITIONS[stage.value]}
+        {STAGE_LABELS[stage.value]}:{' '}
+        {getStageDefinition(stage.value, { isInbound })}
       </Caption>
       <DaysAgoStepper
         label="Matched"

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { getLatestEvent } from '../../../domain/match';
 import { useMatchLogStore, useSnackbarStore } from '../../../store/storeHooks';
 import { formatMatchCount } from '../../../text/formatNumbers';
-import { STAGE_DEFINITIONS, STAGE_LABELS } from '../../../text/stageText';
+import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';
 
 const describeOutcome = matches => {
   if (matches.length > 1) {
@@ -14,7 +14,7 @@ const describeOutcome = matches => {
     ? { title: `${match.nickname}: ended at ${STAGE_LABELS[stage]}` }
     : {
         title: `${match.nickname}: ${STAGE_LABELS[stage]}`,
-        body: STAGE_DEFINITIONS[stage],
+        body: getStageDefinition(stage, match),
       };
 };
 

@@ -99,7 +99,7 @@ export const LogScreen = ({ navigation, route }) => {
         title="No matches logged yet"
         body="Add each match with a nickname, then tap once whenever it moves on. Your log stays on your phone."
       >
-        <AppButton label="Add your first match" onPress={addSheet.open} />
+        <AppButton label="Log your first match" onPress={addSheet.open} />
       </EmptyState>
     ) : (
       <EmptyState

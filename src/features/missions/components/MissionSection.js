@@ -18,7 +18,9 @@ export const MissionSection = ({ focusStage }) => {
   const missions = useMissionStore(state => state.missions);
   const remainingCount = useRemainingQuota();
   const startMission = useStartMission();
-  const activeMissions = missions.filter(isActive);
+  const activeMissions = missions
+    .filter(isActive)
+    .sort((a, b) => b.startedAt - a.startedAt);
   const nextTemplate = selectNextTemplate(focusStage, missions);
 
   const openLibrary = () =>
@@ -30,7 +32,7 @@ export const MissionSection = ({ focusStage }) => {
       : openLibrary();
 
   return (
-    <DoubleTapGuard contentKey={activeMissions.length}>
+    <DoubleTapGuard gap="md" contentKey={activeMissions.length}>
       <SplitRow>
         <Heading>
           {activeMissions.length > 1 ? 'Your missions' : 'Your mission'}

@@ -4,6 +4,7 @@ import { SplitRow } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
 import { TextLink } from '../../../components/TextLink';
+import { needsEstimate } from '../../../domain/estimate';
 import { listFinishedMissions } from '../../../domain/missions';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useMatchLogStore, useMissionStore } from '../../../store/storeHooks';
@@ -40,11 +41,11 @@ export const MissionHqScreen = ({ navigation }) => {
     >
       <TrialBanner />
       <UnreadSitrepLink />
-      <EstimateChangeNotice status={diagnosis.estimateStatus} />
+      <EstimateChangeNotice diagnosis={diagnosis} />
       <DiagnosisCard diagnosis={diagnosis} />
       {!hasMatches && <FirstMatchButton variant="neutral" />}
       <WaitingMatches stage={diagnosis.focusStage} />
-      {diagnosis.source === 'real' && !diagnosis.leakStage && (
+      {needsEstimate(diagnosis) && (
         <EstimateLink title="Take the quick estimate" />
       )}
       <MissionSection focusStage={diagnosis.focusStage} />

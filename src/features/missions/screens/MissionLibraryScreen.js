@@ -20,6 +20,17 @@ const findAvailableStage = (missions, focusStage) =>
   [focusStage, ...STAGES].find(stage => !findActiveMission(missions, stage)) ??
   focusStage;
 
+const buildOverline = (template, missions) => {
+  const requirement = template.needsLiveChat
+    ? 'With your matches'
+    : 'No chat needed';
+  const wasCompleted = missions.some(
+    ({ templateId, status }) =>
+      templateId === template.id && status === 'completed',
+  );
+  return wasCompleted ? `${requirement} · Done before` : requirement;
+};
+
 export const MissionLibraryScreen = ({ route }) => {
   const { focusStage } = route.params;
   const missions = useMissionStore(state => state.missions);
@@ -44,9 +55,7 @@ export const MissionLibraryScreen = ({ route }) => {
         <TemplateCard
           key={template.id}
           template={template}
-          overline={
-            template.needsLiveChat ? 'With your matches' : 'No chat needed'
-          }
+          overline={buildOverline(template, missions)}
         >
           {isAvailable && (
             <AppButton

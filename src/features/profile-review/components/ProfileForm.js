@@ -60,7 +60,7 @@ export const ProfileForm = () => {
       <PhotoPicker />
       <CraftOnlyNote />
       <Caption>
-        They are shrunk and lose their location before sending. Everything is
+        We shrink photos and remove their location first. Everything is
         processed, then discarded.
       </Caption>
     </FormScreen>

@@ -12,6 +12,11 @@ import { LockedHistory } from './LockedHistory';
 /** Stands in until the first layout. */
 const INITIAL_PLOT_WIDTH = 240;
 
+/** Returns the newest point that has a value, else the newest. */
+const findDefaultPoint = (points, valueLabels) =>
+  points.filter((_, index) => valueLabels[index] !== null).pop() ??
+  points[points.length - 1];
+
 /**
  * A chart of one column per period, in a virtualized list that opens on the
  * newest. `renderMark(index, width)` draws a column, `valueLabels[index]` stands
@@ -32,7 +37,7 @@ export const ChartCard = ({
   const [selectedStart, setSelectedStart] = useState(null);
   const selectedPoint =
     points.find(point => point.period.start === selectedStart) ??
-    points[points.length - 1];
+    findDefaultPoint(points, valueLabels);
   const visibleCount = Math.min(
     points.length,
     Math.floor(plotWidth / SIZE.touchTarget),
@@ -60,7 +65,7 @@ export const ChartCard = ({
         {renderMark(index, columnWidth)}
       </View>
       <AppText variant="tag" isCentered allowFontScaling={false}>
-        {valueLabels[index]}
+        {valueLabels[index] ?? '–'}
       </AppText>
       <AppText
         variant="small"
@@ -68,7 +73,7 @@ export const ChartCard = ({
         isCentered
         allowFontScaling={false}
       >
-        {formatAxisLabel(point, unit)}
+        {formatAxisLabel(point, { unit, now })}
       </AppText>
     </Tappable>
   );

@@ -66,7 +66,7 @@ export const StageChart = ({ stage, progress, isLeak }) => {
       header={header}
       progress={progress}
       valueLabels={rates.map(rate =>
-        rate === null ? '–' : formatPercent(rate),
+        rate === null ? null : formatPercent(rate),
       )}
       describePoint={point => formatOutcomes(point.counts[stage])}
       renderMark={renderMark}

@@ -2,7 +2,7 @@ import { AppText, Heading } from '../../../components/AppText';
 import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { evaluateStage } from '../../../domain/leakTest';
-import { listCelebratedDeltas } from '../../../domain/stageDeltas';
+import { findHeadlineDelta } from '../../../domain/stageDeltas';
 import { parseWeekKey } from '../../../domain/weeks';
 import { formatMonthDay } from '../../../text/formatDates';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
@@ -12,7 +12,7 @@ import { Celebration } from './Celebration';
 /** The top of a sitrep: an open leak, else a celebration, else that there is no leak. */
 export const SitrepLead = ({ sitrep, previousSitrep }) => {
   const { leak, hasActivity, weekKey } = sitrep;
-  const [celebrated] = listCelebratedDeltas(sitrep);
+  const celebrated = findHeadlineDelta(sitrep, previousSitrep);
   if (celebrated) {
     return <Celebration delta={celebrated} />;
   }
@@ -36,7 +36,7 @@ export const SitrepLead = ({ sitrep, previousSitrep }) => {
       ) : (
         <AppText color="mutedText">
           {hasActivity
-            ? 'No stage was far enough under its estimated benchmark to rule out luck.'
+            ? 'No stage is clearly under its estimated benchmark. Every match you log makes the picture sharper.'
             : 'No confirmed leak. A week off is fine, and anything you missed can be added with its real day.'}
         </AppText>
       )}

@@ -22,11 +22,16 @@ const formatPointChange = delta => {
   return sign + formatCount(Math.round(Math.abs(pointChange)), 'point');
 };
 
+const describeDelta = ({ previous, current }) =>
+  previous.eligible === 0
+    ? `${formatOutcomes(current)}, and nothing the week before`
+    : `${formatOutcomes(previous)}, then ${formatOutcomes(current)}`;
+
 const GROUPS = [
   { key: 'changed', title: 'What moved', getTagLabel: formatPointChange },
   {
     key: 'unchanged',
-    title: 'What did not',
+    title: 'What did not move',
     getTagLabel: delta => `Still ${formatPercent(computeRate(delta.current))}`,
   },
   { key: 'incomparable', title: 'Too little to compare' },
@@ -50,9 +55,7 @@ export const StageDeltaGroups = ({ sitrep }) => {
             <ListRow
               key={delta.stage}
               title={STAGE_LABELS[delta.stage]}
-              caption={[delta.previous, delta.current]
-                .map(formatOutcomes)
-                .join(', then ')}
+              caption={describeDelta(delta)}
               trailing={
                 getTagLabel && (
                   <Tag

@@ -12,6 +12,7 @@ import {
 } from '../../../store/storeHooks';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt';
 import { FirstSitrepNotice } from '../components/FirstSitrepNotice';
+import { FormerLeakNotice } from '../components/FormerLeakNotice';
 import { NextActionButton } from '../components/NextActionButton';
 import { SitrepLead } from '../components/SitrepLead';
 import { StageDeltaGroups } from '../components/StageDeltaGroups';
@@ -63,6 +64,10 @@ export const SitrepScreen = ({ navigation, route }) => {
             {formatSitrepWeek(sitrep, now)}
           </AppText>
           <SitrepLead sitrep={sitrep} previousSitrep={sitreps[index + 1]} />
+          <FormerLeakNotice
+            sitrep={sitrep}
+            previousSitrep={sitreps[index + 1]}
+          />
           <StageDeltaGroups sitrep={sitrep} />
           <WeekTotals sitrep={sitrep} />
         </>

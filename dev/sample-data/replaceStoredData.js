@@ -1,6 +1,6 @@
-import { openDatabase } from '../../src/services/database/openDatabase';
 import { createMatchRepository } from '../../src/services/database/createMatchRepository';
 import { deleteAllRows } from '../../src/services/database/deleteAllRows';
+import { openDatabase } from '../../src/services/database/openDatabase';
 
 /** Replaces the app's data with `matches`. A null `onboardedAt` leaves it at Welcome. */
 export const replaceStoredData = async (services, { matches, onboardedAt }) => {

@@ -50,7 +50,7 @@ test('Add Match and Match Detail', async ({ app, captureScreen }) => {
 test('the diagnosis', async ({ app, captureScreen }) => {
   await app.pressControl(/^Your sitrep is ready/);
   await app.pressControl('Deploy the next mission');
-  await captureScreen('hq', 'Your leak');
+  await captureScreen('hq', 'Mission HQ');
   await app.openTab('Funnel');
   await captureScreen('funnel', 'Your leak is');
   await app.pressControl(/signal/);

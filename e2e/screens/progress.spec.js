@@ -7,7 +7,7 @@ test('Progress and sitreps for a free user', async ({ app, captureScreen }) => {
   await captureScreen('progress-free', 'Each week');
   await app.openTab('HQ');
   await app.pressControl('Sitrep');
-  await captureScreen('sitrep-leak', 'your leak');
+  await captureScreen('sitrep-leak', 'still your leak');
   await app.pressControl('Earlier sitreps');
   await captureScreen('sitrep-archive', 'All sitreps');
 });

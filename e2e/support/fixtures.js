@@ -7,9 +7,6 @@ const ANIMATION_MS = 700;
 const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium's own line for an HTTP error that a test provokes.
   /^Failed to load resource/,
-  // react-native-web, about props that React Navigation and the sheet library pass.
-  /^props\.pointerEvents is deprecated/,
-  /^"shadow\*" style props are deprecated/,
 ];
 
 const listSeriousViolations = async page => {

@@ -21,6 +21,6 @@ export const EmptyState = ({ icon, title, body, children }) => (
 );
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: SPACE.lg },
+  container: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xl },
   message: { alignItems: 'center' },
 });

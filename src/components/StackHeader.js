@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SIZE } from '../constants/theme';
-import { Heading } from './AppText';
 import { AppIconButton } from './AppIconButton';
+import { Heading } from './AppText';
 import { Column, Row } from './Layout';
 
 /** The header of a pushed screen. `children` are its trailing buttons. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { SIZE, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { AppIconButton } from './AppIconButton';
 import { AppText, Caption } from './AppText';
 import { FieldError } from './FieldError';
-import { AppIconButton } from './AppIconButton';
 import { Column, Row } from './Layout';
 
 /**

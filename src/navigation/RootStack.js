@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { LegalScreen } from '../features/legal/screens/LegalScreen';
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
 import { SubscriptionStatusScreen } from '../features/billing/screens/SubscriptionStatusScreen';
 import { CoachScreen } from '../features/coach/screens/CoachScreen';
@@ -13,6 +12,7 @@ import { PlanScreen } from '../features/estimate/screens/PlanScreen';
 import { QuickEstimateScreen } from '../features/estimate/screens/QuickEstimateScreen';
 import { BenchmarkSourcesScreen } from '../features/funnel/screens/BenchmarkSourcesScreen';
 import { StageDetailScreen } from '../features/funnel/screens/StageDetailScreen';
+import { LegalScreen } from '../features/legal/screens/LegalScreen';
 import { MatchDetailScreen } from '../features/match-log/screens/MatchDetailScreen';
 import { MissionHistoryScreen } from '../features/missions/screens/MissionHistoryScreen';
 import { MissionLibraryScreen } from '../features/missions/screens/MissionLibraryScreen';

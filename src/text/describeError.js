@@ -40,7 +40,7 @@ const DESCRIPTIONS = {
   }),
   server_failed: () => ({
     title: 'Try again',
-    body: 'Something went wrong on our side.',
+    body: 'Something went wrong on our side. Nothing you entered is lost.',
   }),
   rate_limited: ({ retryAfterSeconds }) => ({
     title: 'You’ve reached the hourly limit',

@@ -65,7 +65,7 @@ export const explainFocusStage = ({ focusStage, funnel }) => {
   }
   const windowLabel = formatWindow(funnel.windowDays);
   if (!hasFunnelData(funnel)) {
-    return `Best guess: you need more matches. With none in the ${windowLabel}, start with your profile.`;
+    return `Nothing to go on in the ${windowLabel}. Until matches come in, the best guess is your profile.`;
   }
   return hasFewMatches(funnel)
     ? `Best guess: you need more matches. With ${formatMatchCount(

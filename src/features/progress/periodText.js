@@ -1,18 +1,13 @@
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { formatWeekRange } from '../../text/formatDates';
 
 const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM', quarter: 'QQQ' };
 
-/** A period of an earlier year has that year on a second line. */
-export const formatAxisLabel = ({ period, isCurrent }, { unit, now }) => {
-  if (isCurrent) {
-    return 'So far';
-  }
-  const label = format(period.start, AXIS_PATTERNS[unit]);
-  return isSameYear(period.start, now)
-    ? label
-    : `${label}\n${format(period.start, 'yyyy')}`;
+export const formatAxisLabel = ({ period, isCurrent }, { unit, hasYear }) => {
+  const label = isCurrent
+    ? 'So far'
+    : format(period.start, AXIS_PATTERNS[unit]);
+  return hasYear ? `${label}\n${format(period.start, 'yyyy')}` : label;
 };
 
 export const formatPeriod = ({ period, isCurrent }, { unit, now }) => {

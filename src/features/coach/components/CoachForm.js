@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { FormScreen } from '../../../components/FormScreen';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import {

@@ -4,8 +4,8 @@ import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
 import { FormScreen } from '../../../components/FormScreen';
+import { Column, Row } from '../../../components/Layout';
 import { StackHeader } from '../../../components/StackHeader';
 import { Stepper } from '../../../components/Stepper';
 import {

@@ -23,7 +23,7 @@ import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useNow } from '../../../store/storeHooks';
-import { formatInteger } from '../../../text/formatNumbers';
+import { formatCount, formatInteger } from '../../../text/formatNumbers';
 import { CoachLink } from '../../coach/components/CoachLink';
 import { FirstMatchButton } from '../../match-log/components/FirstMatchButton';
 import { DiagnosisHeadline } from '../components/DiagnosisHeadline';
@@ -85,8 +85,12 @@ export const FunnelScreen = ({ navigation }) => {
         </SplitRow>
         {funnel.inboundCount > 0 && (
           <Caption>
-            Opened and Replied leave out {formatInteger(funnel.inboundCount)}{' '}
-            marked “They write first”.
+            Opened and Replied skip{' '}
+            {formatCount(
+              funnel.inboundCount,
+              'who writes first',
+              'who write first',
+            )}
           </Caption>
         )}
       </Card>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Caption } from '../../../components/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { applyEventDay } from '../../../domain/matchTransitions';
 import { countDaysAgo } from '../../../domain/time';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

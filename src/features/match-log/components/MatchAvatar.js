@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE, TONES } from '../../../constants/theme';
 import { AppText } from '../../../components/AppText';
+import { RADIUS, SIZE, TONES } from '../../../constants/theme';
 import { isEnded } from '../../../domain/match';
 import { useColors } from '../../../hooks/useColors';
 

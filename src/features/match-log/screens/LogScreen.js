@@ -1,9 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { EmptyState } from '../../../components/EmptyState';
-import { AppIconButton } from '../../../components/AppIconButton';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';

@@ -1,6 +1,6 @@
+import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText, Heading } from '../../../components/AppText';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { AppIconButton } from '../../../components/AppIconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';

@@ -1,5 +1,5 @@
-import { Heading } from '../../../components/AppText';
 import { AppIconButton } from '../../../components/AppIconButton';
+import { Heading } from '../../../components/AppText';
 import { SplitRow } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';

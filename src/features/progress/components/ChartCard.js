@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
@@ -33,6 +34,7 @@ export const ChartCard = ({
   const colors = useColors();
   const now = useNow();
   const { points, unit, hasLockedHistory } = progress;
+  const hasYear = !isSameYear(points[0].period.start, now);
   const [plotWidth, setPlotWidth] = useState(INITIAL_PLOT_WIDTH);
   const [selectedStart, setSelectedStart] = useState(null);
   const selectedPoint =
@@ -73,7 +75,7 @@ export const ChartCard = ({
         isCentered
         allowFontScaling={false}
       >
-        {formatAxisLabel(point, { unit, now })}
+        {formatAxisLabel(point, { unit, hasYear })}
       </AppText>
     </Tappable>
   );
@@ -110,6 +112,10 @@ export const ChartCard = ({
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   plot: { flex: 1 },
-  column: { paddingBottom: SPACE.xs, borderRadius: RADIUS.tile },
+  column: {
+    justifyContent: 'flex-start',
+    paddingBottom: SPACE.xs,
+    borderRadius: RADIUS.tile,
+  },
   mark: { pointerEvents: 'none' },
 });

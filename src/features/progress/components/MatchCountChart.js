@@ -1,4 +1,4 @@
-import Svg, { Line, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { Heading } from '../../../components/AppText';
 import { useColors } from '../../../hooks/useColors';
 import {
@@ -7,10 +7,8 @@ import {
   formatMatchCount,
 } from '../../../text/formatNumbers';
 import { ChartCard } from './ChartCard';
+import { ColumnCanvas, getY } from './ColumnCanvas';
 
-const HEIGHT = 92;
-const BOTTOM_Y = 86;
-const MAX_BAR_HEIGHT = 76;
 const BAR_WIDTH = 22;
 
 export const MatchCountChart = ({ progress }) => {
@@ -20,25 +18,18 @@ export const MatchCountChart = ({ progress }) => {
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
 
   const renderMark = (index, width) => {
-    const barHeight = (counts[index] / maxCount) * MAX_BAR_HEIGHT;
+    const topY = getY(counts[index] / maxCount);
     return (
-      <Svg width={width} height={HEIGHT}>
-        <Line
-          x1={0}
-          x2={width}
-          y1={BOTTOM_Y}
-          y2={BOTTOM_Y}
-          stroke={colors.border}
-        />
+      <ColumnCanvas width={width}>
         <Rect
           x={(width - BAR_WIDTH) / 2}
-          y={BOTTOM_Y - barHeight}
+          y={topY}
           width={BAR_WIDTH}
-          height={barHeight}
+          height={getY(0) - topY}
           rx={5}
           fill={colors.accent}
         />
-      </Svg>
+      </ColumnCanvas>
     );
   };
 

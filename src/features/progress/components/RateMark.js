@@ -1,11 +1,6 @@
-import Svg, { Circle, Line } from 'react-native-svg';
+import { Circle, Line } from 'react-native-svg';
 import { useColors } from '../../../hooks/useColors';
-
-const HEIGHT = 100;
-const TOP_Y = 12;
-const BOTTOM_Y = 90;
-
-const getY = rate => BOTTOM_Y - rate * (BOTTOM_Y - TOP_Y);
+import { ColumnCanvas, getY } from './ColumnCanvas';
 
 /**
  * One column of a line chart: its point, and the half of each segment that lies
@@ -37,14 +32,7 @@ export const RateMark = ({
     );
 
   return (
-    <Svg width={width} height={HEIGHT}>
-      <Line
-        x1={0}
-        x2={width}
-        y1={BOTTOM_Y}
-        y2={BOTTOM_Y}
-        stroke={colors.border}
-      />
+    <ColumnCanvas width={width}>
       <Line
         x1={0}
         x2={width}
@@ -67,6 +55,6 @@ export const RateMark = ({
           />
         </>
       )}
-    </Svg>
+    </ColumnCanvas>
   );
 };

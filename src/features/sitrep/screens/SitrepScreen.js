@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { AppIconButton } from '../../../components/AppIconButton';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';

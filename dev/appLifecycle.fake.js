@@ -1,10 +1,21 @@
-export const createFakeAppLifecycle = () => {
+const createEmitter = () => {
   const listeners = new Set();
   return {
-    onForeground(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    emitForeground: () => listeners.forEach(listener => listener()),
+    emitEvent: () => listeners.forEach(listener => listener()),
+  };
+};
+
+export const createFakeAppLifecycle = () => {
+  const foreground = createEmitter();
+  const background = createEmitter();
+  return {
+    onForeground: foreground.addListener,
+    onBackground: background.addListener,
+    emitForeground: foreground.emitEvent,
+    emitBackground: background.emitEvent,
   };
 };

@@ -5,6 +5,7 @@ import {
   renderFreshInstall,
   restartApp,
   resumeApp,
+  runAndSettle,
 } from './support/renderApp';
 import { NOW, shiftNow } from './support/time';
 import {
@@ -123,6 +124,18 @@ describe('a tap that makes the estimated stage the real leak', () => {
     await pressOnSky('Undo');
 
     expect(screen.getByText('No confirmed leak')).toBeOnTheScreen();
+  });
+
+  test('is final when the process ends in the background', async () => {
+    await runAndSettle(device.services.appLifecycle.emitBackground);
+    // By then the matches are outside every window, and the log has no leak.
+    jest.setSystemTime(shiftNow(100));
+
+    await restartApp(device);
+
+    expect(await device.executeSql('SELECT status FROM estimates')).toEqual([
+      { status: 'confirmed' },
+    ]);
   });
 
   test('is explained only once', async () => {

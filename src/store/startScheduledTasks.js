@@ -31,9 +31,12 @@ export const startScheduledTasks = (stores, { appLifecycle, billing }) => {
     sendDueUpload().catch(showError);
   };
 
-  const runForegroundTasks = () => {
-    // On a resume, the clock store still has the time at which the status was last shown.
+  /** The clock store has the time at which the status was last shown. */
+  const storeEstimateStatus = () =>
     storeResolvedStatus(stores.clock.getState().now).catch(showError);
+
+  const runForegroundTasks = () => {
+    storeEstimateStatus();
     recordForeground();
     runDueTasks();
     refreshEntitlement();
@@ -43,6 +46,8 @@ export const startScheduledTasks = (stores, { appLifecycle, billing }) => {
   const intervalId = setInterval(runDueTasks, MINUTE_MS);
   const unsubscribers = [
     appLifecycle.onForeground(runForegroundTasks),
+    // The system may end the process before the next foreground.
+    appLifecycle.onBackground(storeEstimateStatus),
     billing.onEntitlementChange(applyEntitlement),
     stores.billing.subscribe(syncNotifications),
     stores.settings.subscribe((state, previousState) => {

@@ -20,4 +20,15 @@ export const appLifecycle = {
 
     return () => subscription.remove();
   },
+
+  /** Calls `listener` each time the app enters the background, and returns an unsubscribe function. */
+  onBackground: listener => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'background') {
+        listener();
+      }
+    });
+
+    return () => subscription.remove();
+  },
 };

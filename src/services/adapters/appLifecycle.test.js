@@ -2,7 +2,10 @@ import { AppState } from 'react-native';
 import { appLifecycle } from './appLifecycle';
 
 // React Native's Jest preset mocks AppState; this gives the mock its behaviour.
-const subscribe = ({ initialState = 'active' } = {}) => {
+const subscribe = ({
+  initialState = 'active',
+  addListener = appLifecycle.onForeground,
+} = {}) => {
   const handlers = new Set();
   AppState.currentState = initialState;
   AppState.addEventListener.mockImplementation((_eventType, handler) => {
@@ -13,7 +16,7 @@ const subscribe = ({ initialState = 'active' } = {}) => {
     states.forEach(state => handlers.forEach(handler => handler(state)));
 
   const listener = jest.fn();
-  const unsubscribe = appLifecycle.onForeground(listener);
+  const unsubscribe = addListener(listener);
   return { listener, unsubscribe, emitStates };
 };
 
@@ -51,11 +54,26 @@ test('ignores a return from the inactive state alone', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('reports nothing after unsubscribing', () => {
-  const { listener, unsubscribe, emitStates } = subscribe();
+test('reports entering the background, and not the inactive state', () => {
+  const { listener, emitStates } = subscribe({
+    addListener: appLifecycle.onBackground,
+  });
 
-  unsubscribe();
-  emitStates('background', 'active');
+  emitStates('inactive', 'background', 'inactive', 'active');
 
-  expect(listener).not.toHaveBeenCalled();
+  expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test.each(['onForeground', 'onBackground'])(
+  '%s reports nothing after unsubscribing',
+  methodName => {
+    const { listener, unsubscribe, emitStates } = subscribe({
+      addListener: appLifecycle[methodName],
+    });
+
+    unsubscribe();
+    emitStates('background', 'active');
+
+    expect(listener).not.toHaveBeenCalled();
+  },
+);

@@ -11,6 +11,7 @@ import { parseLocalTime, shiftNow } from './support/time';
 import { openPaywall, pressButton } from './support/userActions';
 
 const TRIAL_BANNER = /Your free trial ends on Wednesday/;
+const PRICE_AFTER_TRIAL = /starts then, at \$59\.99 a year, unless you cancel/;
 
 describe('permission', () => {
   test('is not asked at launch', async () => {
@@ -102,6 +103,25 @@ describe('the trial reminder', () => {
     );
 
     expect(screen.getByText('To change or cancel')).toBeOnTheScreen();
+  });
+
+  test('leads to the price that follows the trial', async () => {
+    const device = await renderTrial('granted');
+    const [reminder] = device.listScheduledNotifications('Subscription');
+
+    await runAndSettle(() =>
+      device.services.notifications.pressNotification(reminder),
+    );
+
+    expect(screen.getByText(PRICE_AFTER_TRIAL)).toBeOnTheScreen();
+  });
+
+  test('names that price when it is a banner', async () => {
+    const device = await renderTrial('denied');
+
+    await resumeApp(device, shiftNow(5));
+
+    expect(screen.getByText(PRICE_AFTER_TRIAL)).toBeOnTheScreen();
   });
 
   test('is cancelled with the trial', async () => {

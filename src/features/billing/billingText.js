@@ -13,8 +13,16 @@ export const CANCEL_INSTRUCTIONS =
 export const formatPrice = ({ plan, priceText }) =>
   `${priceText} a ${PLAN_TEXT[plan].period}`;
 
-/** Returns `{ title, body }`. */
-export const describeSubscription = (entitlement, now) => {
+/** Says what follows a trial. Without `offer`, it leaves out the price. */
+export const describePlanStart = (plan, offer) =>
+  offer
+    ? `Your ${plan} plan starts then, at ${formatPrice(
+        offer,
+      )}, unless you cancel.`
+    : `Your ${plan} plan starts then, unless you cancel.`;
+
+/** Returns `{ title, body }`. `offer` is optional, and is that of the entitlement's plan. */
+export const describeSubscription = (entitlement, now, offer) => {
   const { plan, expiresAt, trialEndsAt, willRenew } = entitlement;
   if (!hasProAccess(entitlement, now)) {
     return {
@@ -24,7 +32,7 @@ export const describeSubscription = (entitlement, now) => {
   }
   if (isInTrial(entitlement, now)) {
     const outcome = willRenew
-      ? `Your ${plan} plan starts then.`
+      ? describePlanStart(plan, offer)
       : 'You cancelled, so you won’t be charged.';
     return {
       title: 'Pro, free trial',

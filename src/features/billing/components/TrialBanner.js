@@ -9,10 +9,30 @@ import {
   useNow,
   useSettingsStore,
 } from '../../../store/storeHooks';
+import { describePlanStart } from '../billingText';
+import { usePlanOffer } from '../hooks/usePlanOffer';
+
+const TrialEndNotice = ({ entitlement: { plan, trialEndsAt } }) => {
+  const navigation = useNavigation();
+  const offer = usePlanOffer(plan);
+  const endTime = format(trialEndsAt, "EEEE 'at' H:mm");
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={`Your free trial ends on ${endTime}`}
+      body={describePlanStart(plan, offer)}
+    >
+      <TextLink
+        label="See your subscription"
+        onPress={() => navigation.navigate('Subscription')}
+      />
+    </Notice>
+  );
+};
 
 /** The in-app trial reminder, for a user whom no notification reaches. */
 export const TrialBanner = () => {
-  const navigation = useNavigation();
   const now = useNow();
   const entitlement = useBillingStore(state => state.entitlement);
   const hasPermission = useNotificationStore(
@@ -21,25 +41,10 @@ export const TrialBanner = () => {
   const scheduledReminderAt = useSettingsStore(
     state => state.settings.scheduledTrialReminderAt,
   );
-  if (
-    !needsTrialBanner(entitlement, { now, hasPermission, scheduledReminderAt })
-  ) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="warning"
-      icon="time-outline"
-      title={`Your free trial ends on ${format(
-        entitlement.trialEndsAt,
-        "EEEE 'at' H:mm",
-      )}`}
-      body={`Your ${entitlement.plan} plan starts then, unless you cancel.`}
-    >
-      <TextLink
-        label="See your subscription"
-        onPress={() => navigation.navigate('Subscription')}
-      />
-    </Notice>
-  );
+  const isVisible = needsTrialBanner(entitlement, {
+    now,
+    hasPermission,
+    scheduledReminderAt,
+  });
+  return isVisible && <TrialEndNotice entitlement={entitlement} />;
 };

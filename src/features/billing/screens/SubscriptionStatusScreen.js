@@ -14,12 +14,14 @@ import {
 } from '../../../store/storeHooks';
 import { CANCEL_INSTRUCTIONS, describeSubscription } from '../billingText';
 import { ProBenefits } from '../components/ProBenefits';
+import { usePlanOffer } from '../hooks/usePlanOffer';
 
 export const SubscriptionStatusScreen = ({ navigation }) => {
   const { entitlement, restorePurchases } = useBillingStore();
   const showMessage = useSnackbarStore(state => state.showMessage);
   const isPro = useIsPro();
-  const { title, body } = describeSubscription(entitlement, useNow());
+  const offer = usePlanOffer(entitlement.plan);
+  const { title, body } = describeSubscription(entitlement, useNow(), offer);
 
   const restoration = useAsyncAction(async () => {
     await restorePurchases();

@@ -104,6 +104,24 @@ describe('with a leak at Asked out', () => {
     });
   });
 
+  test('the last answer can be read while he writes the next question', async () => {
+    await askCoach();
+    await pressButton('Ask more about this chat');
+
+    await pressButton('See your last answer');
+
+    expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
+  });
+
+  test('Clear removes the last answer', async () => {
+    await askCoach();
+    await pressButton('Ask more about this chat');
+
+    await pressButton('Clear');
+
+    expect(screen.queryByText('See your last answer')).toBeNull();
+  });
+
   test('opening the Coach from a match says that the chat is an earlier one', async () => {
     await askCoach();
     await pressButton('Back');

@@ -46,6 +46,15 @@ describe('a review of photos alone', () => {
     expect(screen.root).toHaveTextContent(/51 \/ 100 for craftLead with this/);
   });
 
+  test('can still be read whole after a photo is removed', async () => {
+    await pressButton('Edit and review again');
+    await pressButton('Remove photo 1');
+
+    await pressButton('See your last review');
+
+    expect(screen.root).toHaveTextContent(/Fix for photo 1.*Fix for photo 2/);
+  });
+
   test('says that looks are never judged', () => {
     expect(screen.getByText(/Never on looks/)).toBeOnTheScreen();
   });

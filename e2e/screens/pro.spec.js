@@ -83,6 +83,10 @@ test('the AI Coach', async ({ page, app, captureScreen }) => {
   await stubAiRoutes(page, { json: { answer: ANSWER } });
   await app.pressControl('Ask again');
   await captureScreen('coach-answer', 'Your next move');
+  await app.pressControl('Ask more about this chat');
+  await captureScreen('coach-next-question', 'See your last answer');
+  await app.pressControl('See your last answer');
+  await captureScreen('coach-last-answer', 'You asked');
 });
 
 test('Profile Review', async ({ page, app, captureScreen }) => {
@@ -112,4 +116,7 @@ test('Profile Review', async ({ page, app, captureScreen }) => {
   await stubAiRoutes(page, { json: REVIEW });
   await app.pressControl('Review my profile');
   await captureScreen('profile-result', 'out of 100');
+  await app.pressControl('Edit and review again');
+  await app.pressControl('See your last review');
+  await captureScreen('profile-last-review', 'out of 100');
 });

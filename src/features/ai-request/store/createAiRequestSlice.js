@@ -37,6 +37,8 @@ export const createAiRequestSlice = (
 
   return {
     ...IDLE_STATE,
+    /** The `{ draft, response }` that `archiveResponse` kept, or null. */
+    previousResult: null,
 
     /** Does nothing while a request is pending. Resolves to the error shown, or null. */
     async submitRequest(request) {
@@ -72,6 +74,14 @@ export const createAiRequestSlice = (
     resetRequest() {
       activeController?.abort();
       set(IDLE_STATE);
+    },
+
+    /** Moves the response, with the store's `draft`, to `previousResult`. */
+    archiveResponse() {
+      const { draft, response } = get();
+      if (response) {
+        set({ ...IDLE_STATE, previousResult: { draft, response } });
+      }
     },
   };
 };

@@ -14,10 +14,12 @@ import {
 import { useSheet } from '../../../hooks/useSheet';
 import { useCoachStore } from '../../../store/storeHooks';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
+import { PreviousResultLink } from '../../ai-request/components/PreviousResultLink';
 import { describeFunnelSummary } from '../describeFunnelSummary';
 import { useRedactor } from '../hooks/useRedactor';
 import { listSuggestedQuestions } from '../listSuggestedQuestions';
 import { CoachFields } from './CoachFields';
+import { QuestionAndAnswer } from './QuestionAndAnswer';
 import { RequestPreviewSheet } from './RequestPreviewSheet';
 
 export const CoachForm = ({ diagnosis, nextStage }) => {
@@ -26,7 +28,7 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
   const previewSheet = useSheet();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const redactor = useRedactor();
-  const { draft, response } = coach;
+  const { draft, response, previousResult } = coach;
   const request = buildCoachRequest(draft, { redactor, diagnosis });
 
   const validateRequest = () => {
@@ -91,6 +93,14 @@ export const CoachForm = ({ diagnosis, nextStage }) => {
             onPress={clearForm}
           />
         </Notice>
+      )}
+      {previousResult && (
+        <PreviousResultLink resultName="answer">
+          <QuestionAndAnswer
+            question={previousResult.draft.question}
+            answer={previousResult.response.answer}
+          />
+        </PreviousResultLink>
       )}
       <CoachFields
         inputRefs={inputRefs}

@@ -26,23 +26,32 @@ export const createCoachStore = dependencies =>
     selectMatch(matchId) {
       if (matchId !== null && matchId !== get().matchId) {
         get().resetRequest();
-        set({ isDraftInherited: get().draft.conversation !== '' });
+        set({
+          isDraftInherited: get().draft.conversation !== '',
+          previousResult: null,
+        });
       }
       set({ matchId });
     },
 
-    startNextQuestion: () => get().updateDraft({ question: '' }),
+    startNextQuestion() {
+      get().archiveResponse();
+      get().updateDraft({ question: '' });
+    },
 
-    clearDraft: () => get().updateDraft(EMPTY_DRAFT),
+    clearDraft() {
+      get().updateDraft(EMPTY_DRAFT);
+      set({ previousResult: null });
+    },
 
     clearDraftWithUndo() {
-      const { draft, response } = get();
+      const { draft, response, previousResult } = get();
       get().clearDraft();
       dependencies.stores.snackbar.getState().showMessage({
         title: 'Conversation cleared',
         onUndo: async () => {
           get().updateDraft(draft);
-          set({ response });
+          set({ response, previousResult });
         },
       });
     },

@@ -12,13 +12,15 @@ import { countCodePoints } from '../../../domain/text';
 import { useProfileReviewStore } from '../../../store/storeHooks';
 import { describeExcessLength } from '../../../text/describeExcessLength';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
+import { PreviousResultLink } from '../../ai-request/components/PreviousResultLink';
 import { CraftOnlyNote } from './CraftOnlyNote';
 import { PhotoPicker } from './PhotoPicker';
+import { ReviewDetails } from './ReviewDetails';
 
 export const ProfileForm = () => {
   const profileReview = useProfileReviewStore();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { draft, setBio, isPending } = profileReview;
+  const { draft, setBio, isPending, previousResult } = profileReview;
   const request = buildProfileRequest(draft);
   const violation = findProfileViolation(request);
   const bioLength = countCodePoints(request.bio);
@@ -46,6 +48,14 @@ export const ProfileForm = () => {
         />
       }
     >
+      {previousResult && (
+        <PreviousResultLink resultName="review">
+          <ReviewDetails
+            review={previousResult.response}
+            photos={previousResult.draft.photos}
+          />
+        </PreviousResultLink>
+      )}
       <TextField
         label="Your bio"
         placeholder="Paste your bio and prompts. A bio alone, or photos alone, is enough."

@@ -43,7 +43,7 @@ export const createProfileReviewStore = dependencies =>
 
       clearDraft() {
         get().resetRequest();
-        set({ draft: EMPTY_DRAFT });
+        set({ draft: EMPTY_DRAFT, previousResult: null });
       },
     };
   });

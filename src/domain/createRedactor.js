@@ -17,11 +17,18 @@ const TOKEN_PATTERN =
 const EMOJI_PATTERN =
   /\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F/gu;
 
-/** "Noor 🌸" in the log is "Noor" in a chat. */
-const listSpellings = nickname => [
-  nickname,
-  normalizeLine(nickname.replace(EMOJI_PATTERN, '')),
-];
+const BRACKETED_TEXT_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
+
+/** "Noor 🌸" or "Noor (gym)" in the log is "Noor" in a chat. */
+const listSpellings = nickname => {
+  const withoutEmoji = nickname.replace(EMOJI_PATTERN, '');
+  const withoutBrackets = withoutEmoji.replace(BRACKETED_TEXT_PATTERN, ' ');
+  return [
+    nickname,
+    normalizeLine(withoutEmoji),
+    normalizeLine(withoutBrackets),
+  ];
+};
 
 const splitTokens = text => text.match(TOKEN_PATTERN) ?? [];
 

@@ -31,6 +31,12 @@ describe('redactText', () => {
       'Noor: hi',
       '[name]: hi',
     ],
+    [
+      'matches without the nickname’s bracketed detail',
+      ['Dee (art)', '[work] Jess'],
+      'Dee, Jess and art',
+      '[name], [name] and art',
+    ],
     ['skips a one-character nickname', ['I'], 'I think so', 'I think so'],
     ['does not redact its own placeholder', ['Sky', 'name'], 'Sky', '[name]'],
     ['normalizes line ends', [], ' a\r\nb\rc\n', 'a\nb\nc'],

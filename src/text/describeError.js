@@ -24,7 +24,7 @@ const DESCRIPTIONS = {
   }),
   nickname_taken: ({ nickname }) => ({
     title: 'That nickname is taken',
-    body: `You already have a match called ${nickname}. Add a detail to tell them apart.`,
+    body: `You already have a match called ${nickname}. Add a detail in brackets, like (gym), to tell them apart.`,
   }),
   quota_exceeded: () => ({
     title: 'You’ve used this week’s free missions',

@@ -106,6 +106,18 @@ test('choosing Bumble turns on "They write first"', async () => {
   ).toBeChecked();
 });
 
+test('typing " bumble " as another app turns on "They write first"', async () => {
+  await renderApp();
+  await openAddMatch();
+  await selectOption('Other');
+
+  await fillField('App or place', ' bumble ');
+
+  expect(
+    screen.getByRole('switch', { name: 'They write first' }),
+  ).toBeChecked();
+});
+
 describe('a match already under way', () => {
   beforeEach(async () => {
     await renderApp();
@@ -121,6 +133,14 @@ describe('a match already under way', () => {
     await pressButton('Add match');
 
     expect(getButton('Sky')).toHaveTextContent(/Replied · 2 days ago/);
+  });
+
+  test('says what it passes to the next match', async () => {
+    await pressButton('Add and enter another');
+
+    expect(
+      screen.getByText('Next one: matched 5 days ago, at Replied'),
+    ).toBeOnTheScreen();
   });
 
   test('does not pass the day of its latest step to the next match', async () => {
@@ -170,4 +190,17 @@ test('"Log your first match" on the empty Funnel opens the form', async () => {
   await pressButton('Log your first match');
 
   expect(screen.getByLabelText('Nickname')).toBeOnTheScreen();
+});
+
+test.each([
+  ['(work) jess', 'W'],
+  ['🌸🌼', '🌸'],
+])('the avatar of %j shows %j', async (nickname, expectedInitial) => {
+  await renderApp();
+
+  await addMatch(nickname);
+
+  expect(
+    screen.getByText(expectedInitial, { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });

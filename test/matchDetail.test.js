@@ -36,6 +36,17 @@ test('a match who writes first has its own definition of Opened', async () => {
   ).toBeOnTheScreen();
 });
 
+test('correcting the source from Bumble turns off "They write first"', async () => {
+  await renderDetail({ sourceApp: 'Bumble', isInbound: true });
+  await pressButton('Rename or edit');
+
+  await selectOption('Hinge');
+
+  expect(
+    screen.getByRole('switch', { name: 'They write first' }),
+  ).not.toBeChecked();
+});
+
 test('Undo is disabled at Matched', async () => {
   await renderDetail();
 

@@ -31,7 +31,9 @@ test('Add Match and Match Detail', async ({ app, captureScreen }) => {
   await app.fillField('Matched, days ago', 5);
   await app.fillField('Sustained, days ago', 0);
   await captureScreen('add-match-expanded', 'Sustained, days ago');
-  await app.pressControl('Add match');
+  await app.pressControl('Add and enter another');
+  await captureScreen('add-match-next', 'Next one');
+  await app.closeSheet();
   await app.pressControl(new RegExp(`^${LONGEST_NICKNAME}`));
   await captureScreen('match-detail', 'Matched 5 days ago');
   await app.pressControl(/^Replied: /);

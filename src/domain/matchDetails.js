@@ -30,6 +30,10 @@ export const matchDetailsSchema = object({
   isInbound: boolean(),
 });
 
+/** True for the app on which the match writes first. */
+export const isInboundApp = sourceApp =>
+  foldText(normalizeLine(sourceApp)) === foldText('Bumble');
+
 /** True when a change from `previous` to `match` can create a duplicate nickname. */
 export const claimsNickname = (match, previous) =>
   match.nickname !== previous.nickname ||

@@ -1,22 +1,20 @@
 import { useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
-import { AppText } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Sheet } from '../../../components/Sheet';
 import { TextLink } from '../../../components/TextLink';
+import { isInboundApp } from '../../../domain/matchDetails';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMatchLogStore } from '../../../store/storeHooks';
 import { useMatchForm } from '../hooks/useMatchForm';
+import { AddedConfirmation } from './AddedConfirmation';
 import { MatchDetailsFields } from './MatchDetailsFields';
 import { MatchProgressFields } from './MatchProgressFields';
-
-/** The app on which the match writes first. */
-const INBOUND_APP = 'Bumble';
 
 const buildEmptyValues = sourceApp => ({
   nickname: '',
   sourceApp,
-  isInbound: sourceApp === INBOUND_APP,
+  isInbound: isInboundApp(sourceApp),
   stage: 'matched',
   matchedDaysAgo: 0,
   latestStepDaysAgo: null,
@@ -67,12 +65,6 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
     }
   };
 
-  const applyInboundDefault = (sourceApp, previousSourceApp) => {
-    if ([sourceApp, previousSourceApp].includes(INBOUND_APP)) {
-      form.setValue('isInbound', sourceApp === INBOUND_APP);
-    }
-  };
-
   return (
     <Sheet
       sheet={sheet}
@@ -82,9 +74,7 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
         <>
           <ErrorNotice error={saveError} />
           {confirmation && !form.formState.errors.nickname && (
-            <AppText variant="captionStrong" color="success" isCentered>
-              {confirmation}
-            </AppText>
+            <AddedConfirmation text={confirmation} control={form.control} />
           )}
           <AppButton label="Add match" onPress={addAndClose} />
           <AppButton
@@ -98,7 +88,6 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
       <MatchDetailsFields
         form={form}
         onSubmit={isExpanded ? undefined : addAndClose}
-        onSelectSourceApp={applyInboundDefault}
       />
       {isExpanded ? (
         <MatchProgressFields control={form.control} />

@@ -6,9 +6,15 @@ import { useColors } from '../../../hooks/useColors';
 
 const INITIAL_TONES = ['accent', 'primary'];
 
+/** Returns the first letter or digit, or without one the first code point. */
+const getInitial = nickname => {
+  const [initial] = nickname.match(/[\p{L}\p{N}]/u) ?? nickname;
+  return initial.toUpperCase();
+};
+
 export const MatchAvatar = ({ match, isLarge = false }) => {
   const colors = useColors();
-  const [initial] = match.nickname.toUpperCase();
+  const initial = getInitial(match.nickname);
   const tone = isEnded(match)
     ? 'neutral'
     : INITIAL_TONES[initial.codePointAt(0) % INITIAL_TONES.length];

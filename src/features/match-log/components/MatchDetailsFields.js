@@ -5,13 +5,14 @@ import { TextField } from '../../../components/TextField';
 import {
   MAX_LABEL_LENGTH,
   countLabelLength,
+  isInboundApp,
 } from '../../../domain/matchDetails';
 import { SourceAppField } from './SourceAppField';
 
 /** `autoFocus` runs before an Android modal has window focus, and opens no keyboard. */
 const FOCUS_DELAY_MS = 100;
 
-export const MatchDetailsFields = ({ form, onSubmit, onSelectSourceApp }) => {
+export const MatchDetailsFields = ({ form, onSubmit }) => {
   const { control, setFocus } = form;
   const nickname = useController({ control, name: 'nickname' });
   const isInbound = useController({ control, name: 'isInbound' });
@@ -20,6 +21,12 @@ export const MatchDetailsFields = ({ form, onSubmit, onSelectSourceApp }) => {
     const timeoutId = setTimeout(() => setFocus('nickname'), FOCUS_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [setFocus]);
+
+  const applyInboundDefault = (sourceApp, previousSourceApp) => {
+    if (isInboundApp(sourceApp) !== isInboundApp(previousSourceApp)) {
+      isInbound.field.onChange(isInboundApp(sourceApp));
+    }
+  };
 
   return (
     <>
@@ -37,7 +44,7 @@ export const MatchDetailsFields = ({ form, onSubmit, onSelectSourceApp }) => {
         lengthLimit={MAX_LABEL_LENGTH}
         errorMessage={nickname.fieldState.error?.message}
       />
-      <SourceAppField control={control} onSelect={onSelectSourceApp} />
+      <SourceAppField control={control} onChange={applyInboundDefault} />
       <SwitchRow
         title="They write first"
         caption="Won’t count for or against your openers"

@@ -17,19 +17,22 @@ const OPTIONS = [...KNOWN_APPS, OTHER_APP].map(app => ({
 }));
 
 /** A tap on the selected chip clears the choice. */
-export const SourceAppField = ({ control, onSelect }) => {
+export const SourceAppField = ({ control, onChange }) => {
   const { field, fieldState } = useController({ control, name: 'sourceApp' });
   const [isCustom, setIsCustom] = useState(
     field.value !== '' && !KNOWN_APPS.includes(field.value),
   );
   const selectedOption = isCustom ? OTHER_APP : field.value;
 
+  const changeSourceApp = sourceApp => {
+    onChange(sourceApp, field.value);
+    field.onChange(sourceApp);
+  };
+
   const toggleOption = option => {
     const nextOption = option === selectedOption ? '' : option;
-    const sourceApp = nextOption === OTHER_APP ? '' : nextOption;
     setIsCustom(nextOption === OTHER_APP);
-    onSelect?.(sourceApp, field.value);
-    field.onChange(sourceApp);
+    changeSourceApp(nextOption === OTHER_APP ? '' : nextOption);
   };
 
   return (
@@ -47,7 +50,7 @@ export const SourceAppField = ({ control, onSelect }) => {
         <TextField
           label="App or place"
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={changeSourceApp}
           length={countLabelLength(field.value)}
           lengthLimit={MAX_LABEL_LENGTH}
           errorMessage={fieldState.error?.message}

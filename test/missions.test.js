@@ -201,3 +201,12 @@ test('Mission HQ lists the matches waiting at the leak, and no others', async ()
   expect(getButton('Sky')).toBeOnTheScreen();
   expect(screen.queryByText('Noor')).toBeNull();
 });
+
+test('a first profile mission does not report 0 matches for the days before the install', async () => {
+  await renderFreshInstall();
+  await startPlan([3, 3, 1, 0, 0, 0]);
+
+  await pressButton('Complete');
+
+  expect(screen.root).toHaveTextContent(/28 days beforenothing logged/);
+});

@@ -32,6 +32,16 @@ test('there is no lock without older data', async () => {
   expect(screen.queryByText('Older')).toBeNull();
 });
 
+test('a week before his log began has no match count', async () => {
+  await renderProgress({ matches: buildAskedOutLeak() });
+
+  await pressButton(/^New matches. Feb 1 to Feb 7/);
+
+  expect(
+    screen.getByText('Feb 1 to Feb 7: before your log began'),
+  ).toBeOnTheScreen();
+});
+
 test('Pro can group three years by quarter', async () => {
   await renderProgress({
     isPro: true,

@@ -1,5 +1,5 @@
 import { countAttempts, isDecided, listAttempts } from './attempts';
-import { getMatchedAt } from './match';
+import { findEarliestMatchedAt, getMatchedAt } from './match';
 import { groupByPeriod, listPeriods } from './periods';
 import { getWeek, shiftWeek } from './weeks';
 
@@ -7,16 +7,14 @@ const FREE_WEEK_COUNT = 4;
 
 /**
  * Returns the chart data: per period, `matchedCount` and each stage's decided
- * attempts. A free user gets this week and the three before it.
+ * attempts. A free user gets this week and the three before it, and
+ * `lockedStages` holds the stages that have older data.
  *
  * @param {{ now: number, isPro: boolean, unit: 'week' | 'month' | 'quarter' }} options
  */
 export const computeProgress = (matches, { now, isPro, unit }) => {
   const freeStart = shiftWeek(getWeek(now), 1 - FREE_WEEK_COUNT).start;
-  const historyStart = matches.reduce(
-    (earliest, match) => Math.min(earliest, getMatchedAt(match)),
-    freeStart,
-  );
+  const historyStart = findEarliestMatchedAt(matches, freeStart);
   const range = isPro
     ? { from: historyStart, to: now, unit }
     : { from: freeStart, to: now, unit: 'week' };
@@ -26,16 +24,24 @@ export const computeProgress = (matches, { now, isPro, unit }) => {
   const matchGroups = groupByPeriod(matches, periods, match =>
     Math.min(now, getMatchedAt(match)),
   );
-  const attemptGroups = groupByPeriod(
-    listAttempts(matches, now).filter(isDecided),
-    periods,
-    attempt => Math.min(now, attempt.decidedAt),
+  const attempts = listAttempts(matches, now).filter(isDecided);
+  const attemptGroups = groupByPeriod(attempts, periods, attempt =>
+    Math.min(now, attempt.decidedAt),
   );
+
+  const lockedStages = new Set(
+    attempts
+      .filter(attempt => attempt.decidedAt < periods[0].start)
+      .map(attempt => attempt.stage),
+  );
+  if (historyStart < periods[0].start) {
+    lockedStages.add('matched');
+  }
 
   return {
     unit: range.unit,
     historyStart,
-    hasLockedHistory: historyStart < range.from,
+    lockedStages,
     points: periods.map((period, index) => ({
       period,
       isCurrent: index === periods.length - 1,

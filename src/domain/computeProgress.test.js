@@ -25,6 +25,20 @@ test('a timeout counts in the week that it expires', () => {
   ]);
 });
 
+test('locks only the stages that have older data', () => {
+  const matches = [buildMatch({ stage: 'opened', reachedAt: shiftNow(-40) })];
+
+  const progress = computeProgress(matches, {
+    now: NOW,
+    isPro: false,
+    unit: 'week',
+  });
+
+  expect(progress.lockedStages).toEqual(
+    new Set(['matched', 'opened', 'replied']),
+  );
+});
+
 test('an event dated after now counts in the current week', () => {
   expect(
     listOpenedRates([buildMatch({ stage: 'opened', reachedAt: shiftNow(14) })]),

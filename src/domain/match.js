@@ -31,6 +31,13 @@ export const getMatchedAt = match => match.events[0].at;
 
 export const getUpdatedAt = match => getLatestEvent(match).at;
 
+/** Returns `upperBound` when no match is earlier. */
+export const findEarliestMatchedAt = (matches, upperBound) =>
+  matches.reduce(
+    (earliest, match) => Math.min(earliest, getMatchedAt(match)),
+    upperBound,
+  );
+
 export const isEnded = match => getLatestEvent(match).type === 'ended';
 
 /** A closed match can neither advance nor end. */

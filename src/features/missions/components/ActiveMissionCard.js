@@ -114,7 +114,7 @@ export const ActiveMissionCard = ({ mission }) => {
         body={
           isPro
             ? 'You can run it again whenever you like.'
-            : `It isn’t refunded. It still counts as one of that week’s ${FREE_WEEKLY_QUOTA} free missions.`
+            : `It isn’t refunded. It still counts as one of your ${FREE_WEEKLY_QUOTA} free missions for the week it began.`
         }
         confirmLabel="Abandon mission"
         cancelLabel="Keep going"

@@ -9,10 +9,23 @@ import { computeMissionResult } from '../../../domain/computeMissionResult';
 import { RECENT_WINDOW_DAYS } from '../../../domain/funnel';
 import { getMissionTemplate } from '../../../domain/missionTemplates';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
+import { useLogStart } from '../../../hooks/useLogStart';
 import { useNow } from '../../../store/storeHooks';
 import { formatDate } from '../../../text/formatDates';
-import { formatMatchCount, formatOutcomes } from '../../../text/formatNumbers';
+import {
+  formatCount,
+  formatMatchCount,
+  formatOutcomes,
+} from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
+
+const describeMatchedCounts = ({ matchedCount, dayCount }) =>
+  matchedCount === 0 && dayCount === 0
+    ? 'nothing logged'
+    : `${formatMatchCount(matchedCount)}\nin ${formatCount(
+        Math.max(1, dayCount),
+        'day',
+      )}`;
 
 const PeriodCounts = ({ label, counts }) => (
   <Card tone="neutral" style={styles.period}>
@@ -20,7 +33,7 @@ const PeriodCounts = ({ label, counts }) => (
       <Caption>{label}</Caption>
       <AppText variant="strong">
         {'matchedCount' in counts
-          ? formatMatchCount(counts.matchedCount)
+          ? describeMatchedCounts(counts)
           : formatOutcomes(counts)}
       </AppText>
     </Column>
@@ -29,10 +42,11 @@ const PeriodCounts = ({ label, counts }) => (
 
 export const FinishedMissionCard = ({ mission }) => {
   const matches = useFocusedMatches();
+  const logStart = useLogStart();
   const now = useNow();
   const { before, since } = useMemo(
-    () => computeMissionResult(mission, { matches, now }),
-    [mission, matches, now],
+    () => computeMissionResult(mission, { matches, logStart, now }),
+    [mission, matches, logStart, now],
   );
   return (
     <Card>

@@ -27,13 +27,14 @@ export const ChartCard = ({
   name,
   header,
   progress,
+  hasLockedHistory,
   valueLabels,
   describePoint,
   renderMark,
 }) => {
   const colors = useColors();
   const now = useNow();
-  const { points, unit, hasLockedHistory } = progress;
+  const { points, unit } = progress;
   const hasYear = !isSameYear(points[0].period.start, now);
   const [plotWidth, setPlotWidth] = useState(INITIAL_PLOT_WIDTH);
   const [selectedStart, setSelectedStart] = useState(null);

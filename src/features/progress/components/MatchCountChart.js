@@ -1,6 +1,7 @@
 import { Rect } from 'react-native-svg';
 import { Heading } from '../../../components/AppText';
 import { useColors } from '../../../hooks/useColors';
+import { useLogStart } from '../../../hooks/useLogStart';
 import {
   formatCount,
   formatInteger,
@@ -13,9 +14,12 @@ const BAR_WIDTH = 22;
 
 export const MatchCountChart = ({ progress }) => {
   const colors = useColors();
+  const logStart = useLogStart();
   const counts = progress.points.map(point => point.matchedCount);
   const maxCount = Math.max(1, ...counts);
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
+
+  const isLogged = point => point.period.end > logStart;
 
   const renderMark = (index, width) => {
     const topY = getY(counts[index] / maxCount);
@@ -48,8 +52,15 @@ export const MatchCountChart = ({ progress }) => {
         </Heading>
       }
       progress={progress}
-      valueLabels={counts.map(formatInteger)}
-      describePoint={point => formatMatchCount(point.matchedCount)}
+      hasLockedHistory={progress.lockedStages.has('matched')}
+      valueLabels={progress.points.map(point =>
+        isLogged(point) ? formatInteger(point.matchedCount) : null,
+      )}
+      describePoint={point =>
+        isLogged(point)
+          ? formatMatchCount(point.matchedCount)
+          : 'before your log began'
+      }
       renderMark={renderMark}
     />
   );

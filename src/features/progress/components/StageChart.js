@@ -65,6 +65,7 @@ export const StageChart = ({ stage, progress, isLeak }) => {
       name={label}
       header={header}
       progress={progress}
+      hasLockedHistory={progress.lockedStages.has(stage)}
       valueLabels={rates.map(rate =>
         rate === null ? null : formatPercent(rate),
       )}

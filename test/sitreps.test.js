@@ -13,6 +13,7 @@ import {
 } from './support/renderApp';
 import { NOW, parseLocalTime, shiftNow } from './support/time';
 import {
+  addMatch,
   getButton,
   openMatch,
   openTab,
@@ -166,6 +167,24 @@ test('its next action deploys a mission', async () => {
   await pressButton('Deploy the next mission');
 
   expect(getButton('Complete')).toBeOnTheScreen();
+});
+
+test('its next action is to update an empty log', async () => {
+  await renderAfterFirstWeek();
+
+  await pressButton('Sitrep');
+
+  expect(getButton('Update your log')).toBeOnTheScreen();
+});
+
+test('its next action is a mission once he has updated the log', async () => {
+  await renderAfterFirstWeek();
+  await addMatch('Sky');
+
+  await openTab('HQ');
+  await pressButton('Sitrep');
+
+  expect(getButton('Deploy the next mission')).toBeOnTheScreen();
 });
 
 test('a stored sitrep does not change with the log', async () => {

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
+import { getUpdatedAt } from '../../../domain/match';
 import { selectNextTemplate } from '../../../domain/missionSelection';
 import { findActiveMission } from '../../../domain/missions';
+import { parseWeekKey } from '../../../domain/weeks';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
+import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useMissionStore } from '../../../store/storeHooks';
 import { useStartMission } from '../../missions/hooks/useStartMission';
 
@@ -13,8 +16,12 @@ export const NextActionButton = ({ sitrep }) => {
   const { focusStage } = useDiagnosis();
   const missions = useMissionStore(state => state.missions);
   const startMission = useStartMission();
+  const week = parseWeekKey(sitrep.weekKey);
+  const hasEventSinceWeekStart = useFocusedMatches().some(
+    match => getUpdatedAt(match) >= week.start,
+  );
 
-  if (!sitrep.hasActivity) {
+  if (!hasEventSinceWeekStart) {
     return (
       <AppButton
         label="Update your log"

@@ -37,7 +37,7 @@ export const SitrepLead = ({ sitrep, previousSitrep }) => {
         <AppText color="mutedText">
           {hasActivity
             ? 'No stage is clearly under its estimated benchmark. Every match you log makes the picture sharper.'
-            : 'No confirmed leak. A week off is fine, and anything you missed can be added with its real day.'}
+            : 'No confirmed leak. A week off is fine. Add anything you missed with its real day: it will count in Funnel and Progress, though this sitrep stays as it is.'}
         </AppText>
       )}
     </>

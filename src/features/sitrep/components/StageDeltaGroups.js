@@ -24,7 +24,7 @@ const formatPointChange = delta => {
 
 const describeDelta = ({ previous, current }) =>
   previous.eligible === 0
-    ? `${formatOutcomes(current)}, and nothing the week before`
+    ? `No outcome, then ${formatOutcomes(current)}`
     : `${formatOutcomes(previous)}, then ${formatOutcomes(current)}`;
 
 const GROUPS = [
@@ -38,7 +38,7 @@ const GROUPS = [
 ];
 
 const getTagTone = (sitrep, delta) => {
-  if (delta.stage === sitrep.leak?.stage) {
+  if (delta.stage === sitrep.leak?.stage && computePointChange(delta) <= 0) {
     return 'solid';
   }
   return listCelebratedDeltas(sitrep).includes(delta) ? 'success' : 'neutral';

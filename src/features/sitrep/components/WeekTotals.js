@@ -17,7 +17,9 @@ export const WeekTotals = ({
       <ListRow
         icon="heart-outline"
         title={formatCount(matchedCounts.current, 'new match', 'new matches')}
-        caption={`${formatInteger(matchedCounts.previous)} the week before`}
+        caption={`${formatInteger(
+          matchedCounts.previous,
+        )} logged for the week before`}
       />
     </Card>
   );

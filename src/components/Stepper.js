@@ -22,10 +22,14 @@ export const Stepper = ({
 }) => {
   const colors = useColors();
   // Keeps the `max` that it was raised for, so a new limit clears the message.
-  const [rejection, setRejection] = useState(null);
+  const [lastRejection, setRejection] = useState(null);
+  const rejection = lastRejection?.max === max ? lastRejection : null;
+  const rejectionMessage = rejection?.text
+    ? `Use a whole number. Until then, this counts as ${value}.`
+    : maxMessage;
 
   const changeValue = nextValue => {
-    setRejection(nextValue > max ? { max, message: maxMessage } : null);
+    setRejection(nextValue > max ? { max } : null);
     onChange(Math.min(nextValue, max));
   };
 
@@ -39,7 +43,8 @@ export const Stepper = ({
     if (/^\d*$/.test(digits)) {
       changeValue(Number(digits));
     } else {
-      setRejection({ max, message: 'Use a whole number.' });
+      // The text stays, or the next key would turn "2.5" into 25.
+      setRejection({ max, text });
     }
   };
 
@@ -62,7 +67,7 @@ export const Stepper = ({
           returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}
-          value={String(value)}
+          value={rejection?.text ?? String(value)}
           onChangeText={changeText}
           onBlur={onCommit}
           style={[styles.input, { color: colors.text }]}
@@ -74,7 +79,7 @@ export const Stepper = ({
           onPress={() => stepValue(1)}
         />
       </Row>
-      <FieldError message={rejection?.max === max ? rejection.message : null} />
+      <FieldError message={rejection && rejectionMessage} />
     </Column>
   );
 };

@@ -65,7 +65,8 @@ const resolveEstimateStatus = (estimate, { realLeakStage, now }) => {
 
 /**
  * Returns the diagnosis that the app shows: the estimate's while that is open,
- * otherwise the log's. `estimateStatus` is null without an estimate.
+ * otherwise the log's. `estimateStatus` is null without an estimate, and
+ * `realFunnel` is always the log's.
  */
 export const getCurrentDiagnosis = ({ matches, estimate, now }) => {
   const real = diagnoseMatches(matches, now);
@@ -74,5 +75,5 @@ export const getCurrentDiagnosis = ({ matches, estimate, now }) => {
     resolveEstimateStatus(estimate, { realLeakStage: real.leakStage, now });
   const diagnosis =
     estimateStatus === 'open' ? diagnoseCounts(estimate.counts) : real;
-  return { ...diagnosis, estimateStatus };
+  return { ...diagnosis, estimateStatus, realFunnel: real.funnel };
 };

@@ -33,6 +33,18 @@ export const openTab = name => pressButton(new RegExp(`^${name}, tab`));
 export const fillField = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
+/** Clears the field, then appends each character to what the field shows. */
+export const typeField = async (label, text) => {
+  const [firstCharacter, ...characters] = text;
+  await fillField(label, firstCharacter);
+  for (const character of characters) {
+    await fillField(
+      label,
+      screen.getByLabelText(label).props.value + character,
+    );
+  }
+};
+
 export const openMatch = async nickname => {
   await openTab('Log');
   await pressButton(nickname);

@@ -1,5 +1,4 @@
 import { hasFewMatches } from '../../domain/diagnosis';
-import { hasFunnelData } from '../../domain/funnel';
 import { getSignalStrength } from '../../domain/leakTest';
 import { STALE_AFTER_DAYS } from '../../domain/match';
 import { formatWindow } from '../../text/formatDates';
@@ -56,20 +55,30 @@ export const explainVerdict = result => {
   }
 };
 
+/** Says what the log shows at an estimated leak. A plan's diagnosis has no `realFunnel`. */
+export const describeEstimateEvidence = ({ leakStage, realFunnel }) =>
+  realFunnel?.[leakStage].eligible > 0
+    ? `Your log, at ${formatFraction(
+        realFunnel[leakStage],
+      )}, doesn’t confirm it so far.`
+    : 'Log real matches to confirm it.';
+
 /** Gives the reason for the focus stage of a diagnosis without a leak. */
-export const explainFocusStage = ({ focusStage, funnel }) => {
+export const explainFocusStage = ({ source, focusStage, funnel }) => {
   if (focusStage !== 'matched') {
     return `Best guess: ${STAGE_LABELS[focusStage]}, at ${formatFraction(
       funnel[focusStage],
     )}. That could still be luck.`;
   }
-  const windowLabel = formatWindow(funnel.windowDays);
-  if (!hasFunnelData(funnel)) {
-    return `Nothing to go on in the ${windowLabel}. Until matches come in, the best guess is your profile.`;
+  if (!hasFewMatches(funnel)) {
+    return 'No stage is under its benchmark so far. Best guess: more dates will come from more matches.';
   }
-  return hasFewMatches(funnel)
-    ? `Best guess: you need more matches. With ${formatMatchCount(
-        funnel.matchedCount,
-      )} in the ${windowLabel}, your profile is the place to start.`
-    : 'No stage is under its benchmark so far. Best guess: more dates will come from more matches.';
+  const { matchedCount, windowDays } = funnel;
+  const matchCount =
+    matchedCount === 0 ? 'no new matches' : formatMatchCount(matchedCount);
+  const evidence =
+    source === 'estimate'
+      ? `You estimated ${matchCount} in ${windowDays} days.`
+      : `Your log has ${matchCount} from the ${formatWindow(windowDays)}.`;
+  return `${evidence} Until there’s more to go on, the best guess is your profile.`;
 };

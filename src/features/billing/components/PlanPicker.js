@@ -24,7 +24,7 @@ export const PlanPicker = ({ offers, selectedPlan, onSelect }) => (
             title={name}
             caption={
               offer.trialDays > 0
-                ? `${formatCount(offer.trialDays, 'day')} free first`
+                ? `First ${formatCount(offer.trialDays, 'day')} free`
                 : `Billed each ${period}`
             }
             trailing={

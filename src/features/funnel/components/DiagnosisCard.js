@@ -9,7 +9,7 @@ import { useColors } from '../../../hooks/useColors';
 import { formatWindow } from '../../../text/formatDates';
 import { formatInteger } from '../../../text/formatNumbers';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
-import { explainFocusStage } from '../diagnosisText';
+import { describeEstimateEvidence, explainFocusStage } from '../diagnosisText';
 import { SignalButton } from './SignalButton';
 
 const LeakDetails = ({ diagnosis }) => {
@@ -24,7 +24,8 @@ const LeakDetails = ({ diagnosis }) => {
       <AppText color="onBrand">
         {describeCounts(leak)}. The benchmark would be about{' '}
         {formatInteger(expectedCount)}.
-        {diagnosis.source === 'estimate' && ' Log real matches to confirm it.'}
+        {diagnosis.source === 'estimate' &&
+          ` ${describeEstimateEvidence(diagnosis)}`}
       </AppText>
       <BenchmarkComparison result={leak} variant="brand" />
       <View style={[styles.signal, { borderColor: colors.onBrandTrack }]}>

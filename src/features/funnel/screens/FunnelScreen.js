@@ -85,12 +85,8 @@ export const FunnelScreen = ({ navigation }) => {
         </SplitRow>
         {funnel.inboundCount > 0 && (
           <Caption>
-            Opened and Replied skip{' '}
-            {formatCount(
-              funnel.inboundCount,
-              'who writes first',
-              'who write first',
-            )}
+            {formatCount(funnel.inboundCount, 'writes', 'write')} first, so they
+            don’t count in Opened or Replied.
           </Caption>
         )}
       </Card>

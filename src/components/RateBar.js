@@ -16,7 +16,7 @@ export const RateBar = ({ result, variant = 'normal' }) => {
   return (
     <View aria-hidden style={styles.container}>
       <View style={[styles.bar, { backgroundColor: colors[track] }]}>
-        {result.observed > 0 && (
+        {result.rate !== null && (
           <View
             style={[
               styles.bar,

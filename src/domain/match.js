@@ -31,6 +31,9 @@ export const getMatchedAt = match => match.events[0].at;
 
 export const getUpdatedAt = match => getLatestEvent(match).at;
 
+export const hasEventSince = (matches, time) =>
+  matches.some(match => getUpdatedAt(match) >= time);
+
 /** Returns `upperBound` when no match is earlier. */
 export const findEarliestMatchedAt = (matches, upperBound) =>
   matches.reduce(

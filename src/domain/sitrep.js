@@ -1,7 +1,7 @@
 import { countAttemptsDecidedIn, listAttempts } from './attempts';
 import { RETEST_WINDOW_DAYS, diagnoseMatches } from './diagnosis';
 import { listMatchesCreatedIn } from './funnel';
-import { getUpdatedAt, truncateMatches } from './match';
+import { hasEventSince, truncateMatches } from './match';
 import { groupByPeriod, isInPeriod, listPeriods } from './periods';
 import { RATED_STAGES } from './stages';
 import { getWeekKey, shiftWeek } from './weeks';
@@ -40,7 +40,7 @@ export const computeSitrep = (week, { matches, missions }) => {
   const currentCounts = countAttemptsDecidedIn(attempts, week);
   return {
     weekKey: getWeekKey(week.start),
-    hasActivity: log.some(match => getUpdatedAt(match) >= week.start),
+    hasActivity: hasEventSince(log, week.start),
     matchedCounts: {
       previous: listMatchesCreatedIn(log, previousWeek).length,
       current: listMatchesCreatedIn(log, week).length,

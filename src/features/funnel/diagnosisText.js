@@ -74,11 +74,11 @@ export const explainFocusStage = ({ source, focusStage, funnel }) => {
     return 'No stage is under its benchmark so far. Best guess: more dates will come from more matches.';
   }
   const { matchedCount, windowDays } = funnel;
-  const matchCount =
+  const matchCountText =
     matchedCount === 0 ? 'no new matches' : formatMatchCount(matchedCount);
   const evidence =
     source === 'estimate'
-      ? `You estimated ${matchCount} in ${windowDays} days.`
-      : `Your log has ${matchCount} from the ${formatWindow(windowDays)}.`;
+      ? `You estimated ${matchCountText} in ${windowDays} days.`
+      : `Your log has ${matchCountText} from the ${formatWindow(windowDays)}.`;
   return `${evidence} Until there’s more to go on, the best guess is your profile.`;
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
-import { getUpdatedAt } from '../../../domain/match';
+import { hasEventSince } from '../../../domain/match';
 import { selectNextTemplate } from '../../../domain/missionSelection';
 import { findActiveMission } from '../../../domain/missions';
 import { parseWeekKey } from '../../../domain/weeks';
@@ -16,12 +16,9 @@ export const NextActionButton = ({ sitrep }) => {
   const { focusStage } = useDiagnosis();
   const missions = useMissionStore(state => state.missions);
   const startMission = useStartMission();
-  const week = parseWeekKey(sitrep.weekKey);
-  const hasEventSinceWeekStart = useFocusedMatches().some(
-    match => getUpdatedAt(match) >= week.start,
-  );
+  const matches = useFocusedMatches();
 
-  if (!hasEventSinceWeekStart) {
+  if (!hasEventSince(matches, parseWeekKey(sitrep.weekKey).start)) {
     return (
       <AppButton
         label="Update your log"

@@ -1,6 +1,6 @@
 // These differ from the ports of `npm run dev`, so both can run at once.
-exports.PREVIEW_PORT = 8182;
-exports.API_PORT = 8180;
+exports.API_PORT = Number(process.env.E2E_API_PORT || 8180);
+exports.PREVIEW_PORT = exports.API_PORT + 2;
 
 const buildDatabaseUrl = databaseName => {
   const url = new URL(
@@ -12,6 +12,6 @@ const buildDatabaseUrl = databaseName => {
   return url.href;
 };
 
-exports.DATABASE_NAME = 'dateward_e2e';
+exports.DATABASE_NAME = `dateward_e2e_${exports.API_PORT}`;
 exports.DATABASE_URL = buildDatabaseUrl(exports.DATABASE_NAME);
 exports.MAINTENANCE_DATABASE_URL = buildDatabaseUrl('postgres');

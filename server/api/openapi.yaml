@@ -134,6 +134,36 @@ components:
           minimum: 0
           maximum: 1
 
+    EndReasonCounts:
+      description: The losses of leakStage, by end reason. An omitted reason has none.
+      type: object
+      additionalProperties: false
+      properties:
+        no_response:
+          description: The match stopped answering.
+          type: integer
+          minimum: 0
+          maximum: 100000
+          x-go-type-skip-optional-pointer: true
+        declined:
+          description: The match said no.
+          type: integer
+          minimum: 0
+          maximum: 100000
+          x-go-type-skip-optional-pointer: true
+        cancelled:
+          description: The date fell through.
+          type: integer
+          minimum: 0
+          maximum: 100000
+          x-go-type-skip-optional-pointer: true
+        unspecified:
+          description: No reason is recorded. Timeouts count here.
+          type: integer
+          minimum: 0
+          maximum: 100000
+          x-go-type-skip-optional-pointer: true
+
     FunnelSummary:
       description: The user's funnel, as numbers and enums only.
       type: object
@@ -165,6 +195,25 @@ components:
           maxItems: 5
           items:
             $ref: '#/components/schemas/StageSummary'
+        endReasonCounts:
+          $ref: '#/components/schemas/EndReasonCounts'
+
+    HistoryEntry:
+      description: An earlier question of the thread, and the answer that it got.
+      type: object
+      additionalProperties: false
+      required: [question, answer]
+      properties:
+        question:
+          description: Not blank.
+          type: string
+          minLength: 1
+          maxLength: 500
+        answer:
+          description: Not blank.
+          type: string
+          minLength: 1
+          maxLength: 2000
 
     CoachRequest:
       type: object
@@ -172,7 +221,10 @@ components:
       required: [conversation, question, funnelSummary]
       properties:
         conversation:
-          description: The chat, with each nickname replaced by [name]. Not blank.
+          description: >-
+            The chat. Not blank. Its first line may start with "Where it stands:"
+            and give the match's stage. Private details are replaced by [name],
+            [name 2] and so on, [my name], [phone], [email], [link] and [handle].
           type: string
           minLength: 1
           maxLength: 4000
@@ -183,18 +235,50 @@ components:
           maxLength: 500
         funnelSummary:
           $ref: '#/components/schemas/FunnelSummary'
+        history:
+          description: The thread's latest questions and answers, oldest first.
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+          x-go-type-skip-optional-pointer: true
+
+    MoveType:
+      description: The kind of move. An answer with stop, report or get_help is never refused.
+      type: string
+      enum:
+        - open
+        - deepen
+        - follow_up_once
+        - wait
+        - ask_out
+        - make_specific
+        - confirm
+        - second_date
+        - stop
+        - report
+        - get_help
 
     CoachResponse:
-      description: Holds either answer or refused.
+      description: Holds either answer, moveType and funnelNote, or refused.
       type: object
       additionalProperties: false
       minProperties: 1
-      maxProperties: 1
       properties:
         answer:
           description: Plain text. A blank line separates paragraphs, and the first is the move.
           type: string
           minLength: 1
+          maxLength: 2000
+        moveType:
+          $ref: '#/components/schemas/MoveType'
+        funnelNote:
+          description: One sentence that ties the move to the user's numbers, or null.
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 300
+          x-omitempty: true
         refused:
           description: The model wrote a message to send, so its answer is withheld.
           type: boolean

@@ -1,3 +1,5 @@
+const { importZones } = require('./scripts/lint/importZones');
+
 // Node and Chromium have these features and Hermes does not, so no test would catch their use.
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const MISSING_GLOBALS = ['structuredClone', 'TextDecoder', 'crypto'];
@@ -37,22 +39,9 @@ const NATIVE_LIBRARIES = {
   ],
   message: 'Only src/services/adapters/ imports this library.',
 };
-const NON_DOMAIN_CODE = {
-  group: [
-    'react',
-    'react-native',
-    ...[
-      'components',
-      'constants',
-      'features',
-      'hooks',
-      'navigation',
-      'services',
-      'store',
-    ].map(directory => `**/${directory}/**`),
-    '../**/text/**',
-  ],
-  message: 'src/domain/ imports nothing from React or the rest of src/.',
+const REACT = {
+  group: ['react', 'react-native'],
+  message: 'src/domain/ holds pure functions.',
 };
 
 const restrictImports = (...patterns) => ({
@@ -64,13 +53,22 @@ const TEST_FILES = ['*.test.js', '*.fake.js'];
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['import'],
   ignorePatterns: ['build/', '*.d.ts', '!.eslintrc.js', '!.prettierrc.js'],
+  // No type checker reports an import of a missing file or export.
+  rules: {
+    'import/named': 'error',
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+  },
+  settings: { 'import/ignore': ['node_modules'] },
   overrides: [
     {
       files: ['./index.js', 'src/**'],
       excludedFiles: TEST_FILES,
       rules: {
         ...restrictImports(DEV_CODE, NATIVE_LIBRARIES),
+        'import/no-cycle': ['error', { ignoreExternal: true }],
+        'import/no-restricted-paths': ['error', { zones: importZones }],
         'no-console': 'error',
         'no-restricted-globals': [
           'error',
@@ -95,7 +93,7 @@ module.exports = {
     {
       files: ['src/domain/**'],
       excludedFiles: TEST_FILES,
-      rules: restrictImports(DEV_CODE, NATIVE_LIBRARIES, NON_DOMAIN_CODE),
+      rules: restrictImports(DEV_CODE, NATIVE_LIBRARIES, REACT),
     },
     {
       files: ['dev/bench/**', 'dev/browser/**', 'dev/panel/**', 'e2e/**'],

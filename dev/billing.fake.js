@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { AppError } from '../src/domain/AppError';
-import { FREE_ENTITLEMENT } from '../src/domain/entitlement';
+import { AppError } from '../src/domain/common/AppError';
+import { FREE_ENTITLEMENT } from '../src/domain/billing/entitlement';
 
 const TRIAL_DAYS = 7;
 const PERIOD_MONTHS = { annual: 12, monthly: 1 };

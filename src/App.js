@@ -8,7 +8,7 @@ import {
 import { FailureScreen } from './components/FailureScreen';
 import { RootStack } from './navigation/RootStack';
 import { ServicesContext } from './services/ServicesContext';
-import { StoresProvider } from './store/StoresProvider';
+import { StoresProvider } from './bootstrap/StoresProvider';
 
 const renderFailure = ({ error, resetErrorBoundary }) => (
   <FailureScreen error={error} onRetry={resetErrorBoundary} />

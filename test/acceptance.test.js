@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { DAY_MS } from '../src/domain/time';
+import { DAY_MS } from '../src/domain/calendar/time';
 import {
   buildAskedOutLeak,
   buildMatch,

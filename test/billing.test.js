@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../src/domain/AppError';
-import { MINUTE_MS } from '../src/domain/time';
+import { AppError } from '../src/domain/common/AppError';
+import { MINUTE_MS } from '../src/domain/calendar/time';
 import { unavailableBilling } from '../src/services/billing/unavailableBilling';
 import {
   advanceTime,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '../src/domain/time';
+import { MINUTE_MS } from '../src/domain/calendar/time';
 import {
   buildMatch,
   buildMission,

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { useStore } from 'zustand';
-import { getSitrepDueAt } from '../../src/domain/sitrepSchedule';
-import { DAY_MS } from '../../src/domain/time';
-import { getWeek } from '../../src/domain/weeks';
+import { getSitrepDueAt } from '../../src/domain/sitreps/sitrepSchedule';
+import { DAY_MS } from '../../src/domain/calendar/time';
+import { getWeek } from '../../src/domain/calendar/weeks';
 
 export const ClockControls = ({
   services: { getNow, appLifecycle },

@@ -1,4 +1,4 @@
-import { getMatchedAt } from '../../src/domain/match';
+import { getMatchedAt } from '../../src/domain/matches/match';
 import { replaceStoredData } from '../sample-data/replaceStoredData';
 import { SAMPLES } from '../sample-data/samples';
 import { simulateMatches } from '../sample-data/simulateMatches';

@@ -1,5 +1,5 @@
-import { STAGES } from '../../src/domain/stages';
-import { DAY_MS, HOUR_MS } from '../../src/domain/time';
+import { STAGES } from '../../src/domain/matches/stages';
+import { DAY_MS, HOUR_MS } from '../../src/domain/calendar/time';
 
 // prettier-ignore
 const NICKNAMES = [

@@ -1,15 +1,15 @@
 import { buildMatches } from '../../test/support/builders';
 import { parseLocalTime } from '../../test/support/time';
-import { getBenchmarkRate } from './benchmarks';
-import { computePValue } from './computePValue';
-import { diagnoseMatches } from './diagnosis';
-import { diagnoseCounts } from './estimate';
-import { computeFunnel } from './funnel';
+import { diagnoseCounts } from './diagnosis/diagnoseCounts';
+import { getBenchmarkRate } from './funnel/benchmarks';
+import { computePValue } from './funnel/computePValue';
+import { diagnoseMatches } from './diagnosis/diagnosis';
+import { computeFunnel } from './funnel/funnel';
 import vectors from './rule-vectors.json';
-import { computeSitreps } from './sitrep';
-import { listCelebratedDeltas } from './stageDeltas';
-import { mapRatedStages } from './stages';
-import { parseWeekKey } from './weeks';
+import { computeSitreps } from './sitreps/sitrep';
+import { listCelebratedDeltas } from './sitreps/stageDeltas';
+import { mapRatedStages } from './matches/stages';
+import { parseWeekKey } from './calendar/weeks';
 
 const expandMatchGroups = groups =>
   groups.flatMap(({ matchCount, reachedAt, endedAt, isInbound = false }) =>

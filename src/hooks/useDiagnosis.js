@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getCurrentDiagnosis } from '../domain/estimate';
+import { getCurrentDiagnosis } from '../domain/diagnosis/getCurrentDiagnosis';
 import { useEstimateStore, useNow } from '../store/storeHooks';
 import { useFocusedMatches } from './useFocusedMatches';
 

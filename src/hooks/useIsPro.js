@@ -1,4 +1,4 @@
-import { hasProAccess } from '../domain/entitlement';
+import { hasProAccess } from '../domain/billing/entitlement';
 import { useBillingStore, useNow } from '../store/storeHooks';
 
 export const useIsPro = () => {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { findEarliestMatchedAt } from '../domain/match';
+import { findEarliestMatchedAt } from '../domain/matches/match';
 import { useSettingsStore } from '../store/storeHooks';
 import { useFocusedMatches } from './useFocusedMatches';
 

@@ -4,7 +4,7 @@ import { Icon } from '../components/Icon';
 import { TEXT_STYLES } from '../constants/theme';
 import { FunnelScreen } from '../features/funnel/screens/FunnelScreen';
 import { LogScreen } from '../features/match-log/screens/LogScreen';
-import { MissionHqScreen } from '../features/missions/screens/MissionHqScreen';
+import { MissionHqScreen } from '../features/hq/screens/MissionHqScreen';
 import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
 import { useColors } from '../hooks/useColors';
 

@@ -1,4 +1,4 @@
-import { AppError } from '../domain/AppError';
+import { AppError } from '../domain/common/AppError';
 
 /** One object in key-value storage, validated by the yup `schema` on read. */
 export const createJsonRecord = (storage, { key, schema }) => ({

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { ESTIMATE_WINDOW_DAYS } from '../domain/estimate';
-import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel';
-import { HOUR_MS, MINUTE_MS, countDaysAgo } from '../domain/time';
+import { ESTIMATE_WINDOW_DAYS } from '../domain/estimate/estimate';
+import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel/funnel';
+import { HOUR_MS, MINUTE_MS, countDaysAgo } from '../domain/calendar/time';
 
 export const formatDate = time => format(time, 'MMM d, yyyy');
 

@@ -1,4 +1,4 @@
-import { STAGES } from '../domain/stages';
+import { STAGES } from '../domain/matches/stages';
 import { formatCount, formatInteger, formatMatchCount } from './formatNumbers';
 
 export const STAGE_LABELS = {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { listMissionTemplates } from '../../src/domain/missionTemplates';
-import { activateMission } from '../../src/domain/missions';
-import { STAGES } from '../../src/domain/stages';
+import { listMissionTemplates } from '../../src/domain/missions/templates';
+import { activateMission } from '../../src/domain/missions/missions';
+import { STAGES } from '../../src/domain/matches/stages';
 import { NOW, shiftNow } from './time';
 
 export const createId = () => randomUUID();

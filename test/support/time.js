@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/calendar/time';
 
 export const parseLocalTime = text => new Date(text).getTime();
 

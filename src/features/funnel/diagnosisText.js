@@ -1,6 +1,6 @@
-import { hasFewMatches } from '../../domain/diagnosis';
-import { getSignalStrength } from '../../domain/leakTest';
-import { STALE_AFTER_DAYS } from '../../domain/match';
+import { hasFewMatches } from '../../domain/diagnosis/diagnosis';
+import { getSignalStrength } from '../../domain/funnel/stageResult';
+import { STALE_AFTER_DAYS } from '../../domain/matches/match';
 import { formatWindow } from '../../text/formatDates';
 import {
   formatCount,

@@ -1,5 +1,5 @@
-import { FREE_WEEKLY_QUOTA } from '../../domain/missions';
-import { CANCEL_INSTRUCTIONS } from '../billing/billingText';
+import { FREE_WEEKLY_QUOTA } from '../../domain/missions/missions';
+import { CANCEL_INSTRUCTIONS } from '../../text/billingText';
 
 const TERMS_SECTIONS = {
   'What Dateward is':

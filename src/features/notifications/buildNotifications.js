@@ -1,6 +1,9 @@
-import { TRIAL_REMINDER_DAYS } from '../../domain/entitlement';
-import { getSitrepDueAt, listUpcomingWeeks } from '../../domain/sitrepSchedule';
-import { getWeekKey } from '../../domain/weeks';
+import { TRIAL_REMINDER_DAYS } from '../../domain/billing/entitlement';
+import {
+  getSitrepDueAt,
+  listUpcomingWeeks,
+} from '../../domain/sitreps/sitrepSchedule';
+import { getWeekKey } from '../../domain/calendar/weeks';
 
 // Android's weekly repeat is a fixed 168 hours and drifts at a clock change,
 // so each Monday is a one-shot trigger.

@@ -1,5 +1,5 @@
-import { findHeadlineDelta } from '../../domain/stageDeltas';
-import { parseWeekKey } from '../../domain/weeks';
+import { findHeadlineDelta } from '../../domain/sitreps/stageDeltas';
+import { parseWeekKey } from '../../domain/calendar/weeks';
 import { formatWeekRange } from '../../text/formatDates';
 import { STAGE_LABELS } from '../../text/stageText';
 

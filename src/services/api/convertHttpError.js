@@ -1,4 +1,4 @@
-import { AppError } from '../../domain/AppError';
+import { AppError } from '../../domain/common/AppError';
 
 const ERROR_CODES_BY_STATUS = {
   400: 'request_too_large',

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { AppError } from '../../domain/AppError';
+import { AppError } from '../../domain/common/AppError';
 import { convertHttpError } from './convertHttpError';
 import {
   buildProfileResponseSchema,

@@ -1,8 +1,8 @@
-import { AppError } from '../../domain/AppError';
-import { FREE_ENTITLEMENT } from '../../domain/entitlement';
+import { AppError } from '../../domain/common/AppError';
+import { FREE_ENTITLEMENT } from '../../domain/billing/entitlement';
 
 /**
- * @typedef {import('../../domain/entitlement').Entitlement} Entitlement
+ * @typedef {import('../../domain/billing/entitlement').Entitlement} Entitlement
  *
  * @typedef {object} Product
  * @property {'monthly' | 'annual'} plan

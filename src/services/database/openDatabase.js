@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { AppError } from '../../domain/AppError';
+import { AppError } from '../../domain/common/AppError';
 import { MIGRATIONS } from './migrations';
 
 /**

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain/AppError';
+import { AppError } from '../../../domain/common/AppError';
 import { REQUEST_TIMEOUT_MS } from '../../../services/api/createApiClient';
 
 const IDLE_STATE = { isPending: false, response: null, error: null };

@@ -4,7 +4,7 @@ import { CheckIcon } from '../../../components/CheckIcon';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { formatCount } from '../../../text/formatNumbers';
-import { PLAN_TEXT, formatPrice } from '../billingText';
+import { PLAN_TEXT, formatPrice } from '../../../text/billingText';
 
 export const PlanPicker = ({ offers, selectedPlan, onSelect }) => (
   <Column role="radiogroup" aria-label="Plan" gap="sm">

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { WrappingRow } from '../../../components/Layout';
 import { TextLink } from '../../../components/TextLink';
-import { TRIAL_REMINDER_DAYS } from '../../../domain/entitlement';
+import { TRIAL_REMINDER_DAYS } from '../../../domain/billing/entitlement';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
   useBillingStore,
@@ -17,7 +17,7 @@ import {
   CANCEL_INSTRUCTIONS,
   describeSubscription,
   formatPrice,
-} from '../billingText';
+} from '../../../text/billingText';
 
 const describeTerms = offer => {
   const renewal = `${formatPrice(offer)}, renewing automatically.`;

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
-import { needsTrialBanner } from '../../../domain/entitlement';
+import { needsTrialBanner } from '../../../domain/billing/entitlement';
 import {
   useBillingStore,
   useNotificationStore,
   useNow,
   useSettingsStore,
 } from '../../../store/storeHooks';
-import { describePlanStart } from '../billingText';
+import { describePlanStart } from '../../../text/billingText';
 import { usePlanOffer } from '../hooks/usePlanOffer';
 
 const TrialEndNotice = ({ entitlement: { plan, trialEndsAt } }) => {

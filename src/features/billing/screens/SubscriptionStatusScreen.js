@@ -12,7 +12,10 @@ import {
   useNow,
   useSnackbarStore,
 } from '../../../store/storeHooks';
-import { CANCEL_INSTRUCTIONS, describeSubscription } from '../billingText';
+import {
+  CANCEL_INSTRUCTIONS,
+  describeSubscription,
+} from '../../../text/billingText';
 import { ProBenefits } from '../components/ProBenefits';
 import { usePlanOffer } from '../hooks/usePlanOffer';
 

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../domain/AppError';
+import { AppError } from '../../../domain/common/AppError';
 import {
   FREE_ENTITLEMENT,
   entitlementSchema,
   hasProAccess,
-} from '../../../domain/entitlement';
+} from '../../../domain/billing/entitlement';
 import { createJsonRecord } from '../../../services/createJsonRecord';
 
 export const createBillingStore = ({

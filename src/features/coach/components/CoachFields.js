@@ -4,8 +4,8 @@ import { TextField } from '../../../components/TextField';
 import {
   COACH_FIELD_LIMITS,
   findFieldViolation,
-} from '../../../domain/coachRequest';
-import { countCodePoints } from '../../../domain/text';
+} from '../../../domain/coach/coachRequest';
+import { countCodePoints } from '../../../domain/common/text';
 import { useCoachStore } from '../../../store/storeHooks';
 import { describeExcessLength } from '../../../text/describeExcessLength';
 import { formatInteger } from '../../../text/formatNumbers';

@@ -10,7 +10,7 @@ import { TextLink } from '../../../components/TextLink';
 import {
   buildCoachRequest,
   findInvalidField,
-} from '../../../domain/coachRequest';
+} from '../../../domain/coach/coachRequest';
 import { useSheet } from '../../../hooks/useSheet';
 import { useCoachStore } from '../../../store/storeHooks';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';

@@ -3,10 +3,10 @@ import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { SplitRow } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
-import { buildFunnelSummary } from '../../../domain/coachRequest';
+import { buildFunnelSummary } from '../../../domain/coach/coachRequest';
 import { formatWindow } from '../../../text/formatDates';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
-import { VerdictTag } from '../../funnel/components/VerdictTag';
+import { VerdictTag } from '../../../components/VerdictTag';
 import { describeFunnelSummary } from '../describeFunnelSummary';
 
 export const FocusNumbersCard = ({ diagnosis }) => {

@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
-import { splitCoachAnswer } from '../../../domain/coachRequest';
+import { splitCoachAnswer } from '../../../domain/coach/coachRequest';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 export const QuestionAndAnswer = ({ question, answer }) => {

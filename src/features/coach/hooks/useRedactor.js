@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createRedactor } from '../../../domain/createRedactor';
+import { createRedactor } from '../../../domain/redaction/createRedactor';
 import { useMatchLogStore } from '../../../store/storeHooks';
 
 export const useRedactor = () => {

@@ -1,10 +1,8 @@
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
-import { getConfirmedLeakStage } from '../../../domain/diagnosis';
-import {
-  ESTIMATE_LIFETIME_DAYS,
-  diagnoseCounts,
-} from '../../../domain/estimate';
+import { diagnoseCounts } from '../../../domain/diagnosis/diagnoseCounts';
+import { getConfirmedLeakStage } from '../../../domain/diagnosis/diagnosis';
+import { ESTIMATE_LIFETIME_DAYS } from '../../../domain/estimate/estimate';
 import { useEstimateStore, useSnackbarStore } from '../../../store/storeHooks';
 import { STAGE_LABELS } from '../../../text/stageText';
 

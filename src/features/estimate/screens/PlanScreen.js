@@ -7,11 +7,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { RADIUS, SIZE, TONES } from '../../../constants/theme';
-import { diagnoseCounts } from '../../../domain/estimate';
-import { selectPlanTemplates } from '../../../domain/missionSelection';
+import { diagnoseCounts } from '../../../domain/diagnosis/diagnoseCounts';
+import { selectPlanTemplates } from '../../../domain/missions/missionSelection';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useColors } from '../../../hooks/useColors';
-import { resetToTab } from '../../../navigation/resetToTab';
+import { resetToTab } from '../resetToTab';
 import {
   useEstimateStore,
   useMissionStore,
@@ -19,7 +19,7 @@ import {
   useSnackbarStore,
 } from '../../../store/storeHooks';
 import { DiagnosisCard } from '../../funnel/components/DiagnosisCard';
-import { describeTemplate } from '../../missions/describeTemplate';
+import { describeTemplate } from '../../../text/describeTemplate';
 
 const MissionNumber = ({ number }) => {
   const colors = useColors();

@@ -12,9 +12,9 @@ import {
   ESTIMATE_WINDOW_DAYS,
   capCounts,
   getMaxCount,
-} from '../../../domain/estimate';
-import { STAGES } from '../../../domain/stages';
-import { resetToTab } from '../../../navigation/resetToTab';
+} from '../../../domain/estimate/estimate';
+import { STAGES } from '../../../domain/matches/stages';
+import { resetToTab } from '../resetToTab';
 import { useSettingsStore, useSnackbarStore } from '../../../store/storeHooks';
 import { STAGE_DEFINITIONS, STAGE_LABELS } from '../../../text/stageText';
 

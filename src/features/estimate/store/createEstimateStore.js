@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { getCurrentDiagnosis } from '../../../domain/estimate';
+import { getCurrentDiagnosis } from '../../../domain/diagnosis/getCurrentDiagnosis';
 import { createEstimateRepository } from '../../../services/database/createEstimateRepository';
 
 export const createEstimateStore = ({ database, stores, getNow, createId }) => {

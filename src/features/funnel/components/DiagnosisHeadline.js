@@ -1,6 +1,6 @@
 import { AppText, Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
-import { getConfirmedLeakStage } from '../../../domain/diagnosis';
+import { getConfirmedLeakStage } from '../../../domain/diagnosis/diagnosis';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
 import { explainFocusStage } from '../diagnosisText';
 import { SignalButton } from './SignalButton';

@@ -2,14 +2,14 @@ import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Row, SplitRow } from '../../../components/Layout';
 import { RateBar } from '../../../components/RateBar';
-import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis';
+import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/diagnosis';
 import {
   formatFraction,
   formatInteger,
   formatPercent,
 } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
-import { VerdictTag } from './VerdictTag';
+import { VerdictTag } from '../../../components/VerdictTag';
 
 /** `retestResult` is this stage's 90-day result, when that window named it as the leak. */
 export const StageCard = ({ result, isChosenLeak, retestResult, onPress }) => (

@@ -3,13 +3,13 @@ import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { Column, SplitRow } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { isOutboundOnlyStage } from '../../../domain/attempts';
+import { isOutboundOnlyStage } from '../../../domain/funnel/attempts';
 import {
   RETEST_WINDOW_DAYS,
   findRetestResult,
-} from '../../../domain/diagnosis';
-import { listStageResults } from '../../../domain/funnel';
-import { findLeakStage } from '../../../domain/leakTest';
+} from '../../../domain/diagnosis/diagnosis';
+import { listStageResults } from '../../../domain/funnel/funnel';
+import { findLeakStage } from '../../../domain/funnel/stageResult';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { formatWindow } from '../../../text/formatDates';
 import {
@@ -18,7 +18,7 @@ import {
   describeCounts,
 } from '../../../text/stageText';
 import { describeSignal, explainVerdict } from '../diagnosisText';
-import { VerdictTag } from './VerdictTag';
+import { VerdictTag } from '../../../components/VerdictTag';
 
 export const StageExplanation = ({ stage, funnel }) => {
   const retestResult = findRetestResult(useDiagnosis(), stage);

@@ -4,8 +4,8 @@ import { SplitRow } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Tag } from '../../../components/Tag';
-import { BENCHMARK_PERCENTS } from '../../../domain/benchmarks';
-import { RATED_STAGES } from '../../../domain/stages';
+import { BENCHMARK_PERCENTS } from '../../../domain/funnel/benchmarks';
+import { RATED_STAGES } from '../../../domain/matches/stages';
 import { STAGE_DEFINITIONS, STAGE_LABELS } from '../../../text/stageText';
 
 const TARGET = { label: 'A target', tone: 'accent' };

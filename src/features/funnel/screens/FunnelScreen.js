@@ -10,22 +10,22 @@ import { TextLink } from '../../../components/TextLink';
 import {
   findRetestResult,
   getConfirmedLeakStage,
-} from '../../../domain/diagnosis';
+} from '../../../domain/diagnosis/diagnosis';
 import {
   ALL_TIME,
   RECENT_WINDOW_DAYS,
   computeFunnel,
   isAwaitingFirstLoss,
   listStageResults,
-} from '../../../domain/funnel';
-import { findLeakStage } from '../../../domain/leakTest';
+} from '../../../domain/funnel/funnel';
+import { findLeakStage } from '../../../domain/funnel/stageResult';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useNow } from '../../../store/storeHooks';
 import { formatCount, formatInteger } from '../../../text/formatNumbers';
-import { CoachLink } from '../../coach/components/CoachLink';
-import { FirstMatchButton } from '../../match-log/components/FirstMatchButton';
+import { CoachLink } from '../../../components/CoachLink';
+import { FirstMatchButton } from '../../../components/FirstMatchButton';
 import { DiagnosisHeadline } from '../components/DiagnosisHeadline';
 import { StageCard } from '../components/StageCard';
 import { PENDING_EXPLANATION } from '../diagnosisText';

@@ -5,14 +5,17 @@ import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { SPACE } from '../../../constants/theme';
-import { computeFunnel, listWindowAttempts } from '../../../domain/funnel';
-import { STALE_AFTER_DAYS, isEnded } from '../../../domain/match';
-import { sortByLatestUpdate } from '../../../domain/matchQueries';
+import {
+  computeFunnel,
+  listWindowAttempts,
+} from '../../../domain/funnel/funnel';
+import { STALE_AFTER_DAYS, isEnded } from '../../../domain/matches/match';
+import { sortByLatestUpdate } from '../../../domain/match-lists/matchQueries';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useNow } from '../../../store/storeHooks';
 import { formatInteger } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
-import { MatchLinkRow } from '../../match-log/components/MatchLinkRow';
+import { MatchLinkRow } from '../../../components/MatchLinkRow';
 import { StageExplanation } from '../components/StageExplanation';
 
 const OUTCOME_SECTIONS = [

@@ -3,7 +3,7 @@ import { AppButton } from '../../../components/AppButton';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Sheet } from '../../../components/Sheet';
 import { TextLink } from '../../../components/TextLink';
-import { isInboundApp } from '../../../domain/matchDetails';
+import { isInboundApp } from '../../../domain/matches/matchDetails';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMatchLogStore } from '../../../store/storeHooks';
 import { useMatchForm } from '../hooks/useMatchForm';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { AppText, Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
-import { subtractDays } from '../../../domain/time';
+import { subtractDays } from '../../../domain/calendar/time';
 import { useNow } from '../../../store/storeHooks';
 import { formatDaysAgo } from '../../../text/formatDates';
 import { STAGE_LABELS } from '../../../text/stageText';

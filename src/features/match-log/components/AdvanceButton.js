@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { RADIUS, SPACE } from '../../../constants/theme';
-import { getStageReached } from '../../../domain/match';
-import { getNextStage } from '../../../domain/stages';
+import { getStageReached } from '../../../domain/matches/match';
+import { getNextStage } from '../../../domain/matches/stages';
 import { useColors } from '../../../hooks/useColors';
 import { STAGE_LABELS } from '../../../text/stageText';
 

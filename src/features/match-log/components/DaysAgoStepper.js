@@ -1,5 +1,5 @@
 import { Stepper } from '../../../components/Stepper';
-import { subtractDays } from '../../../domain/time';
+import { subtractDays } from '../../../domain/calendar/time';
 import { useNow } from '../../../store/storeHooks';
 import { formatDay } from '../../../text/formatDates';
 

@@ -6,12 +6,12 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE, TEXT_STYLES } from '../../../constants/theme';
-import { getMatchStatus } from '../../../domain/match';
+import { getMatchStatus } from '../../../domain/matches/match';
 import { useColors } from '../../../hooks/useColors';
-import { describeMatch } from '../describeMatch';
+import { describeMatch } from '../../../text/describeMatch';
 import { AdvanceButton } from './AdvanceButton';
-import { MatchAvatar } from './MatchAvatar';
-import { MatchStatusTag } from './MatchStatusTag';
+import { MatchAvatar } from '../../../components/MatchAvatar';
+import { MatchStatusTag } from '../../../components/MatchStatusTag';
 import { StageMeter } from './StageMeter';
 
 /** On a narrower window, or with larger text, the caption needs the avatar's width. */

@@ -6,7 +6,7 @@ import {
   MAX_LABEL_LENGTH,
   countLabelLength,
   isInboundApp,
-} from '../../../domain/matchDetails';
+} from '../../../domain/matches/matchDetails';
 import { SourceAppField } from './SourceAppField';
 
 /** `autoFocus` runs before an Android modal has window focus, and opens no keyboard. */

@@ -1,8 +1,12 @@
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
 import { Row } from '../../../components/Layout';
-import { canUndo, getStageReached, isClosed } from '../../../domain/match';
-import { getNextStage } from '../../../domain/stages';
+import {
+  canUndo,
+  getStageReached,
+  isClosed,
+} from '../../../domain/matches/match';
+import { getNextStage } from '../../../domain/matches/stages';
 import { useSheet } from '../../../hooks/useSheet';
 import { useMatchLogStore, useSnackbarStore } from '../../../store/storeHooks';
 import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';

@@ -4,7 +4,7 @@ import {
   getMatchStatus,
   getStageReached,
   isEnded,
-} from '../../../domain/match';
+} from '../../../domain/matches/match';
 import { STAGE_LABELS } from '../../../text/stageText';
 
 /** Renders nothing for a pending match. */

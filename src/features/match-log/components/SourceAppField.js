@@ -7,7 +7,7 @@ import { TextField } from '../../../components/TextField';
 import {
   MAX_LABEL_LENGTH,
   countLabelLength,
-} from '../../../domain/matchDetails';
+} from '../../../domain/matches/matchDetails';
 
 const KNOWN_APPS = ['Hinge', 'Tinder', 'Bumble'];
 const OTHER_APP = 'Other';

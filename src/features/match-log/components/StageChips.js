@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Row, WrappingRow } from '../../../components/Layout';
 import { RADIUS, SPACE, TONES } from '../../../constants/theme';
-import { STAGES } from '../../../domain/stages';
+import { STAGES } from '../../../domain/matches/stages';
 import { useColors } from '../../../hooks/useColors';
 import { STAGE_LABELS } from '../../../text/stageText';
 

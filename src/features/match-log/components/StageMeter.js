@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../../constants/theme';
-import { getStageReached, isEnded } from '../../../domain/match';
-import { STAGES } from '../../../domain/stages';
+import { getStageReached, isEnded } from '../../../domain/matches/match';
+import { STAGES } from '../../../domain/matches/stages';
 import { useColors } from '../../../hooks/useColors';
 
 /** One segment per stage. Decorative: the row's caption names the stage. */

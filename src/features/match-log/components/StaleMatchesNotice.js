@@ -1,6 +1,9 @@
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
-import { STALE_AFTER_DAYS, getMatchStatus } from '../../../domain/match';
+import {
+  STALE_AFTER_DAYS,
+  getMatchStatus,
+} from '../../../domain/matches/match';
 import { useNow } from '../../../store/storeHooks';
 
 /** Offers to end those of the listed `matches` that are still stale. */

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { searchMatches } from '../../../domain/matchQueries';
+import { searchMatches } from '../../../domain/match-lists/matchQueries';
 import { useClockStore } from '../../../store/storeHooks';
 
 /**

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { matchDetailsSchema } from '../../../domain/matchDetails';
+import { matchDetailsSchema } from '../../../domain/matches/matchDetails';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { describeError } from '../../../text/describeError';
 

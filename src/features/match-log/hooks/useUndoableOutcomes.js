@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getLatestEvent } from '../../../domain/match';
+import { getLatestEvent } from '../../../domain/matches/match';
 import { useMatchLogStore, useSnackbarStore } from '../../../store/storeHooks';
 import { formatMatchCount } from '../../../text/formatNumbers';
 import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
-import { countMatchesByStatus } from '../../../domain/matchQueries';
+import { countMatchesByStatus } from '../../../domain/match-lists/matchQueries';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useSheet } from '../../../hooks/useSheet';
 import { useNow, useSnackbarStore } from '../../../store/storeHooks';

@@ -4,7 +4,11 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Column, Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { getMatchedAt, getStageReached, isEnded } from '../../../domain/match';
+import {
+  getMatchedAt,
+  getStageReached,
+  isEnded,
+} from '../../../domain/matches/match';
 import { useSheet } from '../../../hooks/useSheet';
 import {
   useMatchLogStore,
@@ -12,9 +16,9 @@ import {
   useSnackbarStore,
 } from '../../../store/storeHooks';
 import { formatDaysAgo } from '../../../text/formatDates';
-import { MatchCoachLink } from '../../coach/components/MatchCoachLink';
+import { MatchCoachLink } from '../components/MatchCoachLink';
 import { EditMatchSheet } from '../components/EditMatchSheet';
-import { MatchAvatar } from '../components/MatchAvatar';
+import { MatchAvatar } from '../../../components/MatchAvatar';
 import { MatchHistory } from '../components/MatchHistory';
 import { MatchOutcomeButtons } from '../components/MatchOutcomeButtons';
 import { MatchStatusNotice } from '../components/MatchStatusNotice';

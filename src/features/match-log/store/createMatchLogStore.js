@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { getLatestEvent, isEnded } from '../../../domain/match';
+import { getLatestEvent, isEnded } from '../../../domain/matches/match';
 import {
   assertUniqueNicknames,
   claimsNickname,
-} from '../../../domain/matchDetails';
+} from '../../../domain/matches/matchDetails';
 import {
   applyAdvance,
   applyDetails,
@@ -12,7 +12,7 @@ import {
   applyEventDay,
   applyUndo,
   createMatch,
-} from '../../../domain/matchTransitions';
+} from '../../../domain/matches/matchTransitions';
 import { createMatchRepository } from '../../../services/database/createMatchRepository';
 
 /**

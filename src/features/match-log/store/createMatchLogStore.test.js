@@ -6,10 +6,10 @@ import {
   ALL_TIME,
   computeFunnel,
   listStageResults,
-} from '../../../domain/funnel';
-import { isClosed } from '../../../domain/match';
-import { STAGES } from '../../../domain/stages';
-import { HOUR_MS } from '../../../domain/time';
+} from '../../../domain/funnel/funnel';
+import { isClosed } from '../../../domain/matches/match';
+import { STAGES } from '../../../domain/matches/stages';
+import { HOUR_MS } from '../../../domain/calendar/time';
 import { openDatabase } from '../../../services/database/openDatabase';
 import { createMatchLogStore } from './createMatchLogStore';
 

@@ -8,12 +8,12 @@ import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../constants/theme';
-import { getMissionTemplate } from '../../../domain/missionTemplates';
+import { getMissionTemplate } from '../../../domain/missions/templates';
 import {
   FREE_WEEKLY_QUOTA,
   getDayNumber,
   isOverdue,
-} from '../../../domain/missions';
+} from '../../../domain/missions/missions';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useSheet } from '../../../hooks/useSheet';
 import {

@@ -1,5 +1,5 @@
 import { Tag } from '../../../components/Tag';
-import { FREE_WEEKLY_QUOTA } from '../../../domain/missions';
+import { FREE_WEEKLY_QUOTA } from '../../../domain/missions/missions';
 import { useRemainingQuota } from '../hooks/useRemainingQuota';
 
 export const QuotaTag = () => {

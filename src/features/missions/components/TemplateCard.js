@@ -4,7 +4,7 @@ import { BulletList } from '../../../components/BulletList';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
-import { describeTemplate } from '../describeTemplate';
+import { describeTemplate } from '../../../text/describeTemplate';
 
 /** A mission that has not started. `children` is its action. */
 export const TemplateCard = ({ template, overline, children }) => (

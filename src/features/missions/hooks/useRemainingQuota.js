@@ -1,4 +1,4 @@
-import { countRemainingQuota } from '../../../domain/missions';
+import { countRemainingQuota } from '../../../domain/missions/missions';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useMissionStore, useNow } from '../../../store/storeHooks';
 

@@ -1,7 +1,7 @@
 import { CardList } from '../../../components/CardList';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { listFinishedMissions } from '../../../domain/missions';
+import { listFinishedMissions } from '../../../domain/missions/missions';
 import { useMissionStore } from '../../../store/storeHooks';
 import { FinishedMissionCard } from '../components/FinishedMissionCard';
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { hasProAccess } from '../../../domain/entitlement';
+import { hasProAccess } from '../../../domain/billing/entitlement';
 import {
   activateMission,
   applyStepToggle,
@@ -8,7 +8,7 @@ import {
   findActiveMission,
   isActive,
   reactivateMission,
-} from '../../../domain/missions';
+} from '../../../domain/missions/missions';
 import { createMissionRepository } from '../../../services/database/createMissionRepository';
 
 export const createMissionStore = ({ database, stores, getNow, createId }) => {

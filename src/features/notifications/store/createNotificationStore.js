@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../domain/AppError';
-import { getTrialReminderAt } from '../../../domain/entitlement';
+import { AppError } from '../../../domain/common/AppError';
+import { getTrialReminderAt } from '../../../domain/billing/entitlement';
 import { buildNotifications } from '../buildNotifications';
 
 export const createNotificationStore = ({ notifications, stores, getNow }) => {

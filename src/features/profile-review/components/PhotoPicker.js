@@ -6,7 +6,7 @@ import { IconTile } from '../../../components/IconTile';
 import { SplitRow } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { RADIUS, SPACE } from '../../../constants/theme';
-import { MAX_PHOTO_COUNT } from '../../../domain/profileReview';
+import { MAX_PHOTO_COUNT } from '../../../domain/profile-review/profileReview';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useColors } from '../../../hooks/useColors';
 import { useProfileReviewStore } from '../../../store/storeHooks';

@@ -7,8 +7,8 @@ import {
   MAX_BIO_LENGTH,
   buildProfileRequest,
   findProfileViolation,
-} from '../../../domain/profileReview';
-import { countCodePoints } from '../../../domain/text';
+} from '../../../domain/profile-review/profileReview';
+import { countCodePoints } from '../../../domain/common/text';
 import { useProfileReviewStore } from '../../../store/storeHooks';
 import { describeExcessLength } from '../../../text/describeExcessLength';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';

@@ -7,7 +7,7 @@ import { Tag } from '../../../components/Tag';
 import {
   findLeadPhotoIndex,
   listFixTexts,
-} from '../../../domain/profileReview';
+} from '../../../domain/profile-review/profileReview';
 import { formatCount } from '../../../text/formatNumbers';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ScoreRing } from './ScoreRing';

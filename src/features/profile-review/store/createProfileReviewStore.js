@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../domain/AppError';
-import { MAX_PHOTO_COUNT } from '../../../domain/profileReview';
+import { AppError } from '../../../domain/common/AppError';
+import { MAX_PHOTO_COUNT } from '../../../domain/profile-review/profileReview';
 import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlice';
 
 /** `photos` holds distinct base64 JPEGs. */

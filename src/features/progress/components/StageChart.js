@@ -1,8 +1,8 @@
 import { AppText, Caption } from '../../../components/AppText';
 import { Row, SplitRow } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
-import { computeRate } from '../../../domain/attempts';
-import { getBenchmarkRate } from '../../../domain/benchmarks';
+import { computeRate } from '../../../domain/funnel/attempts';
+import { getBenchmarkRate } from '../../../domain/funnel/benchmarks';
 import {
   formatCount,
   formatOutcomes,

@@ -9,7 +9,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { Tappable } from '../../../components/Tappable';
 import { useServices } from '../../../services/ServicesContext';
 import { useBillingStore, useNow } from '../../../store/storeHooks';
-import { describeSubscription } from '../../billing/billingText';
+import { describeSubscription } from '../../../text/billingText';
 import { AiConsentRow } from '../components/AiConsentRow';
 import { BackupRow } from '../components/BackupRow';
 import { BenchmarkSharingRows } from '../components/BenchmarkSharingRows';

@@ -3,7 +3,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import {
   getSitrepDueAt,
   listUpcomingWeeks,
-} from '../../../domain/sitrepSchedule';
+} from '../../../domain/sitreps/sitrepSchedule';
 import { useNow, useSettingsStore } from '../../../store/storeHooks';
 
 export const FirstSitrepNotice = () => {

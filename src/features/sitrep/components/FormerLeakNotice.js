@@ -1,5 +1,5 @@
 import { Notice } from '../../../components/Notice';
-import { findFormerLeakStage } from '../../../domain/stageDeltas';
+import { findFormerLeakStage } from '../../../domain/sitreps/stageDeltas';
 import { STAGE_LABELS } from '../../../text/stageText';
 
 /** Neutral in tone: a leak can also age out, or be overtaken by another. */

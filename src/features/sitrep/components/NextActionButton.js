@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
-import { hasEventSince } from '../../../domain/match';
-import { selectNextTemplate } from '../../../domain/missionSelection';
-import { findActiveMission } from '../../../domain/missions';
-import { parseWeekKey } from '../../../domain/weeks';
+import { hasEventSince } from '../../../domain/matches/match';
+import { selectNextTemplate } from '../../../domain/missions/missionSelection';
+import { findActiveMission } from '../../../domain/missions/missions';
+import { parseWeekKey } from '../../../domain/calendar/weeks';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useMissionStore } from '../../../store/storeHooks';

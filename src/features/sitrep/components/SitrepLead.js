@@ -1,9 +1,9 @@
 import { AppText, Heading } from '../../../components/AppText';
 import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
-import { evaluateStage } from '../../../domain/leakTest';
-import { findHeadlineDelta } from '../../../domain/stageDeltas';
-import { parseWeekKey } from '../../../domain/weeks';
+import { evaluateStage } from '../../../domain/funnel/stageResult';
+import { findHeadlineDelta } from '../../../domain/sitreps/stageDeltas';
+import { parseWeekKey } from '../../../domain/calendar/weeks';
 import { formatMonthDay } from '../../../text/formatDates';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
 import { getSitrepHeadline } from '../sitrepText';

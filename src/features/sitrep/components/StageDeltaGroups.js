@@ -3,12 +3,12 @@ import { Heading } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
-import { computeRate } from '../../../domain/attempts';
+import { computeRate } from '../../../domain/funnel/attempts';
 import {
   computePointChange,
   groupStageDeltas,
   listCelebratedDeltas,
-} from '../../../domain/stageDeltas';
+} from '../../../domain/sitreps/stageDeltas';
 import {
   formatCount,
   formatOutcomes,

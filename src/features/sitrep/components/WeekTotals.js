@@ -1,6 +1,6 @@
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { getMissionTemplate } from '../../../domain/missionTemplates';
+import { getMissionTemplate } from '../../../domain/missions/templates';
 import { formatCount, formatInteger } from '../../../text/formatNumbers';
 
 export const WeekTotals = ({

@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Tag } from '../../../components/Tag';
-import { FREE_SITREP_COUNT } from '../../../domain/sitrepSchedule';
+import { FREE_SITREP_COUNT } from '../../../domain/sitreps/sitrepSchedule';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useNow, useSitrepStore } from '../../../store/storeHooks';
 import { formatSitrepWeek, getSitrepHeadline } from '../sitrepText';

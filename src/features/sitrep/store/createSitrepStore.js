@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { computeSitreps } from '../../../domain/sitrep';
-import { listDueWeeks } from '../../../domain/sitrepSchedule';
-import { getWeekKey } from '../../../domain/weeks';
+import { computeSitreps } from '../../../domain/sitreps/sitrep';
+import { listDueWeeks } from '../../../domain/sitreps/sitrepSchedule';
+import { getWeekKey } from '../../../domain/calendar/weeks';
 import { createSitrepRepository } from '../../../services/database/createSitrepRepository';
 
 export const createSitrepStore = ({ database, stores, getNow }) => {

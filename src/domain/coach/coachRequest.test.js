@@ -1,0 +1,36 @@
+import { buildMatches } from '../../../test/support/builders';
+import { NOW, shiftNow } from '../../../test/support/time';
+import { diagnoseCounts } from '../diagnosis/diagnoseCounts';
+import { buildFunnelSummary } from './coachRequest';
+import { diagnoseMatches } from '../diagnosis/diagnosis';
+
+test('the summary of an empty log has the source none', () => {
+  expect(buildFunnelSummary(diagnoseMatches([], NOW)).source).toBe('none');
+});
+
+test('the summary of an estimate has the source estimate', () => {
+  expect(buildFunnelSummary(diagnoseCounts([20, 18, 10, 6, 0, 0])).source).toBe(
+    'estimate',
+  );
+});
+
+test('the summary covers the window that named the leak', () => {
+  const matches = buildMatches(3, {
+    stage: 'sustained',
+    reachedAt: shiftNow(-40),
+  });
+
+  expect(buildFunnelSummary(diagnoseMatches(matches, NOW))).toStrictEqual({
+    source: 'real',
+    windowDays: 90,
+    matchedCount: 3,
+    leakStage: 'asked_out',
+    stages: [
+      { stage: 'opened', observed: 3, eligible: 3, benchmarkRate: 0.9 },
+      { stage: 'replied', observed: 3, eligible: 3, benchmarkRate: 0.5 },
+      { stage: 'sustained', observed: 3, eligible: 3, benchmarkRate: 0.5 },
+      { stage: 'asked_out', observed: 0, eligible: 3, benchmarkRate: 0.6 },
+      { stage: 'met_up', observed: 0, eligible: 0, benchmarkRate: 0.4 },
+    ],
+  });
+});

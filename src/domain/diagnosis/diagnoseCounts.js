@@ -1,0 +1,20 @@
+import { ESTIMATE_WINDOW_DAYS } from '../estimate/estimate';
+import { evaluateStage } from '../funnel/stageResult';
+import { STAGES, mapRatedStages } from '../matches/stages';
+import { diagnoseFunnel } from './diagnosis';
+
+export const diagnoseCounts = counts => {
+  const evaluateCounts = stage => {
+    const index = STAGES.indexOf(stage);
+    return evaluateStage(stage, {
+      observed: counts[index],
+      eligible: counts[index - 1],
+    });
+  };
+  const funnel = {
+    windowDays: ESTIMATE_WINDOW_DAYS,
+    matchedCount: counts[0],
+    ...mapRatedStages(evaluateCounts),
+  };
+  return diagnoseFunnel(funnel, 'estimate');
+};

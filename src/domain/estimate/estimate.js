@@ -1,0 +1,31 @@
+/**
+ * @typedef {'open' | 'confirmed' | 'replaced' | 'expired'} EstimateStatus
+ *
+ * @typedef {object} Estimate
+ * @property {string} id
+ * @property {number[]} counts One per stage.
+ * @property {number} createdAt
+ * @property {EstimateStatus} status The stored status, which is final unless 'open'.
+ * @property {EstimateStatus} acknowledgedStatus The last status explained to the user.
+ */
+
+const MAX_ESTIMATE_COUNT = 999;
+export const ESTIMATE_WINDOW_DAYS = 30;
+export const ESTIMATE_LIFETIME_DAYS = 30;
+
+/** From this many recent matches, the log says more than rough counts would. */
+const SUFFICIENT_MATCH_COUNT = 10;
+
+export const needsEstimate = ({ source, leakStage, funnel }) =>
+  source === 'real' &&
+  !leakStage &&
+  funnel.matchedCount < SUFFICIENT_MATCH_COUNT;
+
+export const getMaxCount = (counts, index) =>
+  index === 0 ? MAX_ESTIMATE_COUNT : counts[index - 1];
+
+/** Caps each count at the one before it. */
+export const capCounts = counts =>
+  counts.map((_, index) =>
+    Math.min(MAX_ESTIMATE_COUNT, ...counts.slice(0, index + 1)),
+  );

@@ -1,0 +1,75 @@
+import { countAttempts, listAttempts } from './attempts';
+import { evaluateStage } from './stageResult';
+import { getMatchedAt, getUpdatedAt } from '../matches/match';
+import { isInPeriod } from '../calendar/periods';
+import { RATED_STAGES, mapRatedStages } from '../matches/stages';
+import { DAY_MS } from '../calendar/time';
+
+/**
+ * `windowDays`, `matchedCount`, and a `StageResult` under each rated stage.
+ * A funnel of logged matches also has `inboundCount`.
+ *
+ * @typedef {object} Funnel
+ */
+
+export const RECENT_WINDOW_DAYS = 28;
+
+/** The `windowDays` value for all time. */
+export const ALL_TIME = null;
+
+/** The window has no end, so an event dated after `now` still counts. */
+const getWindowPeriod = ({ now, windowDays }) => ({
+  start: windowDays === ALL_TIME ? -Infinity : now - windowDays * DAY_MS,
+  end: Infinity,
+});
+
+export const listMatchesCreatedIn = (matches, period) =>
+  matches.filter(match => isInPeriod(getMatchedAt(match), period));
+
+/**
+ * Lists the attempts that started in the window. By decision time, losses would
+ * outlast successes by a week, and a break from dating would produce a leak.
+ */
+export const listWindowAttempts = (matches, { now, windowDays }) => {
+  const { start } = getWindowPeriod({ now, windowDays });
+  const updatedMatches = matches.filter(match => getUpdatedAt(match) >= start);
+  return listAttempts(updatedMatches, now).filter(
+    attempt => attempt.startedAt >= start,
+  );
+};
+
+/** @returns {Funnel} */
+export const computeFunnel = (
+  matches,
+  { now, windowDays = RECENT_WINDOW_DAYS },
+) => {
+  const newMatches = listMatchesCreatedIn(
+    matches,
+    getWindowPeriod({ now, windowDays }),
+  );
+  const counts = countAttempts(
+    listWindowAttempts(matches, { now, windowDays }),
+  );
+  return {
+    windowDays,
+    matchedCount: newMatches.length,
+    inboundCount: newMatches.filter(match => match.isInbound).length,
+    ...mapRatedStages(stage => evaluateStage(stage, counts[stage])),
+  };
+};
+
+export const listStageResults = funnel =>
+  RATED_STAGES.map(stage => funnel[stage]);
+
+export const hasFunnelData = funnel =>
+  funnel.matchedCount > 0 ||
+  listStageResults(funnel).some(({ eligible }) => eligible > 0);
+
+/** True when no attempt is lost only because the undecided ones are still pending. */
+export const isAwaitingFirstLoss = funnel => {
+  const results = listStageResults(funnel);
+  return (
+    results.every(({ observed, eligible }) => observed === eligible) &&
+    results.some(({ pendingCount }) => pendingCount > 0)
+  );
+};

@@ -1,0 +1,54 @@
+import { boolean, object, string } from 'yup';
+import { AppError } from '../common/AppError';
+import { isEnded } from './match';
+import {
+  countCodePoints,
+  foldText,
+  hasVisibleText,
+  normalizeLine,
+} from '../common/text';
+
+export const MAX_LABEL_LENGTH = 30;
+
+export const countLabelLength = text => countCodePoints(normalizeLine(text));
+
+const labelSchema = string()
+  .transform(normalizeLine)
+  .test(
+    'max-length',
+    `That is too long. Keep it to ${MAX_LABEL_LENGTH} characters; an emoji can count as several.`,
+    text => countCodePoints(text) <= MAX_LABEL_LENGTH,
+  );
+
+export const matchDetailsSchema = object({
+  nickname: labelSchema.test(
+    'visible',
+    'Give this match a nickname.',
+    hasVisibleText,
+  ),
+  sourceApp: labelSchema,
+  isInbound: boolean(),
+});
+
+/** True for the app on which the match writes first. */
+export const isInboundApp = sourceApp =>
+  foldText(normalizeLine(sourceApp)) === foldText('Bumble');
+
+/** True when a change from `previous` to `match` can create a duplicate nickname. */
+export const claimsNickname = (match, previous) =>
+  match.nickname !== previous.nickname ||
+  (isEnded(previous) && !isEnded(match));
+
+/** Throws `nickname_taken` when two matches that are not ended share a nickname, ignoring case. */
+export const assertUniqueNicknames = matches => {
+  const nicknamesByKey = new Map();
+  for (const { nickname } of matches.filter(match => !isEnded(match))) {
+    const key = foldText(nickname);
+    if (nicknamesByKey.has(key)) {
+      throw new AppError('nickname_taken', {
+        nickname: nicknamesByKey.get(key),
+      });
+    }
+    nicknamesByKey.set(key, nickname);
+  }
+};

@@ -1,4 +1,0 @@
-import { formatCount } from '../../text/formatNumbers';
-
-export const describeTemplate = ({ durationDays, summary }) =>
-  `${formatCount(durationDays, 'day')} · ${summary}`;

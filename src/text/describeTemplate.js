@@ -1,0 +1,4 @@
+import { formatCount } from './formatNumbers';
+
+export const describeTemplate = ({ durationDays, summary }) =>
+  `${formatCount(durationDays, 'day')} · ${summary}`;

@@ -56,14 +56,17 @@ export const createFakeBilling = ({ fakeState, getNow, fetchToken }) => {
     action =>
     async (...parameters) => {
       if (fakeState.getState().isOffline) {
-        throw new AppError('offline');
+        throw new AppError('offline', 'isOffline=true in the fake state');
       }
       return action(...parameters);
     };
 
   const purchase = plan => {
     if (fakeState.getState().shouldFailPurchases) {
-      throw new AppError('purchase_failed');
+      throw new AppError(
+        'purchase_failed',
+        'shouldFailPurchases=true in the fake state',
+      );
     }
     const trialEndsAt = readEntitlement().isTrialEligible
       ? addDays(getNow(), TRIAL_DAYS).getTime()

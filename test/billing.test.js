@@ -75,7 +75,9 @@ describe('on the Paywall', () => {
   test('a purchase that he cancels shows no error', async () => {
     jest
       .spyOn(device.services.billing, 'purchase')
-      .mockRejectedValue(new AppError('purchase_cancelled'));
+      .mockRejectedValue(
+        new AppError('purchase_cancelled', 'the purchase sheet was dismissed'),
+      );
 
     await pressButton('Start 7-day free trial');
 

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { logError } from '../../src/services/adapters/logError';
 import { createApiClient } from '../../src/services/api/createApiClient';
 import {
   DEV_AI_PROVIDER_NAME,
@@ -26,6 +27,7 @@ export const createBrowserServices = ({
     aiProviderName: DEV_AI_PROVIDER_NAME,
     photoLibrary: browserPhotoLibrary,
     createId: () => crypto.randomUUID(),
+    logError,
     GradientView: CssGradientView,
   };
 };

@@ -7,6 +7,8 @@ const ANIMATION_MS = 700;
 const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium's own line for an HTTP error that a test provokes.
   /^Failed to load resource/,
+  // The error log's entries for the failures that the tests provoke.
+  /^AppError: (read_failed|server_failed)/,
 ];
 
 const listSeriousViolations = async page => {

@@ -21,7 +21,7 @@ const getStores = async services => {
 const convertStartupError = cause =>
   cause.code === 'database_too_new'
     ? cause
-    : new AppError('read_failed', { cause });
+    : new AppError('read_failed', 'loading the stored data failed', { cause });
 
 /** Renders `children` once the stored data is loaded. */
 export const StoresProvider = ({ children }) => {

@@ -1,4 +1,5 @@
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useErrorLogging } from '../hooks/useErrorLogging';
 import { describeError } from '../text/describeError';
 import { Notice } from './Notice';
 
@@ -6,6 +7,7 @@ import { Notice } from './Notice';
 export const ErrorNotice = ({ error, body, children }) => {
   const description = error && describeError(error);
   useAnnouncement(description?.title);
+  useErrorLogging(error);
   if (!error) {
     return null;
   }

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useErrorLogging } from '../hooks/useErrorLogging';
 import { describeError } from '../text/describeError';
 import { AppButton } from './AppButton';
 import { EmptyState } from './EmptyState';
@@ -9,6 +10,7 @@ import { EmptyState } from './EmptyState';
 /** Replaces the whole app, so it needs neither navigation nor stores. */
 export const FailureScreen = ({ error, onRetry }) => {
   const colors = useColors();
+  useErrorLogging(error);
   return (
     <SafeAreaView
       style={[styles.screen, { backgroundColor: colors.background }]}

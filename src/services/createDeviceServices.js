@@ -5,6 +5,7 @@ import { createNetworkStatus } from './adapters/createNetworkStatus';
 import { createNotificationService } from './adapters/createNotificationService';
 import { getAppVersion } from './adapters/getAppVersion';
 import { keyValueStorage } from './adapters/keyValueStorage';
+import { logError } from './adapters/logError';
 import { openSqliteDriver } from './adapters/openSqliteDriver';
 import { photoLibrary } from './adapters/photoLibrary';
 
@@ -21,6 +22,7 @@ export const createDeviceServices = () => ({
   appLifecycle,
   getNow: Date.now,
   createId,
+  logError,
   appVersion: getAppVersion(),
   GradientView,
 });

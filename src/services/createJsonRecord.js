@@ -13,7 +13,9 @@ export const createJsonRecord = (storage, { key, schema }) => ({
 
   writeValue: value =>
     storage.setItem(key, JSON.stringify(value)).catch(cause => {
-      throw new AppError('write_failed', { cause });
+      throw new AppError('write_failed', `setItem failed: key=${key}`, {
+        cause,
+      });
     }),
 
   removeValue: () => storage.removeItem(key),

@@ -4,7 +4,7 @@ import { describeError } from '../text/describeError';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-export const createSnackbarStore = () =>
+export const createSnackbarStore = ({ logError }) =>
   createStore(set => {
     let timeoutId;
 
@@ -24,8 +24,10 @@ export const createSnackbarStore = () =>
           message,
           message.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS,
         ),
-      showError: error =>
-        displayMessage(describeError(error), LONG_DURATION_MS),
+      showError: error => {
+        logError(error);
+        displayMessage(describeError(error), LONG_DURATION_MS);
+      },
       dismissMessage,
     };
   });

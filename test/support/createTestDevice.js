@@ -4,19 +4,21 @@ import { createFakeState } from '../../dev/createFakeState';
 import { createSqlJsDriver } from '../../dev/createSqlJsDriver';
 import { createMemoryStorage } from '../../dev/keyValueStorage.fake';
 import { createApiClient } from '../../src/services/api/createApiClient';
+import { createErrorLogger } from '../../src/services/createErrorLogger';
 import { createId } from './builders';
 import { createFakeApiServer } from './createFakeApiServer';
 
 export const AI_PROVIDER_NAME = 'Test Provider';
 
-/** A phone's services, with handles on what lies behind them. It outlives a restart of the app. */
-export const createTestDevice = async () => {
+/** A phone's services, and access to their fakes. It persists across a restart of the app. */
+export const createTestDevice = async databaseBytes => {
   const SQL = await initSqlJs();
-  const sqlJsDatabase = new SQL.Database();
+  const sqlJsDatabase = new SQL.Database(databaseBytes);
   const driver = createSqlJsDriver(sqlJsDatabase);
   const storage = createMemoryStorage();
   const fakeState = createFakeState(createMemoryStorage());
   const server = createFakeApiServer();
+  const errorLog = [];
   let failingSqlPattern = null;
 
   const execute = (sql, parameters) =>
@@ -35,6 +37,7 @@ export const createTestDevice = async () => {
     aiProviderName: AI_PROVIDER_NAME,
     photoLibrary: { pickPhotos: jest.fn() },
     createId,
+    logError: createErrorLogger(entry => errorLog.push(entry)),
     GradientView: () => null,
   };
 
@@ -42,6 +45,7 @@ export const createTestDevice = async () => {
     services,
     fakeState,
     server,
+    errorLog,
     executeSql: driver.execute,
     /** Makes every statement that matches `pattern` fail. Null ends the failures. */
     failSql: pattern => (failingSqlPattern = pattern),

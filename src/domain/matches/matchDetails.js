@@ -42,12 +42,16 @@ export const claimsNickname = (match, previous) =>
 /** Throws `nickname_taken` when two matches that are not ended share a nickname, ignoring case. */
 export const assertUniqueNicknames = matches => {
   const nicknamesByKey = new Map();
-  for (const { nickname } of matches.filter(match => !isEnded(match))) {
+  for (const { id, nickname } of matches.filter(match => !isEnded(match))) {
     const key = foldText(nickname);
     if (nicknamesByKey.has(key)) {
-      throw new AppError('nickname_taken', {
-        nickname: nicknamesByKey.get(key),
-      });
+      throw new AppError(
+        'nickname_taken',
+        `matchId=${id} duplicates another match's nickname`,
+        {
+          nickname: nicknamesByKey.get(key),
+        },
+      );
     }
     nicknamesByKey.set(key, nickname);
   }

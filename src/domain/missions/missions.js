@@ -25,7 +25,10 @@ export const findActiveMission = (missions, stage) =>
 
 const assertStageAvailable = (missions, stage) => {
   if (findActiveMission(missions, stage)) {
-    throw new AppError('stage_has_mission');
+    throw new AppError(
+      'stage_has_mission',
+      `stage=${stage} already has an active mission`,
+    );
   }
 };
 
@@ -65,7 +68,12 @@ export const activateMission = (
   { missions, now, isPro, createId },
 ) => {
   if (countRemainingQuota(missions, { now, isPro }) === 0) {
-    throw new AppError('quota_exceeded');
+    throw new AppError(
+      'quota_exceeded',
+      `${FREE_WEEKLY_QUOTA} missions already started in weekKey=${getWeekKey(
+        now,
+      )}`,
+    );
   }
   assertStageAvailable(missions, template.stage);
   const planned = missions.find(

@@ -1,5 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { deletePickerFiles } from './deletePickerFiles';
+import { logError } from './logError';
 import { readResizedPhoto } from './readResizedPhoto';
 
 // Sequential, so that only one full-size bitmap is in memory at a time.
@@ -10,7 +11,8 @@ const readPhotos = async assets => {
   for (const { uri } of assets) {
     try {
       photos.push(await readResizedPhoto(uri));
-    } catch {
+    } catch (error) {
+      logError(error);
       failedCount += 1;
     }
   }
@@ -42,7 +44,7 @@ export const photoLibrary = {
     try {
       if (errorCode) {
         throw new Error(`launchImageLibrary failed: errorCode=${errorCode}`, {
-          cause: errorMessage,
+          cause: new Error(errorMessage),
         });
       }
       // Android's fallback document picker ignores `selectionLimit`.

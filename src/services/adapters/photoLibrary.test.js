@@ -11,6 +11,7 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(),
 }));
+jest.mock('./logError');
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   exists: jest.fn(),

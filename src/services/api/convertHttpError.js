@@ -9,13 +9,15 @@ const ERROR_CODES_BY_STATUS = {
 };
 
 /** Drops the axios error, which holds the request's body and token. */
-export const convertHttpError = ({ response }) => {
+export const convertHttpError = ({ response }, path) => {
   if (!response) {
-    return new AppError('offline');
+    return new AppError('offline', `POST ${path} received no response`);
   }
   return new AppError(
     ERROR_CODES_BY_STATUS[response.status] ?? 'server_failed',
+    `POST ${path} failed`,
     {
+      cause: new Error(`status=${response.status}`),
       retryAfterSeconds: Number(response.headers['retry-after']) || null,
     },
   );

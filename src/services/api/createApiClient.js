@@ -19,7 +19,7 @@ export const createApiClient = axiosConfig => {
 
   const postJson = (path, body, options) =>
     http.post(path, body, options).catch(error => {
-      throw convertHttpError(error);
+      throw convertHttpError(error, path);
     });
 
   const postAiRequest = async (path, body, { token, signal, schema }) => {
@@ -27,7 +27,9 @@ export const createApiClient = axiosConfig => {
     const { data } = await postJson(path, body, { headers, signal });
     // A captive portal answers 200 with HTML.
     if (!schema.isValidSync(data, { strict: true })) {
-      throw new AppError('server_failed');
+      throw new AppError('server_failed', `POST ${path} failed`, {
+        cause: new Error('response body does not match its schema'),
+      });
     }
     return data;
   };

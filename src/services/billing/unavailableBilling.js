@@ -25,7 +25,9 @@ import { FREE_ENTITLEMENT } from '../../domain/billing/entitlement';
  */
 
 const rejectUnavailable = () =>
-  Promise.reject(new AppError('billing_unavailable'));
+  Promise.reject(
+    new AppError('billing_unavailable', 'this build has no store billing'),
+  );
 
 /**
  * The release build's service, which has no store behind it.

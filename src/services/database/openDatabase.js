@@ -42,7 +42,11 @@ const createDatabase = driver => {
       mutex
         .runExclusive(() => executeTransaction(driver, statements))
         .catch(cause => {
-          throw new AppError('write_failed', { cause });
+          throw new AppError(
+            'write_failed',
+            `transaction failed: statementCount=${statements.length}`,
+            { cause },
+          );
         }),
 
     /** Rewrites the file without its free pages. */
@@ -57,7 +61,10 @@ const applyMigrations = async database => {
     'PRAGMA user_version',
   );
   if (version > MIGRATIONS.length) {
-    throw new AppError('database_too_new', { version });
+    throw new AppError(
+      'database_too_new',
+      `user_version=${version} exceeds the supported ${MIGRATIONS.length}`,
+    );
   }
   for (let index = version; index < MIGRATIONS.length; index += 1) {
     await database.runTransaction([

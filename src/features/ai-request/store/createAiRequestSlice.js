@@ -21,7 +21,7 @@ export const createAiRequestSlice = (
 
   const fetchResponse = async (request, signal) => {
     if (!(await network.isOnline())) {
-      throw new AppError('offline');
+      throw new AppError('offline', 'the device has no network connection');
     }
     try {
       return await postWithToken(request, { signal, forceRefresh: false });
@@ -29,7 +29,7 @@ export const createAiRequestSlice = (
       if (error.code !== 'not_entitled') {
         throw error;
       }
-      // The token may only have aged, so the request is retried once with a new one.
+      // The token may have expired, so the request is retried once with a new one.
       await stores.billing.getState().refreshEntitlement();
       return postWithToken(request, { signal, forceRefresh: true });
     }
@@ -52,7 +52,13 @@ export const createAiRequestSlice = (
       // On iOS, the timeout of axios is an idle timer and sets no deadline.
       const timeoutId = setTimeout(() => {
         controller.abort();
-        set({ ...IDLE_STATE, error: new AppError('offline') });
+        set({
+          ...IDLE_STATE,
+          error: new AppError(
+            'offline',
+            `no response within timeoutMs=${REQUEST_TIMEOUT_MS}`,
+          ),
+        });
       }, REQUEST_TIMEOUT_MS);
       controller.signal.addEventListener('abort', () =>
         clearTimeout(timeoutId),

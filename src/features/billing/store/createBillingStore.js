@@ -12,6 +12,7 @@ export const createBillingStore = ({
   keyValueStorage,
   stores,
   getNow,
+  logError,
 }) => {
   const cache = createJsonRecord(keyValueStorage, {
     key: 'entitlement',
@@ -38,14 +39,17 @@ export const createBillingStore = ({
 
       /** When billing is unreachable, the cached entitlement holds until it expires. */
       refreshEntitlement: () =>
-        billing.getEntitlement().then(applyEntitlement, () => {}),
+        billing.getEntitlement().then(applyEntitlement, logError),
 
       purchasePlan: plan => billing.purchase(plan).then(applyEntitlement),
 
       async restorePurchases() {
         const entitlement = await billing.restore().then(applyEntitlement);
         if (!hasProAccess(entitlement, getNow())) {
-          throw new AppError('nothing_to_restore');
+          throw new AppError(
+            'nothing_to_restore',
+            `restored entitlement has isPro=${entitlement.isPro}, expiresAt=${entitlement.expiresAt}`,
+          );
         }
         return entitlement;
       },

@@ -36,7 +36,11 @@ export const createNotificationStore = ({ notifications, stores, getNow }) => {
 
     const syncSchedule = () =>
       mutex.runExclusive(replaceSchedule).catch(cause => {
-        throw new AppError('scheduling_failed', { cause });
+        throw new AppError(
+          'scheduling_failed',
+          'replacing the scheduled notifications failed',
+          { cause },
+        );
       });
 
     const requestPermission = async () => {

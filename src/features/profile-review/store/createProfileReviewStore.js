@@ -27,12 +27,18 @@ export const createProfileReviewStore = dependencies =>
         const { photos, failedCount } = await dependencies.photoLibrary
           .pickPhotos(MAX_PHOTO_COUNT - get().draft.photos.length)
           .catch(cause => {
-            throw new AppError('photo_library_failed', { cause });
+            throw new AppError('photo_library_failed', 'pickPhotos failed', {
+              cause,
+            });
           });
         const distinctPhotos = [...new Set([...get().draft.photos, ...photos])];
         updateDraft({ photos: distinctPhotos.slice(0, MAX_PHOTO_COUNT) });
         if (failedCount > 0) {
-          throw new AppError('photos_unreadable', { failedCount });
+          throw new AppError(
+            'photos_unreadable',
+            `failedCount=${failedCount}`,
+            { failedCount },
+          );
         }
       },
 

@@ -15,7 +15,11 @@ export const createErasureStore = ({ database, stores }) =>
         await stores.settings.getState().eraseSettings();
         await database.vacuumFile();
       } catch (cause) {
-        throw new AppError('erasure_incomplete', { cause });
+        throw new AppError(
+          'erasure_incomplete',
+          'clean-up after the deletion failed',
+          { cause },
+        );
       } finally {
         await loadStores(stores);
       }

@@ -131,12 +131,32 @@ describe('a tap that makes the estimated stage the real leak', () => {
     expect(screen.getByText('Estimate')).toBeOnTheScreen();
   });
 
-  test('is final once the app has come to the foreground', async () => {
+  test('is final once he has left the app', async () => {
+    await runAndSettle(device.services.appLifecycle.emitBackground);
     await resumeApp(device);
 
     await pressOnSky('Undo');
 
     expect(screen.getByText('No confirmed leak')).toBeOnTheScreen();
+  });
+
+  test('is not stored when it is undone before he leaves the app', async () => {
+    await openMatch('Sky');
+    await pressButton('Undo');
+
+    await runAndSettle(device.services.appLifecycle.emitBackground);
+
+    expect(await device.executeSql('SELECT status FROM estimates')).toEqual([
+      { status: 'open' },
+    ]);
+  });
+
+  test('is not stored at launch', async () => {
+    await restartApp(device);
+
+    await pressOnSky('Undo');
+
+    expect(screen.getByText('Estimate')).toBeOnTheScreen();
   });
 
   test('is final when the process ends in the background', async () => {

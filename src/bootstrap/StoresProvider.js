@@ -3,19 +3,25 @@ import { FailureScreen } from '../components/FailureScreen';
 import { LaunchScreen } from '../components/LaunchScreen';
 import { AppError } from '../domain/common/AppError';
 import { useServices } from '../services/ServicesContext';
-import { openStores } from './openStores';
-import { startScheduledTasks } from './startScheduledTasks';
 import { StoresContext } from '../store/storeHooks';
+import { loadApp } from './loadApp';
+import { startScheduledTasks } from './startScheduledTasks';
 
 // Android mounts the app again when it recreates the activity, for example on a
 // change of text size. The drafts and the database connection outlive that.
-const storesByServices = new WeakMap();
+const appPromisesByServices = new WeakMap();
 
-const getStores = async services => {
-  if (!storesByServices.has(services)) {
-    storesByServices.set(services, await openStores(services));
+/** Shares a pending or completed load between mounts, and discards a failed one. */
+const loadAppOnce = async services => {
+  if (!appPromisesByServices.has(services)) {
+    appPromisesByServices.set(services, loadApp(services));
   }
-  return storesByServices.get(services);
+  try {
+    return await appPromisesByServices.get(services);
+  } catch (error) {
+    appPromisesByServices.delete(services);
+    throw error;
+  }
 };
 
 const convertStartupError = cause =>
@@ -26,27 +32,27 @@ const convertStartupError = cause =>
 /** Renders `children` once the stored data is loaded. */
 export const StoresProvider = ({ children }) => {
   const services = useServices();
-  const [stores, setStores] = useState(null);
+  const [app, setApp] = useState(null);
   const [error, setError] = useState(null);
 
   useEffect(() => {
-    if (!error && !stores) {
-      getStores(services).then(setStores, cause =>
+    if (!error && !app) {
+      loadAppOnce(services).then(setApp, cause =>
         setError(convertStartupError(cause)),
       );
     }
-  }, [services, error, stores]);
+  }, [services, error, app]);
 
   useEffect(
-    () => (stores ? startScheduledTasks(stores, services) : undefined),
-    [stores, services],
+    () => (app ? startScheduledTasks(app, services) : undefined),
+    [app, services],
   );
 
   if (error) {
     return <FailureScreen error={error} onRetry={() => setError(null)} />;
   }
-  if (!stores) {
+  if (!app) {
     return <LaunchScreen />;
   }
-  return <StoresContext value={stores}>{children}</StoresContext>;
+  return <StoresContext value={app}>{children}</StoresContext>;
 };

@@ -5,30 +5,110 @@ import { createMatchLogStore } from '../features/match-log/store/createMatchLogS
 import { createMissionStore } from '../features/missions/store/createMissionStore';
 import { createNotificationStore } from '../features/notifications/store/createNotificationStore';
 import { createProfileReviewStore } from '../features/profile-review/store/createProfileReviewStore';
-import { createBenchmarkSharingStore } from '../features/settings/store/createBenchmarkSharingActions';
-import { createErasureStore } from '../features/settings/store/createErasureActions';
 import { createSettingsStore } from '../features/settings/store/createSettingsStore';
 import { createSitrepStore } from '../features/sitrep/store/createSitrepStore';
 import { createClockStore } from '../store/createClockStore';
 import { createSnackbarStore } from '../store/createSnackbarStore';
 
-/** A store's actions may read the other stores through `stores`. */
-export const createStores = (services, database) => {
-  const stores = {};
-  const dependencies = { ...services, database, stores };
-  return Object.assign(stores, {
-    clock: createClockStore(dependencies),
-    snackbar: createSnackbarStore(),
-    settings: createSettingsStore(dependencies),
-    benchmarkSharing: createBenchmarkSharingStore(dependencies),
-    erasure: createErasureStore(dependencies),
-    billing: createBillingStore(dependencies),
-    matchLog: createMatchLogStore(dependencies),
-    estimate: createEstimateStore(dependencies),
-    missions: createMissionStore(dependencies),
-    sitreps: createSitrepStore(dependencies),
-    notifications: createNotificationStore(dependencies),
-    coach: createCoachStore(dependencies),
-    profileReview: createProfileReviewStore(dependencies),
+/** A store depends only on services and on the stores created before it. */
+export const createStores = ({
+  aiProviderName,
+  api,
+  billing,
+  createId,
+  database,
+  getNow,
+  keyValueStorage,
+  logError,
+  network,
+  notifications,
+  photoLibrary,
+  writeLock,
+}) => {
+  const clockStore = createClockStore({ getNow });
+  const snackbarStore = createSnackbarStore({ logError });
+  const settingsStore = createSettingsStore({
+    keyValueStorage,
+    writeLock,
+    getNow,
+    logError,
   });
+  const billingStore = createBillingStore({
+    billing,
+    keyValueStorage,
+    getNow,
+    logError,
+    snackbarStore,
+  });
+  const matchLogStore = createMatchLogStore({
+    database,
+    writeLock,
+    getNow,
+    createId,
+  });
+  const missionStore = createMissionStore({
+    database,
+    writeLock,
+    getNow,
+    createId,
+    billingStore,
+  });
+  const estimateStore = createEstimateStore({
+    database,
+    writeLock,
+    getNow,
+    createId,
+    matchLogStore,
+    missionStore,
+    settingsStore,
+  });
+  const sitrepStore = createSitrepStore({
+    database,
+    writeLock,
+    getNow,
+    matchLogStore,
+    missionStore,
+    settingsStore,
+  });
+  const notificationStore = createNotificationStore({
+    notifications,
+    getNow,
+    billingStore,
+    matchLogStore,
+    settingsStore,
+  });
+  const aiRequestDependencies = {
+    aiProviderName,
+    billing,
+    network,
+    billingStore,
+    settingsStore,
+  };
+  const coachStore = createCoachStore({
+    api,
+    getNow,
+    aiRequestDependencies,
+    estimateStore,
+    matchLogStore,
+    snackbarStore,
+  });
+  const profileReviewStore = createProfileReviewStore({
+    api,
+    photoLibrary,
+    aiRequestDependencies,
+  });
+
+  return {
+    billingStore,
+    clockStore,
+    coachStore,
+    estimateStore,
+    matchLogStore,
+    missionStore,
+    notificationStore,
+    profileReviewStore,
+    settingsStore,
+    sitrepStore,
+    snackbarStore,
+  };
 };

@@ -1,25 +1,26 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+/** Holds the `{ stores, actions }` that `loadApp` creates. */
 export const StoresContext = createContext(null);
 
 const createStoreHook = storeName =>
   function useNamedStore(selector) {
-    return useStore(useContext(StoresContext)[storeName], selector);
+    return useStore(useContext(StoresContext).stores[storeName], selector);
   };
 
-export const useBenchmarkSharingStore = createStoreHook('benchmarkSharing');
-export const useBillingStore = createStoreHook('billing');
-export const useClockStore = createStoreHook('clock');
-export const useCoachStore = createStoreHook('coach');
-export const useErasureStore = createStoreHook('erasure');
-export const useEstimateStore = createStoreHook('estimate');
-export const useMatchLogStore = createStoreHook('matchLog');
-export const useMissionStore = createStoreHook('missions');
-export const useNotificationStore = createStoreHook('notifications');
-export const useProfileReviewStore = createStoreHook('profileReview');
-export const useSettingsStore = createStoreHook('settings');
-export const useSitrepStore = createStoreHook('sitreps');
-export const useSnackbarStore = createStoreHook('snackbar');
+export const useBillingStore = createStoreHook('billingStore');
+export const useClockStore = createStoreHook('clockStore');
+export const useCoachStore = createStoreHook('coachStore');
+export const useEstimateStore = createStoreHook('estimateStore');
+export const useMatchLogStore = createStoreHook('matchLogStore');
+export const useMissionStore = createStoreHook('missionStore');
+export const useNotificationStore = createStoreHook('notificationStore');
+export const useProfileReviewStore = createStoreHook('profileReviewStore');
+export const useSettingsStore = createStoreHook('settingsStore');
+export const useSitrepStore = createStoreHook('sitrepStore');
+export const useSnackbarStore = createStoreHook('snackbarStore');
+
+export const useActions = () => useContext(StoresContext).actions;
 
 export const useNow = () => useClockStore(state => state.now);

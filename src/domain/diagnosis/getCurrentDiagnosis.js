@@ -1,18 +1,19 @@
-import { DAY_MS } from '../calendar/time';
-import { ESTIMATE_LIFETIME_DAYS } from '../estimate/estimate';
+import { isExpired, isFinalStatus } from '../estimate/estimate';
 import { diagnoseCounts } from './diagnoseCounts';
 import { diagnoseMatches } from './diagnosis';
 
-const resolveEstimateStatus = (estimate, { realLeakStage, now }) => {
-  if (estimate.status !== 'open') {
+const resolveEstimateStatus = (estimate, { realLeakStage, matches, now }) => {
+  if (isFinalStatus(estimate.status)) {
     return estimate.status;
   }
-  if (realLeakStage) {
-    const { leakStage } = diagnoseCounts(estimate.counts);
-    return realLeakStage === leakStage ? 'confirmed' : 'replaced';
+  if (isExpired(estimate, { matches, now })) {
+    return 'expired';
   }
-  const isExpired = now - estimate.createdAt >= ESTIMATE_LIFETIME_DAYS * DAY_MS;
-  return isExpired ? 'expired' : 'open';
+  if (!realLeakStage) {
+    return 'open';
+  }
+  const { leakStage } = diagnoseCounts(estimate.counts);
+  return realLeakStage === leakStage ? 'confirmed' : 'replaced';
 };
 
 /**
@@ -24,7 +25,11 @@ export const getCurrentDiagnosis = ({ matches, estimate, now }) => {
   const real = diagnoseMatches(matches, now);
   const estimateStatus =
     estimate &&
-    resolveEstimateStatus(estimate, { realLeakStage: real.leakStage, now });
+    resolveEstimateStatus(estimate, {
+      realLeakStage: real.leakStage,
+      matches,
+      now,
+    });
   const diagnosis =
     estimateStatus === 'open' ? diagnoseCounts(estimate.counts) : real;
   return { ...diagnosis, estimateStatus, realFunnel: real.funnel };

@@ -1,3 +1,6 @@
+import { DAY_MS } from '../calendar/time';
+import { findEarliestMatchedAt } from '../matches/match';
+
 /**
  * @typedef {'open' | 'confirmed' | 'replaced' | 'expired'} EstimateStatus
  *
@@ -5,13 +8,23 @@
  * @property {string} id
  * @property {number[]} counts One per stage.
  * @property {number} createdAt
- * @property {EstimateStatus} status The stored status, which is final unless 'open'.
+ * @property {EstimateStatus} status The stored status. Expiry follows the clock, so it is never stored.
  * @property {EstimateStatus} acknowledgedStatus The last status explained to the user.
  */
 
 const MAX_ESTIMATE_COUNT = 999;
 export const ESTIMATE_WINDOW_DAYS = 30;
 export const ESTIMATE_LIFETIME_DAYS = 30;
+
+export const isFinalStatus = status =>
+  status === 'confirmed' || status === 'replaced';
+
+/** An estimate dated over a day after `now` was made under a wrong clock, so it ages from the first match. */
+export const isExpired = ({ createdAt }, { matches, now }) => {
+  const startedAt =
+    createdAt > now + DAY_MS ? findEarliestMatchedAt(matches, now) : createdAt;
+  return now - startedAt >= ESTIMATE_LIFETIME_DAYS * DAY_MS;
+};
 
 /** From this many recent matches, the log says more than rough counts would. */
 const SUFFICIENT_MATCH_COUNT = 10;

@@ -90,8 +90,7 @@ export const activateMission = (
 };
 
 /** Reverses finishing a mission, at no cost in quota. Throws `stage_has_mission`. */
-export const reactivateMission = (missionId, missions) => {
-  const mission = missions.find(({ id }) => id === missionId);
+export const reactivateMission = (mission, missions) => {
   assertStageAvailable(missions, mission.stage);
   return { ...mission, status: 'active', finishedAt: null };
 };

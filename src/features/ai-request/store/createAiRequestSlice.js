@@ -10,7 +10,7 @@ const IDLE_STATE = { isPending: false, response: null, error: null };
  */
 export const createAiRequestSlice = (
   postRequest,
-  { set, get, billing, network, stores },
+  { set, get, billing, network, billingStore },
 ) => {
   let activeController = null;
 
@@ -30,7 +30,7 @@ export const createAiRequestSlice = (
         throw error;
       }
       // The token may have expired, so the request is retried once with a new one.
-      await stores.billing.getState().refreshEntitlement();
+      await billingStore.getState().refreshEntitlement();
       return postWithToken(request, { signal, forceRefresh: true });
     }
   };

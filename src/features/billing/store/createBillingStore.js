@@ -10,23 +10,24 @@ import { createJsonRecord } from '../../../services/createJsonRecord';
 export const createBillingStore = ({
   billing,
   keyValueStorage,
-  stores,
   getNow,
   logError,
+  snackbarStore,
 }) => {
   const cache = createJsonRecord(keyValueStorage, {
     key: 'entitlement',
     schema: entitlementSchema,
+    logError,
   });
 
-  return createStore(set => {
+  return createStore((set, get) => {
     /** Takes effect before the cache is written, so a failed write cannot withhold a purchase. */
     const applyEntitlement = async reported => {
       const entitlement = { ...reported, lastCheckedAt: getNow() };
       set({ entitlement });
       await cache
         .writeValue(entitlement)
-        .catch(stores.snackbar.getState().showError);
+        .catch(snackbarStore.getState().showError);
       return entitlement;
     };
 
@@ -40,6 +41,14 @@ export const createBillingStore = ({
       /** When billing is unreachable, the cached entitlement holds until it expires. */
       refreshEntitlement: () =>
         billing.getEntitlement().then(applyEntitlement, logError),
+
+      /** A renewal moves `expiresAt`, and need not raise an event. */
+      refreshExpiredEntitlement() {
+        const { entitlement, refreshEntitlement } = get();
+        if (entitlement.isPro && !hasProAccess(entitlement, getNow())) {
+          refreshEntitlement();
+        }
+      },
 
       purchasePlan: plan => billing.purchase(plan).then(applyEntitlement),
 

@@ -4,10 +4,14 @@ import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlic
 const EMPTY_DRAFT = { conversation: '', question: '' };
 
 /** Nothing here is ever written to storage. */
-export const createCoachStore = dependencies =>
+export const createCoachStore = ({
+  api,
+  aiRequestDependencies,
+  snackbarStore,
+}) =>
   createStore((set, get) => ({
-    ...createAiRequestSlice(dependencies.api?.askCoach, {
-      ...dependencies,
+    ...createAiRequestSlice(api?.askCoach, {
+      ...aiRequestDependencies,
       set,
       get,
     }),
@@ -39,15 +43,15 @@ export const createCoachStore = dependencies =>
       get().updateDraft({ question: '' });
     },
 
-    clearDraft() {
+    clearState() {
       get().updateDraft(EMPTY_DRAFT);
       set({ previousResult: null });
     },
 
     clearDraftWithUndo() {
       const { draft, response, previousResult } = get();
-      get().clearDraft();
-      dependencies.stores.snackbar.getState().showMessage({
+      get().clearState();
+      snackbarStore.getState().showMessage({
         title: 'Conversation cleared',
         onUndo: async () => {
           get().updateDraft(draft);

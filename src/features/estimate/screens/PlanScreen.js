@@ -15,7 +15,6 @@ import { resetToTab } from '../resetToTab';
 import {
   useEstimateStore,
   useMissionStore,
-  useSettingsStore,
   useSnackbarStore,
 } from '../../../store/storeHooks';
 import { DiagnosisCard } from '../../funnel/components/DiagnosisCard';
@@ -35,26 +34,26 @@ const MissionNumber = ({ number }) => {
 
 export const PlanScreen = ({ navigation, route }) => {
   const { counts } = route.params;
-  const { missions, replacePlan, startMission } = useMissionStore();
-  const saveEstimate = useEstimateStore(state => state.saveEstimate);
-  const completeOnboarding = useSettingsStore(
-    state => state.completeOnboarding,
-  );
+  const missions = useMissionStore(state => state.missions);
+  const startPlan = useEstimateStore(state => state.startPlan);
   const showError = useSnackbarStore(state => state.showError);
   const diagnosis = diagnoseCounts(counts);
   const [templates] = useState(() =>
     selectPlanTemplates(diagnosis.focusStage, missions),
   );
 
+  const reportError = error => {
+    showError(error);
+    // The plan is saved even when its first mission cannot start.
+    if (error.code !== 'write_failed') {
+      resetToTab(navigation, 'HQ');
+    }
+  };
+
   const planStart = useAsyncAction(async () => {
-    // The estimate changes the diagnosis, so it is saved only once its plan is.
-    await replacePlan(templates);
-    await saveEstimate(counts);
-    await completeOnboarding();
-    // The plan stands even when the quota or a running mission blocks its start.
-    await startMission(templates[0]).catch(showError);
+    await startPlan({ counts, templates });
     resetToTab(navigation, 'HQ');
-  }, showError);
+  }, reportError);
 
   return (
     <Screen

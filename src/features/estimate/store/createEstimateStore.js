@@ -1,54 +1,90 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { getCurrentDiagnosis } from '../../../domain/diagnosis/getCurrentDiagnosis';
+import { isFinalStatus } from '../../../domain/estimate/estimate';
 import { createEstimateRepository } from '../../../services/database/createEstimateRepository';
 
-export const createEstimateStore = ({ database, stores, getNow, createId }) => {
+const EMPTY_STATE = {
+  estimate: null,
+  /** The status that Mission HQ last showed in this process. */
+  displayedStatus: null,
+};
+
+export const createEstimateStore = ({
+  database,
+  writeLock,
+  getNow,
+  createId,
+  matchLogStore,
+  missionStore,
+  settingsStore,
+}) => {
   const repository = createEstimateRepository(database);
-  const mutex = new Mutex();
 
   return createStore((set, get) => {
-    const updateEstimate = changes =>
-      mutex.runExclusive(async () => {
-        const estimate = { ...get().estimate, ...changes };
-        await repository.saveEstimate(estimate);
-        set({ estimate });
-      });
+    const saveEstimate = async estimate => {
+      await repository.saveEstimate(estimate);
+      set({ estimate });
+    };
 
-    return {
-      estimate: null,
-
-      loadEstimate: async () =>
-        set({ estimate: await repository.findEstimate() }),
-
-      saveEstimate: counts =>
-        updateEstimate({
+    const replaceEstimate = counts =>
+      writeLock.runExclusive(async () => {
+        await saveEstimate({
           id: createId(),
           counts,
           createdAt: getNow(),
           status: 'open',
           acknowledgedStatus: 'open',
-        }),
-
-      /** Makes the status at `now` final. Until this runs, an undo can reverse it. */
-      async storeResolvedStatus(now) {
-        const { estimate } = get();
-        if (estimate?.status !== 'open') {
-          return;
-        }
-        const { matches } = stores.matchLog.getState();
-        const { estimateStatus } = getCurrentDiagnosis({
-          matches,
-          estimate,
-          now,
         });
-        if (estimateStatus !== 'open') {
-          await updateEstimate({ status: estimateStatus });
-        }
+        set({ displayedStatus: null });
+      });
+
+    return {
+      ...EMPTY_STATE,
+
+      loadEstimate: async () =>
+        set({ estimate: await repository.findEstimate() }),
+
+      clearState: () => set(EMPTY_STATE),
+
+      /**
+       * Saves the plan and its estimate, completes onboarding, and starts the first
+       * mission. When that throws `quota_exceeded` or `stage_has_mission`, the rest stays saved.
+       */
+      async startPlan({ counts, templates }) {
+        const { replacePlan, startMission } = missionStore.getState();
+        // The estimate changes the diagnosis, so it is saved only once its plan is.
+        await replacePlan(templates);
+        await replaceEstimate(counts);
+        await settingsStore.getState().completeOnboarding();
+        await startMission(templates[0]);
       },
 
-      acknowledgeStatus: status =>
-        updateEstimate({ acknowledgedStatus: status }),
+      recordDisplayedStatus: displayedStatus => set({ displayedStatus }),
+
+      /** Makes a confirmation or replacement final, if Mission HQ showed it and it still holds. */
+      storeDisplayedStatus: () =>
+        writeLock.runExclusive(async () => {
+          const { estimate, displayedStatus } = get();
+          if (estimate?.status !== 'open' || !isFinalStatus(displayedStatus)) {
+            return;
+          }
+          const { matches } = matchLogStore.getState();
+          const { estimateStatus } = getCurrentDiagnosis({
+            matches,
+            estimate,
+            now: getNow(),
+          });
+          if (estimateStatus === displayedStatus) {
+            await saveEstimate({ ...estimate, status: estimateStatus });
+          }
+        }),
+
+      acknowledgeStatus: acknowledgedStatus =>
+        writeLock.runExclusive(async () => {
+          if (get().estimate) {
+            await saveEstimate({ ...get().estimate, acknowledgedStatus });
+          }
+        }),
     };
   });
 };

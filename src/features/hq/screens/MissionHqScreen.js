@@ -11,6 +11,7 @@ import { useMatchLogStore, useMissionStore } from '../../../store/storeHooks';
 import { TrialBanner } from '../../billing/components/TrialBanner';
 import { EstimateChangeNotice } from '../../estimate/components/EstimateChangeNotice';
 import { EstimateLink } from '../../estimate/components/EstimateLink';
+import { useDisplayedEstimateStatus } from '../../estimate/hooks/useDisplayedEstimateStatus';
 import { DiagnosisCard } from '../../funnel/components/DiagnosisCard';
 import { FirstMatchButton } from '../../../components/FirstMatchButton';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt';
@@ -22,6 +23,7 @@ import { WaitingMatches } from '../components/WaitingMatches';
 
 export const MissionHqScreen = ({ navigation }) => {
   const diagnosis = useDiagnosis();
+  useDisplayedEstimateStatus(diagnosis.estimateStatus);
   const hasMatches = useMatchLogStore(state => state.matches.length > 0);
   const [lastMission] = listFinishedMissions(
     useMissionStore(state => state.missions),

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { getLatestEvent, isEnded } from '../../../domain/matches/match';
 import {
@@ -19,14 +18,18 @@ import { createMatchRepository } from '../../../services/database/createMatchRep
  * Actions run one at a time, each on the result of the one before. The state
  * changes only after the write commits, so it always equals the stored log.
  */
-export const createMatchLogStore = ({ database, getNow, createId }) => {
+export const createMatchLogStore = ({
+  database,
+  writeLock,
+  getNow,
+  createId,
+}) => {
   const repository = createMatchRepository(database);
-  const mutex = new Mutex();
 
   return createStore((set, get) => {
     /** Applies `transition` to every match, and resolves to those that it changed. */
     const updateMatches = transition =>
-      mutex.runExclusive(async () => {
+      writeLock.runExclusive(async () => {
         const context = { now: getNow(), createId };
         const previous = get().matches;
         const matches = previous.map(match => transition(match, context));
@@ -58,13 +61,12 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
       /** In memory only. A Coach draft can still contain a renamed or deleted match's nickname. */
       formerNicknames: [],
 
-      loadMatches: () =>
-        mutex.runExclusive(async () =>
-          set({ matches: await repository.listMatches(), formerNicknames: [] }),
-        ),
+      loadMatches: async () => set({ matches: await repository.listMatches() }),
+
+      clearState: () => set({ matches: [], formerNicknames: [] }),
 
       addMatch: values =>
-        mutex.runExclusive(async () => {
+        writeLock.runExclusive(async () => {
           const match = createMatch(values, { now: getNow(), createId });
           const matches = [...get().matches, match];
           assertUniqueNicknames(matches);
@@ -107,7 +109,7 @@ export const createMatchLogStore = ({ database, getNow, createId }) => {
         ),
 
       deleteMatch: matchId =>
-        mutex.runExclusive(async () => {
+        writeLock.runExclusive(async () => {
           recordFormerNickname(matchId);
           await repository.deleteMatch(matchId, getNow());
           set({ matches: get().matches.filter(({ id }) => id !== matchId) });

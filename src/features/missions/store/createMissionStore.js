@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { hasProAccess } from '../../../domain/billing/entitlement';
 import {
@@ -11,27 +10,39 @@ import {
 } from '../../../domain/missions/missions';
 import { createMissionRepository } from '../../../services/database/createMissionRepository';
 
-export const createMissionStore = ({ database, stores, getNow, createId }) => {
+/** Replaces the mission with the same id, or appends it. */
+const upsertMission = (missions, mission) =>
+  missions.some(({ id }) => id === mission.id)
+    ? missions.map(other => (other.id === mission.id ? mission : other))
+    : [...missions, mission];
+
+export const createMissionStore = ({
+  database,
+  writeLock,
+  getNow,
+  createId,
+  billingStore,
+}) => {
   const repository = createMissionRepository(database);
-  const mutex = new Mutex();
 
   return createStore((set, get) => {
-    const loadMissions = async () =>
-      set({ missions: await repository.listMissions() });
+    const saveMission = async mission => {
+      await repository.saveMission(mission);
+      set({ missions: upsertMission(get().missions, mission) });
+    };
 
-    const runWrite = write =>
-      mutex.runExclusive(async () => {
-        await write(get().missions);
-        await loadMissions();
+    const updateMission = (missionId, transition) =>
+      writeLock.runExclusive(async () => {
+        const mission = get().missions.find(({ id }) => id === missionId);
+        if (mission) {
+          await saveMission(transition(mission));
+        }
       });
 
     const updateActiveMission = (missionId, transition) =>
-      runWrite(async missions => {
-        const mission = missions.find(({ id }) => id === missionId);
-        if (isActive(mission)) {
-          await repository.saveMission(transition(mission));
-        }
-      });
+      updateMission(missionId, mission =>
+        isActive(mission) ? transition(mission) : mission,
+      );
 
     const finishMission = (missionId, status) =>
       updateActiveMission(missionId, mission => ({
@@ -42,30 +53,35 @@ export const createMissionStore = ({ database, stores, getNow, createId }) => {
 
     return {
       missions: [],
-      loadMissions,
+
+      loadMissions: async () =>
+        set({ missions: await repository.listMissions() }),
+
+      clearState: () => set({ missions: [] }),
 
       replacePlan: templates =>
-        runWrite(() =>
-          repository.replacePlannedMissions(
-            templates.map(template =>
-              createPlannedMission(template, createId()),
-            ),
-          ),
-        ),
+        writeLock.runExclusive(async () => {
+          const planned = templates.map(template =>
+            createPlannedMission(template, createId()),
+          );
+          await repository.replacePlannedMissions(planned);
+          const started = get().missions.filter(
+            ({ status }) => status !== 'planned',
+          );
+          set({ missions: [...started, ...planned] });
+        }),
 
       /** Does nothing when `template` is already running. */
       startMission: template =>
-        runWrite(async missions => {
+        writeLock.runExclusive(async () => {
+          const { missions } = get();
           const running = findActiveMission(missions, template.stage);
           if (running?.templateId === template.id) {
             return;
           }
           const now = getNow();
-          const isPro = hasProAccess(
-            stores.billing.getState().entitlement,
-            now,
-          );
-          await repository.saveMission(
+          const isPro = hasProAccess(billingStore.getState().entitlement, now);
+          await saveMission(
             activateMission(template, { missions, now, isPro, createId }),
           );
         }),
@@ -80,8 +96,8 @@ export const createMissionStore = ({ database, stores, getNow, createId }) => {
       abandonMission: missionId => finishMission(missionId, 'abandoned'),
 
       reopenMission: missionId =>
-        runWrite(missions =>
-          repository.saveMission(reactivateMission(missionId, missions)),
+        updateMission(missionId, mission =>
+          reactivateMission(mission, get().missions),
         ),
     };
   });

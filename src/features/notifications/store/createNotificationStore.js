@@ -4,12 +4,17 @@ import { AppError } from '../../../domain/common/AppError';
 import { getTrialReminderAt } from '../../../domain/billing/entitlement';
 import { buildNotifications } from '../buildNotifications';
 
-export const createNotificationStore = ({ notifications, stores, getNow }) => {
+export const createNotificationStore = ({
+  notifications,
+  getNow,
+  billingStore,
+  settingsStore,
+}) => {
   const mutex = new Mutex();
 
   /** Once the reminder's time has passed, this record decides whether the banner shows. */
   const recordTrialReminder = async scheduledTrialReminderAt => {
-    const { settings, updateSettings } = stores.settings.getState();
+    const { settings, updateSettings } = settingsStore.getState();
     if (settings.scheduledTrialReminderAt !== scheduledTrialReminderAt) {
       await updateSettings({ scheduledTrialReminderAt });
     }
@@ -21,8 +26,8 @@ export const createNotificationStore = ({ notifications, stores, getNow }) => {
       set({ hasPermission });
 
       const now = getNow();
-      const { onboardedAt } = stores.settings.getState().settings;
-      const { entitlement } = stores.billing.getState();
+      const { onboardedAt } = settingsStore.getState().settings;
+      const { entitlement } = billingStore.getState();
       const trialReminderAt = getTrialReminderAt(entitlement, now);
       await notifications.replaceScheduled(
         hasPermission
@@ -45,7 +50,7 @@ export const createNotificationStore = ({ notifications, stores, getNow }) => {
 
     const requestPermission = async () => {
       const isGranted = await notifications.requestPermission();
-      await stores.settings
+      await settingsStore
         .getState()
         .updateSettings({ hasRequestedNotifications: true });
       await syncSchedule();
@@ -60,8 +65,7 @@ export const createNotificationStore = ({ notifications, stores, getNow }) => {
 
       /** After an earlier refusal the system shows no prompt, so this opens its settings. */
       async enableNotifications() {
-        const { hasRequestedNotifications } =
-          stores.settings.getState().settings;
+        const { hasRequestedNotifications } = settingsStore.getState().settings;
         const isGranted = await requestPermission();
         if (!isGranted && hasRequestedNotifications) {
           await notifications.openSettings();

@@ -7,14 +7,18 @@ import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlic
 const EMPTY_DRAFT = { bio: '', photos: [] };
 
 /** Nothing here is ever written to storage. */
-export const createProfileReviewStore = dependencies =>
+export const createProfileReviewStore = ({
+  api,
+  photoLibrary,
+  aiRequestDependencies,
+}) =>
   createStore((set, get) => {
     const updateDraft = changes =>
       set({ draft: { ...get().draft, ...changes }, error: null });
 
     return {
-      ...createAiRequestSlice(dependencies.api?.reviewProfile, {
-        ...dependencies,
+      ...createAiRequestSlice(api?.reviewProfile, {
+        ...aiRequestDependencies,
         set,
         get,
       }),
@@ -24,7 +28,7 @@ export const createProfileReviewStore = dependencies =>
 
       /** Keeps the readable photos, then throws `photos_unreadable` for any others. */
       async addPhotos() {
-        const { photos, failedCount } = await dependencies.photoLibrary
+        const { photos, failedCount } = await photoLibrary
           .pickPhotos(MAX_PHOTO_COUNT - get().draft.photos.length)
           .catch(cause => {
             throw new AppError('photo_library_failed', 'pickPhotos failed', {
@@ -47,7 +51,7 @@ export const createProfileReviewStore = dependencies =>
           photos: get().draft.photos.filter(other => other !== photo),
         }),
 
-      clearDraft() {
+      clearState() {
         get().resetRequest();
         set({ draft: EMPTY_DRAFT, previousResult: null });
       },

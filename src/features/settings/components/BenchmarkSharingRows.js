@@ -11,8 +11,8 @@ import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useSheet } from '../../../hooks/useSheet';
 import { useServices } from '../../../services/ServicesContext';
 import {
+  useActions,
   useNow,
-  useBenchmarkSharingStore,
   useSettingsStore,
   useSnackbarStore,
 } from '../../../store/storeHooks';
@@ -38,9 +38,7 @@ export const BenchmarkSharingRows = () => {
   const isSharing = useSettingsStore(
     state => state.settings.benchmarkSharing !== null,
   );
-  const setBenchmarkSharing = useBenchmarkSharingStore(
-    state => state.setBenchmarkSharing,
-  );
+  const { setBenchmarkSharing } = useActions();
   const showError = useSnackbarStore(state => state.showError);
   const sheet = useSheet();
   return (

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { useSheet } from '../../../hooks/useSheet';
-import { useErasureStore } from '../../../store/storeHooks';
+import { useActions } from '../../../store/storeHooks';
 
 export const EraseDataRow = () => {
   const navigation = useNavigation();
-  const eraseAllData = useErasureStore(state => state.eraseAllData);
+  const { eraseAllData } = useActions();
   const sheet = useSheet();
 
   const eraseDataAndOpenWelcome = async () => {

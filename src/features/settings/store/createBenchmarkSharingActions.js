@@ -1,50 +1,43 @@
-import { Mutex } from 'async-mutex';
-import { createStore } from 'zustand/vanilla';
-import { buildDueUpload } from '../../../domain/benchmark-sharing/benchmarkUpload';
+import {
+  buildUpload,
+  claimDueWeek,
+  createSharing,
+} from '../../../domain/benchmark-sharing/benchmarkUpload';
 
-/** Actions only: the state is `benchmarkSharing` in the settings. */
-export const createBenchmarkSharingStore = ({
+/** The state is `benchmarkSharing` in the settings. */
+export const createBenchmarkSharingActions = ({
   api,
-  stores,
-  getNow,
   createId,
+  getNow,
+  logError,
+  matchLogStore,
+  settingsStore,
 }) => {
-  // Keeps an upload's bookkeeping from overwriting a concurrent opt-out.
-  const mutex = new Mutex();
+  const { transformSetting, updateSettings } = settingsStore.getState();
 
-  const saveSharing = benchmarkSharing =>
-    stores.settings.getState().updateSettings({ benchmarkSharing });
-
-  /** Marks the due upload as attempted, and resolves to it or to null. */
-  const claimDueUpload = async () => {
-    const sharing = stores.settings.getState().settings.benchmarkSharing;
-    if (!api || !sharing) {
-      return null;
-    }
-    const { matches } = stores.matchLog.getState();
-    const upload = buildDueUpload(sharing, { matches, now: getNow() });
-    if (upload) {
-      await saveSharing({ ...sharing, attemptedWeekKey: upload.weekKey });
-    }
-    return upload;
-  };
-
-  const createSharing = () => ({
-    installId: createId(),
-    optedInAt: getNow(),
-    attemptedWeekKey: null,
-  });
-
-  return createStore(() => ({
+  return {
     setBenchmarkSharing: isEnabled =>
-      mutex.runExclusive(() => saveSharing(isEnabled ? createSharing() : null)),
+      updateSettings({
+        benchmarkSharing: isEnabled
+          ? createSharing({ installId: createId(), now: getNow() })
+          : null,
+      }),
 
+    /** Records the attempt before sending, so a failed upload is dropped. */
     async sendDueUpload() {
-      const upload = await mutex.runExclusive(claimDueUpload);
+      let upload = null;
+      await transformSetting('benchmarkSharing', sharing => {
+        if (!api || !sharing) {
+          return sharing;
+        }
+        const claim = claimDueWeek(sharing, getNow());
+        const { matches } = matchLogStore.getState();
+        upload = claim.week && buildUpload(claim.week, { sharing, matches });
+        return claim.sharing;
+      });
       if (upload) {
-        // There is one attempt a week, and a failed upload is dropped.
-        await api.uploadBenchmark(upload).catch(() => {});
+        await api.uploadBenchmark(upload).catch(logError);
       }
     },
-  }));
+  };
 };

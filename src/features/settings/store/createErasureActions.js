@@ -1,27 +1,29 @@
-import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../domain/common/AppError';
 import { deleteAllRows } from '../../../services/database/deleteAllRows';
-import { loadStores } from '../../../bootstrap/loadStores';
 
-export const createErasureStore = ({ database, stores }) =>
-  createStore(() => ({
-    /** Throws `write_failed` when nothing was erased, and `erasure_incomplete` when only part was. */
-    async eraseAllData() {
+/** Each of `userDataStores` has a synchronous `clearState` action. */
+export const createErasureActions = ({
+  database,
+  writeLock,
+  settingsStore,
+  snackbarStore,
+  userDataStores,
+}) => ({
+  /** Throws `write_failed` when nothing was erased, and `erasure_incomplete` when only the log was. */
+  eraseAllData: () =>
+    writeLock.runExclusive(async () => {
       await deleteAllRows(database);
-      stores.coach.getState().clearDraft();
-      stores.profileReview.getState().clearDraft();
-      stores.snackbar.getState().dismissMessage();
+      userDataStores.forEach(store => store.getState().clearState());
+      snackbarStore.getState().dismissMessage();
       try {
-        await stores.settings.getState().eraseSettings();
+        await settingsStore.getState().eraseSettings();
         await database.vacuumFile();
       } catch (cause) {
         throw new AppError(
           'erasure_incomplete',
-          'clean-up after the deletion failed',
+          'eraseSettings or vacuumFile failed after the rows were deleted',
           { cause },
         );
-      } finally {
-        await loadStores(stores);
       }
-    },
-  }));
+    }),
+});

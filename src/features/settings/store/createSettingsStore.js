@@ -1,58 +1,52 @@
-import { Mutex } from 'async-mutex';
-import { boolean, number, object, string } from 'yup';
 import { createStore } from 'zustand/vanilla';
 import { createJsonRecord } from '../../../services/createJsonRecord';
+import { settingsSchema } from './settingsSchema';
 
-const settingsSchema = object({
-  onboardedAt: number().nullable().default(null),
-  // Consent covers one provider, so a change of provider asks again.
-  aiConsentProviderName: string().nullable().default(null),
-  backupStatus: string().oneOf(['unknown', 'on', 'off']).default('unknown'),
-  // Android reports "never asked" as denied.
-  hasRequestedNotifications: boolean().default(false),
-  hasDismissedNotificationPrompt: boolean().default(false),
-  scheduledTrialReminderAt: number().nullable().default(null),
-  benchmarkSharing: object({
-    installId: string().required(),
-    optedInAt: number().required(),
-    attemptedWeekKey: string().nullable().default(null),
-  })
-    .nullable()
-    .default(null),
-});
-
-export const createSettingsStore = ({ keyValueStorage, getNow }) => {
+export const createSettingsStore = ({
+  keyValueStorage,
+  writeLock,
+  getNow,
+  logError,
+}) => {
   const record = createJsonRecord(keyValueStorage, {
     key: 'settings',
     schema: settingsSchema,
+    logError,
   });
-  const mutex = new Mutex();
 
-  return createStore((set, get) => ({
-    settings: settingsSchema.getDefault(),
+  return createStore((set, get) => {
+    const saveChanges = async changes => {
+      const settings = { ...get().settings, ...changes };
+      await record.writeValue(settings);
+      set({ settings });
+    };
 
-    loadSettings: () =>
-      mutex.runExclusive(async () =>
-        set({ settings: await record.readValue() }),
-      ),
+    /** Replaces one setting with `transformValue(currentValue)`, atomically. */
+    const transformSetting = (name, transformValue) =>
+      writeLock.runExclusive(async () => {
+        const value = transformValue(get().settings[name]);
+        if (value !== get().settings[name]) {
+          await saveChanges({ [name]: value });
+        }
+      });
 
-    updateSettings: changes =>
-      mutex.runExclusive(async () => {
-        const settings = { ...get().settings, ...changes };
-        await record.writeValue(settings);
-        set({ settings });
-      }),
+    return {
+      settings: settingsSchema.getDefault(),
+      transformSetting,
 
-    async completeOnboarding() {
-      if (get().settings.onboardedAt === null) {
-        await get().updateSettings({ onboardedAt: getNow() });
-      }
-    },
+      loadSettings: async () => set({ settings: await record.readValue() }),
 
-    eraseSettings: () =>
-      mutex.runExclusive(async () => {
+      updateSettings: changes =>
+        writeLock.runExclusive(() => saveChanges(changes)),
+
+      completeOnboarding: () =>
+        transformSetting('onboardedAt', onboardedAt => onboardedAt ?? getNow()),
+
+      /** The caller holds `writeLock`. */
+      async eraseSettings() {
         await record.removeValue();
         set({ settings: settingsSchema.getDefault() });
-      }),
-  }));
+      },
+    };
+  });
 };

@@ -1,13 +1,18 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { computeSitreps } from '../../../domain/sitreps/sitrep';
 import { listDueWeeks } from '../../../domain/sitreps/sitrepSchedule';
 import { getWeekKey } from '../../../domain/calendar/weeks';
 import { createSitrepRepository } from '../../../services/database/createSitrepRepository';
 
-export const createSitrepStore = ({ database, stores, getNow }) => {
+export const createSitrepStore = ({
+  database,
+  writeLock,
+  getNow,
+  matchLogStore,
+  missionStore,
+  settingsStore,
+}) => {
   const repository = createSitrepRepository(database);
-  const mutex = new Mutex();
 
   return createStore((set, get) => {
     const loadSitreps = async () =>
@@ -23,7 +28,7 @@ export const createSitrepStore = ({ database, stores, getNow }) => {
     };
 
     const insertDueSitreps = async () => {
-      const { onboardedAt } = stores.settings.getState().settings;
+      const { onboardedAt } = settingsStore.getState().settings;
       if (onboardedAt === null) {
         return;
       }
@@ -34,8 +39,8 @@ export const createSitrepStore = ({ database, stores, getNow }) => {
       if (weeks.length === 0) {
         return;
       }
-      const { matches } = stores.matchLog.getState();
-      const { missions } = stores.missions.getState();
+      const { matches } = matchLogStore.getState();
+      const { missions } = missionStore.getState();
       const sitreps = computeSitreps(weeks, { matches, missions });
       await repository.insertSitreps(sitreps, now);
       await loadSitreps();
@@ -46,16 +51,17 @@ export const createSitrepStore = ({ database, stores, getNow }) => {
       sitreps: [],
       creationError: null,
       loadSitreps,
+      clearState: () => set({ sitreps: [] }),
 
       /** Never rejects: a failure is kept in `creationError`, and the next call retries. */
       createDueSitreps: () =>
-        mutex.runExclusive(insertDueSitreps).then(
+        writeLock.runExclusive(insertDueSitreps).then(
           () => set({ creationError: null }),
           creationError => set({ creationError }),
         ),
 
       markSitrepRead: weekKey =>
-        mutex.runExclusive(async () => {
+        writeLock.runExclusive(async () => {
           await repository.markSitrepRead(weekKey);
           await loadSitreps();
         }),

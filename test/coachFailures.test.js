@@ -23,12 +23,16 @@ beforeEach(async () => {
   ({ server } = await renderCoachForm());
 });
 
-test.each([
-  ['a 500', { status: 500 }, 'Try again'],
+describe.each([
+  ['a proxy’s 500', { status: 500, isOutsideContract: true }, 'Try again'],
   ['a 504', { status: 504 }, 'Try again'],
-  ['a captive portal’s HTML', { data: '<html>Sign in</html>' }, 'Try again'],
-  ['an empty object', { data: {} }, 'Try again'],
-  ['a null body', { data: null }, 'Try again'],
+  [
+    'a captive portal’s HTML',
+    { data: '<html>Sign in</html>', isOutsideContract: true },
+    'Try again',
+  ],
+  ['an empty object', { data: {}, isOutsideContract: true }, 'Try again'],
+  ['a null body', { data: null, isOutsideContract: true }, 'Try again'],
   [
     'a 429',
     { status: 429, headers: { 'retry-after': '1450' } },
@@ -37,17 +41,18 @@ test.each([
   ['a 400', { status: 400 }, /Shorten the conversation or your question/],
   ['a 413', { status: 413 }, /Shorten the conversation or your question/],
   ['a refusal', { data: { refused: true } }, /That answer was a script/],
-])(
-  '%s is explained, and keeps his input',
-  async (_, response, expectedText) => {
+])('%s', (_, response, expectedText) => {
+  beforeEach(async () => {
     server.queueResponses(response);
-
     await askCoach();
+  });
 
+  test('is explained', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expectInputKept();
-  },
-);
+  });
+
+  test('keeps his input', expectInputKept);
+});
 
 test('he can ask again after a refusal', async () => {
   server.queueResponses({ data: { refused: true } });
@@ -67,7 +72,7 @@ test('rewording the question clears the refusal note', async () => {
   expect(screen.queryByText(/That answer was a script/)).toBeNull();
 });
 
-test('an aged token is replaced without a visit to the Paywall', async () => {
+test('an expired token is replaced without a visit to the Paywall', async () => {
   server.queueResponses({ status: 401 });
 
   await askCoach();
@@ -78,18 +83,22 @@ test('an aged token is replaced without a visit to the Paywall', async () => {
   );
 });
 
-test.each([401, 403])(
-  'a %d for a new token too opens the Paywall, and keeps his input',
-  async status => {
+describe.each([401, 403])('a %d for a refreshed token too', status => {
+  beforeEach(async () => {
     server.queueResponses({ status }, { status });
-
     await askCoach();
+  });
 
+  test('opens the Paywall', () => {
     expect(screen.getByText('Dateward Pro')).toBeOnTheScreen();
+  });
+
+  test('keeps his input', async () => {
     await pressButton('Close');
+
     expectInputKept();
-  },
-);
+  });
+});
 
 describe('a slow response', () => {
   let sendResponse;
@@ -105,10 +114,15 @@ describe('a slow response', () => {
     expect(getButton('Reading your chat…')).toBeBusy();
   });
 
-  test('needs a connection after 15 s, and keeps his input', async () => {
+  test('needs a connection after 15 s', async () => {
     await advanceTime(15000);
 
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  });
+
+  test('keeps his input after the timeout', async () => {
+    await advanceTime(15000);
+
     expectInputKept();
   });
 

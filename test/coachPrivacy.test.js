@@ -139,10 +139,20 @@ test('consent that was withdrawn in Settings is asked again', async () => {
 test('no draft or answer is stored', async () => {
   const device = await renderCoachForm({ conversation: 'MARKER conversation' });
   await fillField('Your question', 'MARKER question');
-  device.server.queueResponses({ data: { answer: 'MARKER answer' } });
+  device.server.queueResponses({
+    data: { answer: 'MARKER answer', moveType: 'wait', funnelNote: null },
+  });
 
   await askCoach();
 
   expect(screen.getByText('MARKER answer')).toBeOnTheScreen();
   expect(device.dumpStoredData()).not.toContain('MARKER');
+});
+
+test('a request forbids caching', async () => {
+  const device = await renderCoachForm();
+
+  await askCoach();
+
+  expect(device.server.requests[0].cacheControl).toBe('no-store');
 });

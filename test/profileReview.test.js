@@ -111,6 +111,7 @@ test('one unreadable photo does not lose the others', async () => {
 test('a reply with too few scores says "Try again", and keeps the photos', async () => {
   await addPhotos(['AAAA', 'BBBB']);
   device.server.queueResponses({
+    isOutsideContract: true,
     data: { bioScore: null, photoScores: [70], fixes: [], suggestedBio: null },
   });
 

@@ -1,10 +1,13 @@
 import { AxiosError } from 'axios';
+import { findRequestViolation, findResponseViolation } from './apiContract';
 
 export const COACH_MOVE = 'Suggest a day and a place.';
 
 const SUCCESS_BODIES = {
   '/ai/coach': () => ({
     answer: `${COACH_MOVE}\n\nShe asked about your weekend.`,
+    moveType: 'ask_out',
+    funnelNote: null,
   }),
   '/ai/profile': ({ bio, photos }) => ({
     bioScore: bio ? 42 : null,
@@ -21,24 +24,64 @@ const SUCCESS_BODIES = {
   '/benchmarks': () => '',
 };
 
-/** An axios adapter that records requests, and succeeds unless a response is queued. */
+const ERROR_CODES_BY_STATUS = {
+  400: 'invalid_request',
+  401: 'invalid_token',
+  403: 'pro_required',
+  413: 'body_too_large',
+  429: 'rate_limited',
+  502: 'model_failed',
+  503: 'model_busy',
+  504: 'model_timeout',
+};
+
+const buildResponse = (
+  route,
+  body,
+  { status = route === '/benchmarks' ? 204 : 200, ...overrides } = {},
+) => ({
+  status,
+  headers: {},
+  data:
+    status < 400
+      ? SUCCESS_BODIES[route](body)
+      : { code: ERROR_CODES_BY_STATUS[status], message: `status ${status}` },
+  ...overrides,
+});
+
+// The app would catch an error thrown by the adapter, so a violation fails the test afterwards.
+const contractViolations = [];
+afterEach(() => expect(contractViolations.splice(0)).toEqual([]));
+
+const recordViolation = (route, violation) => {
+  if (violation) {
+    contractViolations.push(`${route}: ${violation}`);
+  }
+};
+
+/**
+ * An axios adapter that records requests, and succeeds unless a response is queued.
+ * It validates each request against the OpenAPI file, and each response that
+ * does not have `isOutsideContract`.
+ */
 export const createFakeApiServer = () => {
   const requests = [];
   const queuedResponses = [];
 
   const adapter = async config => {
+    const route = config.url;
     const body = JSON.parse(config.data);
     requests.push({
       body,
       authorization: config.headers.Authorization,
+      cacheControl: config.headers['Cache-Control'],
       signal: config.signal,
     });
-    const response = {
-      status: 200,
-      headers: {},
-      data: SUCCESS_BODIES[config.url](body),
-      ...(await queuedResponses.shift()),
-    };
+    recordViolation(route, findRequestViolation(route, body));
+    const response = buildResponse(route, body, await queuedResponses.shift());
+    if (!response.isOutsideContract) {
+      recordViolation(route, findResponseViolation(route, response));
+    }
     if (response.status >= 400) {
       throw new AxiosError(
         `status ${response.status}`,

@@ -15,7 +15,12 @@ export const REQUEST_TIMEOUT_MS = 15000;
 
 /** @param {import('axios').CreateAxiosDefaults} axiosConfig */
 export const createApiClient = axiosConfig => {
-  const http = axios.create({ timeout: REQUEST_TIMEOUT_MS, ...axiosConfig });
+  const http = axios.create({
+    timeout: REQUEST_TIMEOUT_MS,
+    // On iOS, the shared URL cache can write a request and its response to disk.
+    headers: { 'Cache-Control': 'no-store' },
+    ...axiosConfig,
+  });
 
   const postJson = (path, body, options) =>
     http.post(path, body, options).catch(error => {

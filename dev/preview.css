@@ -97,3 +97,13 @@ body > div:has([aria-modal]) {
     font-size: 13px;
   }
 }
+
+/* A phone gives SVG text its system font, and a browser a serif one. */
+svg text {
+  font-family: Roboto, sans-serif;
+}
+
+/* A phone applies `thumbColor` to a switch that is on, and react-native-web does not. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -8,7 +8,7 @@ import {
   openMatch,
   openTab,
   pressButton,
-  pressControl,
+  toggleSwitch,
 } from './support/userActions';
 
 describe('nicknames', () => {
@@ -127,7 +127,7 @@ test('consent that was withdrawn in Settings is asked again', async () => {
   await renderCoachForm();
   await pressButton('Back');
   await pressButton('Settings');
-  await pressControl('switch', 'Allow AI requests');
+  await toggleSwitch('Allow AI requests');
   await pressButton('Back');
   await pressButton('AI Coach');
 

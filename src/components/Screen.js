@@ -55,7 +55,6 @@ export const Screen = ({
         <View style={styles.fill}>
           {isScrollable ? (
             <ScrollView
-              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={SCREEN_CONTENT_STYLE}
               {...scrollViewProps}

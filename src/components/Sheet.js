@@ -12,7 +12,7 @@ import { DOUBLE_TAP_MS, DoubleTapGuard } from './DoubleTapGuard';
 import { Footer } from './Footer';
 import { Row } from './Layout';
 
-const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
+const BACKDROP_PROPS = { accessible: false };
 
 /** A bottom sheet, controlled through `useSheet`. Its content is mounted only while it is open. */
 export const Sheet = ({ sheet, title, footer, onClose, children }) => {
@@ -32,7 +32,6 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
   return (
     <ActionSheet
       ref={sheet.ref}
-      aria-label={title}
       gestureEnabled
       defaultOverlayOpacity={0.55}
       backdropProps={BACKDROP_PROPS}
@@ -53,7 +52,7 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
           </Heading>
           <AppIconButton icon="close" label="Close" onPress={sheet.close} />
         </Row>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.content}>{children}</View>
           {isSpaceLimited && footerElement}
         </ScrollView>

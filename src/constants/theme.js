@@ -89,11 +89,7 @@ export const SIZE = { touchTarget: 44, button: 54 };
 export const BRAND_SHADOW = '0 8px 20px #8A238738';
 
 // Roboto is Android's default, and naming it there would lose its medium weight.
-const fontFamily = Platform.select({
-  ios: 'Avenir Next',
-  android: undefined,
-  default: 'Roboto',
-});
+const fontFamily = Platform.select({ ios: 'Avenir Next' });
 
 /** The largest factor by which the phone's text size setting scales text. */
 export const MAX_FONT_SCALE = 2;

@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { ESTIMATE_WINDOW_DAYS } from '../domain/estimate/estimate';
 import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel/funnel';
 import { HOUR_MS, MINUTE_MS, countDaysAgo } from '../domain/calendar/time';
 
@@ -46,11 +45,11 @@ export const formatWeekRange = (week, now) => {
   return `${formatMonthDay(week.start)} to ${formatEnd(lastInstant)}`;
 };
 
-export const formatWindow = windowDays => {
+export const formatWindow = (windowDays, source) => {
   if (windowDays === ALL_TIME) {
     return 'all time';
   }
-  if (windowDays === ESTIMATE_WINDOW_DAYS) {
+  if (source === 'estimate') {
     return `${windowDays} days you estimated`;
   }
   return windowDays === RECENT_WINDOW_DAYS

@@ -16,6 +16,13 @@ export const pressFirstButton = name => {
   return runAndSettle(() => fireEvent.press(button));
 };
 
+export const toggleSwitch = name => {
+  const control = screen.getByRole('switch', { name });
+  return runAndSettle(() =>
+    fireEvent(control, 'valueChange', !control.props.value),
+  );
+};
+
 export const selectOption = name => pressControl('radio', name);
 
 /** Presses `pressCount` times before any write or render can finish. */

@@ -14,7 +14,7 @@ export const describeFunnelSummary = ({
     return 'No recent numbers, so it goes by the chat alone';
   }
   const basis =
-    source === 'estimate' ? 'your estimate' : formatWindow(windowDays);
+    source === 'estimate' ? 'your estimate' : formatWindow(windowDays, source);
   const leak = stages.find(({ stage }) => stage === leakStage);
   return leak
     ? `Leak: ${STAGE_LABELS[leakStage]}, ${formatFraction(leak)} · ${basis}`

@@ -20,11 +20,11 @@ const SIGNAL_LABELS = {
 export const PENDING_EXPLANATION = `Matches still in play count once they move, end or stay quiet for ${STALE_AFTER_DAYS} days.`;
 
 /** Returns "Clear signal · p = 0.041 · last 4 weeks". */
-export const describeSignal = ({ pValue }, windowDays) =>
+export const describeSignal = ({ pValue }, windowDays, source) =>
   [
     SIGNAL_LABELS[getSignalStrength(pValue)],
     formatPValue(pValue),
-    formatWindow(windowDays),
+    formatWindow(windowDays, source),
   ].join(' · ');
 
 const explainPValue = ({ pValue, benchmarkRate, verdict }) => {
@@ -79,6 +79,9 @@ export const explainFocusStage = ({ source, focusStage, funnel }) => {
   const evidence =
     source === 'estimate'
       ? `You estimated ${matchCountText} in ${windowDays} days.`
-      : `Your log has ${matchCountText} from the ${formatWindow(windowDays)}.`;
+      : `Your log has ${matchCountText} from the ${formatWindow(
+          windowDays,
+          source,
+        )}.`;
   return `${evidence} Until there’s more to go on, the best guess is your profile.`;
 };

@@ -38,7 +38,8 @@ export const FocusNumbersCard = ({ diagnosis }) => {
         )}
       </SplitRow>
       <Caption>
-        {describeCounts(result)} in the {formatWindow(funnel.windowDays)}.
+        {describeCounts(result)} in the{' '}
+        {formatWindow(funnel.windowDays, source)}.
       </Caption>
       <BenchmarkComparison result={result} />
     </Card>

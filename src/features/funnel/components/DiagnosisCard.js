@@ -56,7 +56,7 @@ export const DiagnosisCard = ({ diagnosis }) => {
     <BrandCard>
       <SplitRow>
         <AppText variant="overline" color="onBrand">
-          {leakStage ? 'Your leak' : formatWindow(funnel.windowDays)}
+          {leakStage ? 'Your leak' : formatWindow(funnel.windowDays, source)}
         </AppText>
         {source === 'estimate' && <Tag label="Estimate" tone="warning" />}
         {source === 'real' && leakStage && (

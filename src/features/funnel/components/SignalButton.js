@@ -19,14 +19,15 @@ export const SignalButton = ({ diagnosis, color = 'mutedText' }) => {
       <Tappable onPress={sheet.open}>
         <Row gap="sm">
           <Caption color={color} isFlexible>
-            {describeSignal(leak, funnel.windowDays)}
+            {describeSignal(leak, funnel.windowDays, source)}
           </Caption>
           <Icon name="information-circle-outline" size={20} color={color} />
         </Row>
       </Tappable>
       <Sheet sheet={sheet} title="How sure is this?">
         <AppText variant="strong">
-          {describeCounts(leak)} in the {formatWindow(funnel.windowDays)}.
+          {describeCounts(leak)} in the{' '}
+          {formatWindow(funnel.windowDays, source)}.
         </AppText>
         <BenchmarkComparison result={leak} />
         <AppText>{explainVerdict(leak)}</AppText>

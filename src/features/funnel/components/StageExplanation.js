@@ -31,7 +31,7 @@ export const StageExplanation = ({ stage, funnel }) => {
       <Card tone={isChosenLeak ? 'primary' : 'plain'}>
         <SplitRow>
           <AppText variant="overline" color="mutedText">
-            {formatWindow(funnel.windowDays)}
+            {formatWindow(funnel.windowDays, 'real')}
           </AppText>
           <VerdictTag verdict={result.verdict} isChosenLeak={isChosenLeak} />
         </SplitRow>
@@ -49,7 +49,7 @@ export const StageExplanation = ({ stage, funnel }) => {
             ` ${STAGE_LABELS[chosenLeakStage]} costs you at least as many people, so start there.`}
         </AppText>
         {isCandidate && (
-          <Caption>{describeSignal(result, funnel.windowDays)}</Caption>
+          <Caption>{describeSignal(result, funnel.windowDays, 'real')}</Caption>
         )}
       </Card>
       {retestResult && (

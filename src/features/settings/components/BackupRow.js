@@ -21,10 +21,10 @@ const STATUS_OPTIONS = [
   { value: 'unknown', label: 'Not sure' },
 ];
 
-const SYSTEM_SETTINGS_PATH = Platform.select({
-  ios: 'Open Settings, tap your name, then iCloud, then iCloud Backup.',
-  default: 'Open your phone’s Settings and search for Backup.',
-});
+const SYSTEM_SETTINGS_PATH =
+  Platform.OS === 'ios'
+    ? 'Open Settings, tap your name, then iCloud, then iCloud Backup.'
+    : 'Open your phone’s Settings and search for Backup.';
 
 /** No phone API reports whether cloud backup is on, so the user records it. */
 export const BackupRow = () => {

@@ -223,7 +223,7 @@ test('a mistyped estimate can be redone', async () => {
   expect(screen.getByRole('heading', { name: 'Replied' })).toBeOnTheScreen();
 });
 
-test('an estimate stands until its 30 days are up', async () => {
+test('an estimate is open until it is 30 days old', async () => {
   const device = await renderWithEstimate();
 
   await resumeApp(device, shiftNow(29.99));

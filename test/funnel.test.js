@@ -75,7 +75,7 @@ test('a leak from the retest says on its 4-week bar that it shows over 90 days',
   );
 });
 
-test('a tap on a stage lists who is in play, who converted and who was lost', async () => {
+test('a tap on a stage lists its pending, converted and lost attempts', async () => {
   await renderFunnel([
     buildMatch({ nickname: 'Sky', stage: 'replied' }),
     buildMatch({ nickname: 'Noor', stage: 'opened', endedAt: NOW }),

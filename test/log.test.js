@@ -144,7 +144,7 @@ test('opens on all matches again after a visit to another tab', async () => {
   expect(listNicknames()).toHaveLength(4);
 });
 
-describe('ending all quiet matches', () => {
+describe('ending all stale matches', () => {
   beforeEach(async () => {
     await selectOption('Quiet 2');
     await pressButton('End all quiet matches');
@@ -155,7 +155,7 @@ describe('ending all quiet matches', () => {
     expect(screen.getByText('In play 1')).toBeOnTheScreen();
   });
 
-  test('leaves the matches in play at the top', async () => {
+  test('leaves the pending matches at the top', async () => {
     await selectOption('All 4');
 
     expect(listNicknames()[0]).toBe('Sky');
@@ -168,7 +168,7 @@ describe('ending all quiet matches', () => {
   });
 });
 
-test('ending all quiet matches spares one that turned quiet after they were listed', async () => {
+test('ending all stale matches excludes one that became stale after they were listed', async () => {
   await resumeApp(device, shiftNow(6) - MINUTE_MS);
   await selectOption('Quiet 2');
   await advanceTime(3 * MINUTE_MS);
@@ -178,7 +178,7 @@ test('ending all quiet matches spares one that turned quiet after they were list
   expect(screen.getByText('2 matches ended')).toBeOnTheScreen();
 });
 
-test('8 days in the background turn a match quiet', async () => {
+test('8 days in the background make a match stale', async () => {
   await resumeApp(device, shiftNow(8));
 
   expect(getButton('Sky')).toHaveTextContent(/9 days ago.*Quiet/);

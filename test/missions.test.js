@@ -30,7 +30,7 @@ const renderWithActiveMission = () =>
     missions: [buildMission({ stage: 'asked_out' })],
   });
 
-test('a ticked step stays ticked after a restart', async () => {
+test('a checked step stays checked after a restart', async () => {
   const device = await renderWithActiveMission();
   await pressControl('checkbox', /Find two free evenings/);
 
@@ -103,7 +103,7 @@ describe('while the focus stage has an active mission', () => {
     await pressButton('Deploy another mission');
   });
 
-  test('he can deploy one for another stage', async () => {
+  test('he can start one for another stage', async () => {
     await pressButton('Deploy Get a second opinion');
 
     expect(screen.getAllByRole('button', { name: 'Complete' })).toHaveLength(2);
@@ -159,7 +159,7 @@ describe('three missions started on 2026-12-31', () => {
   });
 });
 
-test('Pro can deploy a fourth mission in a week', async () => {
+test('Pro can start a fourth mission in a week', async () => {
   await renderApp({ isPro: true, missions: buildSpentQuota() });
 
   await pressButton('Deploy mission');

@@ -132,10 +132,16 @@ describe('the trial reminder', () => {
     expect(device.listScheduledNotifications('Subscription')).toEqual([]);
   });
 
+  test('is no banner while over two days remain', async () => {
+    const device = await renderTrial('denied');
+
+    await resumeApp(device, shiftNow(4.9));
+
+    expect(screen.queryByText(TRIAL_BANNER)).toBeNull();
+  });
+
   test('is a banner from two days before the end, when permission is denied', async () => {
     const device = await renderTrial('denied');
-    await resumeApp(device, shiftNow(4.9));
-    expect(screen.queryByText(TRIAL_BANNER)).toBeNull();
 
     await resumeApp(device, shiftNow(5));
 
@@ -150,16 +156,24 @@ describe('the trial reminder', () => {
     expect(screen.queryByText(TRIAL_BANNER)).toBeNull();
   });
 
-  test('for a trial with one day left is a banner, and nothing is scheduled', async () => {
-    const device = await prepareDevice({
-      isPro: true,
-      notificationPermission: 'granted',
+  describe('for a trial with one day left', () => {
+    let device;
+
+    beforeEach(async () => {
+      device = await prepareDevice({
+        isPro: true,
+        notificationPermission: 'granted',
+      });
+      jest.setSystemTime(shiftNow(6));
+      await launchApp(device);
     });
-    jest.setSystemTime(shiftNow(6));
 
-    await launchApp(device);
+    test('is a banner', () => {
+      expect(screen.getByText(TRIAL_BANNER)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(TRIAL_BANNER)).toBeOnTheScreen();
-    expect(device.listScheduledNotifications('Subscription')).toEqual([]);
+    test('is not scheduled', () => {
+      expect(device.listScheduledNotifications('Subscription')).toEqual([]);
+    });
   });
 });

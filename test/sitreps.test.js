@@ -35,16 +35,23 @@ test('before the first is due, the screen says when it comes', async () => {
   ).toBeOnTheScreen();
 });
 
-test('there is no new sitrep at 08:59 on Monday, and there is at 09:00', async () => {
-  await renderApp({
-    now: parseLocalTime('2027-02-22T08:59'),
-    settings: { onboardedAt: NOW },
+describe('at 08:59 on Monday', () => {
+  beforeEach(() =>
+    renderApp({
+      now: parseLocalTime('2027-02-22T08:59'),
+      settings: { onboardedAt: NOW },
+    }),
+  );
+
+  test('the sitrep is not due', () => {
+    expect(screen.queryByText('Your sitrep is ready')).toBeNull();
   });
-  expect(screen.queryByText('Your sitrep is ready')).toBeNull();
 
-  await advanceTime(MINUTE_MS);
+  test('the sitrep appears one minute later', async () => {
+    await advanceTime(MINUTE_MS);
 
-  expect(screen.getByText('Your sitrep is ready')).toBeOnTheScreen();
+    expect(screen.getByText('Your sitrep is ready')).toBeOnTheScreen();
+  });
 });
 
 test('reading a sitrep clears its mark on Mission HQ', async () => {
@@ -158,7 +165,7 @@ test('counts completed missions, and not abandoned ones', async () => {
   expect(screen.getByText('1 mission done')).toBeOnTheScreen();
 });
 
-test('its next action deploys a mission', async () => {
+test('its next action starts a mission', async () => {
   await renderAfterFirstWeek({
     matches: [buildMatch({ reachedAt: LAST_WEEK })],
   });

@@ -31,16 +31,24 @@ test('"Try again" opens the log once reading works', async () => {
   expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
 });
 
-test('a database from a newer version is named as such, and left untouched', async () => {
-  await device.executeSql('PRAGMA user_version = 99');
-  const storedData = device.dumpStoredData();
+describe('a database from a newer version', () => {
+  beforeEach(() => device.executeSql('PRAGMA user_version = 99'));
 
-  await launchApp(device);
+  test('is named as such', async () => {
+    await launchApp(device);
 
-  expect(
-    screen.getByText('Update Dateward to open your log'),
-  ).toBeOnTheScreen();
-  expect(device.dumpStoredData()).toBe(storedData);
+    expect(
+      screen.getByText('Update Dateward to open your log'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not modified', async () => {
+    const storedData = device.dumpStoredData();
+
+    await launchApp(device);
+
+    expect(device.dumpStoredData()).toBe(storedData);
+  });
 });
 
 test('a failed read of the settings is not treated as a fresh install', async () => {
@@ -53,7 +61,7 @@ test('a failed read of the settings is not treated as a fresh install', async ()
   expect(screen.getByText('Your log didn’t open')).toBeOnTheScreen();
 });
 
-test('corrupt settings do not lock him out of his log', async () => {
+test('corrupt settings do not prevent start-up', async () => {
   await device.services.keyValueStorage.setItem('settings', '{"onboardedAt":');
 
   await launchApp(device);

@@ -44,8 +44,8 @@ export const countMatchesByStatus = (matches, now) => {
 };
 
 /**
- * Lists the matches whose next step is `stage`. Silence is final, so a stale
- * match is listed only when that step is the user's to take.
+ * Lists the matches whose next step is `stage`. A stale match is listed
+ * only when the user initiates that stage.
  */
 export const listWaitingMatches = (matches, { stage, now }) => {
   const maxAgeDays = USER_INITIATED_STAGES.includes(stage)

@@ -35,7 +35,7 @@ export const isInboundApp = sourceApp =>
   foldText(normalizeLine(sourceApp)) === foldText('Bumble');
 
 /** True when a change from `previous` to `match` can create a duplicate nickname. */
-export const claimsNickname = (match, previous) =>
+export const needsUniquenessCheck = (match, previous) =>
   match.nickname !== previous.nickname ||
   (isEnded(previous) && !isEnded(match));
 

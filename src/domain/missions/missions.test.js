@@ -9,25 +9,25 @@ import { activateMission, createPlannedMission } from './missions';
 
 const [, TEMPLATE] = listMissionTemplates('asked_out');
 
-const activateBeside = missions =>
+const activateTemplate = missions =>
   activateMission(TEMPLATE, { missions, now: NOW, isPro: false, createId });
 
 test('refuses a second active mission for one stage', () => {
-  expect(() => activateBeside([buildMission({ stage: 'asked_out' })])).toThrow(
-    'stage_has_mission',
-  );
+  expect(() =>
+    activateTemplate([buildMission({ stage: 'asked_out' })]),
+  ).toThrow('stage_has_mission');
 });
 
 test('checks the quota before the stage', () => {
   const missions = [...buildSpentQuota(), buildMission({ stage: 'asked_out' })];
 
-  expect(() => activateBeside(missions)).toThrow('quota_exceeded');
+  expect(() => activateTemplate(missions)).toThrow('quota_exceeded');
 });
 
 test('activates the planned mission of the same template', () => {
   const planned = createPlannedMission(TEMPLATE, 'planned-id');
 
-  expect(activateBeside([planned])).toMatchObject({
+  expect(activateTemplate([planned])).toMatchObject({
     id: 'planned-id',
     status: 'active',
     weekKey: '2027-W07',

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { getLatestEvent, isEnded } from '../../../domain/matches/match';
 import {
   assertUniqueNicknames,
-  claimsNickname,
+  needsUniquenessCheck,
 } from '../../../domain/matches/matchDetails';
 import {
   applyAdvance,
@@ -37,7 +37,9 @@ export const createMatchLogStore = ({
           (match, index) => match !== previous[index],
         );
         if (
-          matches.some((match, index) => claimsNickname(match, previous[index]))
+          matches.some((match, index) =>
+            needsUniquenessCheck(match, previous[index]),
+          )
         ) {
           assertUniqueNicknames(matches);
         }

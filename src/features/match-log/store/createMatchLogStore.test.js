@@ -13,7 +13,7 @@ import { HOUR_MS } from '../../../domain/calendar/time';
 import { openDatabase } from '../../../services/database/openDatabase';
 import { createMatchLogStore } from './createMatchLogStore';
 
-const TAPS = {
+const ACTIONS = {
   add: (log, _, { stage, daysAgo }) =>
     log.addMatch({
       nickname: createId(),
@@ -32,9 +32,9 @@ const TAPS = {
     }),
 };
 
-const tapsArbitrary = fc.array(
+const actionsArbitrary = fc.array(
   fc.record({
-    type: fc.constantFrom('add', 'advance', ...Object.keys(TAPS)),
+    type: fc.constantFrom('add', 'advance', ...Object.keys(ACTIONS)),
     index: fc.nat(20),
     stage: fc.constantFrom(...STAGES),
     daysAgo: fc.nat(40),
@@ -50,23 +50,23 @@ const openStore = async (device, getNow) => {
   return store;
 };
 
-const applyTaps = async taps => {
+const applyActions = async actions => {
   let now = NOW;
   const device = await createTestDevice();
   const store = await openStore(device, () => now);
-  for (const tap of taps) {
-    now += tap.clockShiftHours * HOUR_MS;
+  for (const action of actions) {
+    now += action.clockShiftHours * HOUR_MS;
     const log = store.getState();
-    const match = log.matches[tap.index % log.matches.length];
-    await TAPS[match ? tap.type : 'add'](log, match, tap);
+    const match = log.matches[action.index % log.matches.length];
+    await ACTIONS[match ? action.type : 'add'](log, match, action);
   }
   return { device, store, now };
 };
 
-const assertAfterAnyTaps = assertProperty =>
+const assertAfterAnyActions = assertProperty =>
   fc.assert(
-    fc.asyncProperty(tapsArbitrary, async taps =>
-      assertProperty(await applyTaps(taps)),
+    fc.asyncProperty(actionsArbitrary, async actions =>
+      assertProperty(await applyActions(actions)),
     ),
     { seed: 1, numRuns: 50 },
   );
@@ -74,7 +74,7 @@ const assertAfterAnyTaps = assertProperty =>
 test.each(['advanceMatch', 'endMatch'])(
   'undo restores the state before %s',
   actionName =>
-    assertAfterAnyTaps(async ({ store }) => {
+    assertAfterAnyActions(async ({ store }) => {
       const log = store.getState();
 
       for (const { id } of log.matches.filter(match => !isClosed(match))) {
@@ -89,7 +89,7 @@ test.each(['advanceMatch', 'endMatch'])(
 test.each([28, 90, ALL_TIME])(
   'observed never exceeds eligible with windowDays %s',
   windowDays =>
-    assertAfterAnyTaps(({ store, now }) => {
+    assertAfterAnyActions(({ store, now }) => {
       const results = listStageResults(
         computeFunnel(store.getState().matches, { now, windowDays }),
       );
@@ -101,7 +101,7 @@ test.each([28, 90, ALL_TIME])(
 );
 
 test('events stay in time order', () =>
-  assertAfterAnyTaps(({ store }) => {
+  assertAfterAnyActions(({ store }) => {
     const times = store
       .getState()
       .matches.map(match => match.events.map(event => event.at));
@@ -112,7 +112,7 @@ test('events stay in time order', () =>
   }));
 
 test('reopening the database gives the same log', () =>
-  assertAfterAnyTaps(async ({ device, store, now }) => {
+  assertAfterAnyActions(async ({ device, store, now }) => {
     const reopened = await openStore(device, () => now);
 
     expect(reopened.getState().matches).toEqual(store.getState().matches);

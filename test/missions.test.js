@@ -210,3 +210,12 @@ test('a first profile mission does not report 0 matches for the days before the 
 
   expect(screen.root).toHaveTextContent(/28 days beforenothing logged/);
 });
+
+test('a committed mission is shown although reads fail', async () => {
+  const device = await renderApp();
+  device.failSql(/SELECT/);
+
+  await pressButton('Deploy mission');
+
+  expect(getButton('Complete')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
 import { buildMatch } from './support/builders';
-import { launchApp, prepareDevice } from './support/renderApp';
+import { launchApp, prepareDevice, runAndSettle } from './support/renderApp';
 import { pressButton } from './support/userActions';
 
 let device;
@@ -77,4 +78,40 @@ test('a render error shows the error boundary’s screen', async () => {
   await pressButton('Settings');
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('an invalid setting does not reset the others', async () => {
+  await device.services.keyValueStorage.setItem(
+    'settings',
+    JSON.stringify({ backupStatus: 'off', hasRequestedNotifications: 'maybe' }),
+  );
+
+  await launchApp(device);
+
+  await pressButton('Settings');
+  expect(screen.getByText('Local only')).toBeOnTheScreen();
+});
+
+test.each([
+  '{"constructor":1}',
+  '{"__proto__":{"onboardedAt":"x"}}',
+  '{"benchmarkSharing":{"constructor":1}}',
+  '[]',
+  '"text"',
+])('the stored settings %s do not prevent start-up', async text => {
+  await device.services.keyValueStorage.setItem('settings', text);
+
+  await launchApp(device);
+
+  expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
+});
+
+test('a remount while loading opens no second connection', async () => {
+  const openDriver = jest.spyOn(device.services, 'openSqliteDriver');
+  render(<App services={device.services} />).unmount();
+
+  render(<App services={device.services} />);
+  await runAndSettle(() => {});
+
+  expect(openDriver).toHaveBeenCalledTimes(1);
 });

@@ -20,11 +20,17 @@ export const createTestDevice = async databaseBytes => {
   const server = createFakeApiServer();
   const errorLog = [];
   let failingSqlPattern = null;
+  let deferral = null;
 
-  const execute = (sql, parameters) =>
-    failingSqlPattern?.test(sql)
-      ? Promise.reject(new Error('database or disk is full'))
-      : driver.execute(sql, parameters);
+  const execute = async (sql, parameters) => {
+    if (deferral?.pattern.test(sql)) {
+      await deferral.promise;
+    }
+    if (failingSqlPattern?.test(sql)) {
+      throw new Error('database or disk is full');
+    }
+    return driver.execute(sql, parameters);
+  };
 
   const services = {
     ...createFakeServices({
@@ -49,6 +55,15 @@ export const createTestDevice = async databaseBytes => {
     executeSql: driver.execute,
     /** Makes every statement that matches `pattern` fail. Null ends the failures. */
     failSql: pattern => (failingSqlPattern = pattern),
+    /** Blocks every statement that matches `pattern`, and returns the function that resumes them. */
+    deferSql(pattern) {
+      let resumeSql;
+      deferral = {
+        pattern,
+        promise: new Promise(resolve => (resumeSql = resolve)),
+      };
+      return resumeSql;
+    },
     /** Returns every byte that the app has stored, as text. */
     dumpStoredData: () =>
       Buffer.from(sqlJsDatabase.export()).toString('latin1') +

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { DOUBLE_TAP_MS } from '../../src/components/DoubleTapGuard';
+import { createEstimateRepository } from '../../src/services/database/createEstimateRepository';
 import { createMatchRepository } from '../../src/services/database/createMatchRepository';
 import { createMissionRepository } from '../../src/services/database/createMissionRepository';
 import { openDatabase } from '../../src/services/database/openDatabase';
@@ -23,6 +24,7 @@ export const prepareDevice = async ({
   now = NOW,
   matches = [],
   missions = [],
+  estimate = null,
   settings = {},
   isPro = false,
   notificationPermission = 'undetermined',
@@ -37,6 +39,15 @@ export const prepareDevice = async ({
   await Promise.all(
     missions.map(createMissionRepository(database).saveMission),
   );
+  if (estimate) {
+    await createEstimateRepository(database).saveEstimate({
+      id: 'estimate',
+      createdAt: now,
+      status: 'open',
+      acknowledgedStatus: 'open',
+      ...estimate,
+    });
+  }
   await device.services.keyValueStorage.setItem(
     'settings',
     JSON.stringify({ onboardedAt: now, ...settings }),

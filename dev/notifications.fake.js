@@ -1,15 +1,15 @@
 /** A notification service whose permission prompt is always accepted, unless already denied. */
 export const createFakeNotifications = ({ fakeState, getNow }) => {
   let pressListener = null;
-  let pendingScreen = null;
+  let pendingRoute = null;
 
   const hasPermission = async () =>
     fakeState.getState().notificationPermission === 'granted';
 
   const deliverPendingPress = () => {
-    if (pressListener && pendingScreen) {
-      pressListener(pendingScreen);
-      pendingScreen = null;
+    if (pressListener && pendingRoute) {
+      pressListener(pendingRoute);
+      pendingRoute = null;
     }
   };
 
@@ -37,8 +37,8 @@ export const createFakeNotifications = ({ fakeState, getNow }) => {
       return () => (pressListener = null);
     },
 
-    pressNotification({ screen }) {
-      pendingScreen = screen;
+    pressNotification({ screen, params = {} }) {
+      pendingRoute = { screen, params };
       deliverPendingPress();
     },
   };

@@ -51,7 +51,9 @@ export const RootStack = () => {
   useEffect(
     () =>
       isReady
-        ? notifications.onPress(screen => navigationRef.navigate(screen))
+        ? notifications.onPress(({ screen, params }) =>
+            navigationRef.navigate(screen, params),
+          )
         : undefined,
     [isReady, notifications, navigationRef],
   );

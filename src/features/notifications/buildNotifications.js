@@ -17,6 +17,7 @@ const buildSitrepNotification = week => ({
   body: 'See what moved last week.',
   at: getSitrepDueAt(week),
   screen: 'Sitrep',
+  params: { weekKey: getWeekKey(week.start) },
 });
 
 const buildTrialNotification = at => ({

@@ -24,8 +24,9 @@ const requestPermission = async () => {
  * Creates the local notification service. Call it once, at the top level of the
  * entry file, because it registers notifee's only background handler.
  *
- * A notification is `{ id, title, body, at, screen }`, where `at` is in epoch
- * milliseconds and `screen` is the route name that `onPress` reports.
+ * A notification is `{ id, title, body, at, screen, params }`, where `at` is in
+ * epoch milliseconds. `onPress` reports the route name `screen` and its optional
+ * `params`, whose values are strings.
  * `hasPermission()` is false both before the first request and after a denial.
  */
 export const createNotificationService = () => {

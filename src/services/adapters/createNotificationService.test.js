@@ -95,7 +95,7 @@ test('reports the screen of a scheduled notification when it is pressed', async 
 
   await pressNotification('trial');
 
-  expect(listener.mock.calls).toEqual([['Settings']]);
+  expect(listener.mock.calls).toEqual([[{ screen: 'Settings', params: {} }]]);
 });
 
 test('reports a second press when an id is reused for a later time', async () => {

@@ -3,29 +3,29 @@ import notifee, { EventType } from '@notifee/react-native';
 /**
  * Registers notifee's event handlers and returns `{ onPress }`.
  *
- * `onPress(listener)` calls `listener(screen)` once per press and returns an
+ * `onPress(listener)` calls `listener({ screen, params })` once per press and returns an
  * unsubscribe function. Presses are queued while there is no listener.
  */
 export const observeNotificationPresses = () => {
   const listeners = new Set();
-  const queuedScreens = [];
+  const queuedRoutes = [];
   // One press can arrive both as an event and as the initial notification.
   const pressedDeliveryIds = new Set();
 
   const flushQueue = () => {
-    while (listeners.size > 0 && queuedScreens.length > 0) {
-      const screen = queuedScreens.shift();
-      listeners.forEach(listener => listener(screen));
+    while (listeners.size > 0 && queuedRoutes.length > 0) {
+      const route = queuedRoutes.shift();
+      listeners.forEach(listener => listener(route));
     }
   };
 
   const handlePress = notification => {
-    const { deliveryId, screen } = notification.data;
+    const { deliveryId, screen, ...params } = notification.data;
     if (pressedDeliveryIds.has(deliveryId)) {
       return;
     }
     pressedDeliveryIds.add(deliveryId);
-    queuedScreens.push(screen);
+    queuedRoutes.push({ screen, params });
     flushQueue();
   };
 

@@ -3,7 +3,10 @@ import { observeNotificationPresses } from './observeNotificationPresses';
 
 jest.mock('@notifee/react-native', () => require('./notifee.fake'));
 
-const NOTIFICATION = { data: { screen: 'Sitrep', deliveryId: 'sitrep@1' } };
+const NOTIFICATION = {
+  data: { screen: 'Sitrep', weekKey: '2027-W07', deliveryId: 'sitrep@1' },
+};
+const EXPECTED_ROUTE = { screen: 'Sitrep', params: { weekKey: '2027-W07' } };
 const PRESS_EVENT = {
   type: EventType.PRESS,
   detail: { notification: NOTIFICATION },
@@ -25,7 +28,7 @@ test('reports a press in the foreground', async () => {
 
   await device.foregroundHandler(PRESS_EVENT);
 
-  expect(listener.mock.calls).toEqual([['Sitrep']]);
+  expect(listener.mock.calls).toEqual([[EXPECTED_ROUTE]]);
 });
 
 test('reports a press in the background', async () => {
@@ -33,7 +36,7 @@ test('reports a press in the background', async () => {
 
   await device.backgroundHandler(PRESS_EVENT);
 
-  expect(listener.mock.calls).toEqual([['Sitrep']]);
+  expect(listener.mock.calls).toEqual([[EXPECTED_ROUTE]]);
 });
 
 test('reports the press that launched the app', async () => {
@@ -42,7 +45,7 @@ test('reports the press that launched the app', async () => {
   onPress(listener);
   await flushPromises();
 
-  expect(listener.mock.calls).toEqual([['Sitrep']]);
+  expect(listener.mock.calls).toEqual([[EXPECTED_ROUTE]]);
 });
 
 test('reports a press that came before the listener was added', async () => {
@@ -50,7 +53,7 @@ test('reports a press that came before the listener was added', async () => {
 
   onPress(listener);
 
-  expect(listener.mock.calls).toEqual([['Sitrep']]);
+  expect(listener.mock.calls).toEqual([[EXPECTED_ROUTE]]);
 });
 
 test('reports a press once when it arrives in two ways', async () => {

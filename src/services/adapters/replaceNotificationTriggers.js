@@ -4,13 +4,13 @@ import { notificationChannel } from './notificationChannel';
 // notifee throws on a past timestamp, and the calls before that check take time.
 const MIN_LEAD_TIME_MS = 5000;
 
-const createTrigger = ({ id, title, body, at, screen }) =>
+const createTrigger = ({ id, title, body, at, screen, params }) =>
   notifee.createTriggerNotification(
     {
       id,
       title,
       body,
-      data: { screen, deliveryId: `${id}@${at}` },
+      data: { screen, ...params, deliveryId: `${id}@${at}` },
       android: {
         channelId: notificationChannel.id,
         smallIcon: 'ic_notification',

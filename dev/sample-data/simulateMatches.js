@@ -1,3 +1,4 @@
+import { createEvent } from '../../src/domain/matches/matchTransitions';
 import { STAGES } from '../../src/domain/matches/stages';
 import { DAY_MS, HOUR_MS } from '../../src/domain/calendar/time';
 
@@ -52,7 +53,7 @@ export const simulateMatches = ({ matchCount, dayCount, rates, seed }, now) => {
     const sourceApp = SOURCE_APPS[Math.floor(getRandom() * SOURCE_APPS.length)];
     const events = simulateEvents({ matchedAt, rates, getRandom })
       .filter(event => event.at <= now)
-      .map((event, position) => ({ id: `${id}-${position}`, ...event }));
+      .map((event, position) => createEvent(event, () => `${id}-${position}`));
     return {
       id,
       nickname: buildNickname(matchCount - 1 - index),

@@ -1,5 +1,6 @@
+import { getMatchStatus } from '../domain/matches/matchStatus';
 import { Tag } from './Tag';
-import { getMatchStatus, isEnded } from '../domain/matches/match';
+import { isEnded } from '../domain/matches/match';
 
 /** Renders nothing for a pending match. */
 export const MatchStatusTag = ({ match, now }) => {

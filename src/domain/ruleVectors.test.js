@@ -11,14 +11,26 @@ import { listCelebratedDeltas } from './sitreps/stageDeltas';
 import { mapRatedStages } from './matches/stages';
 import { parseWeekKey } from './calendar/weeks';
 
+const parseExtension = ({ stage, at, scheduledFor = null }) => ({
+  stage,
+  at: parseLocalTime(at),
+  scheduledFor: scheduledFor && parseLocalTime(scheduledFor),
+});
+
 const expandMatchGroups = groups =>
-  groups.flatMap(({ matchCount, reachedAt, endedAt, isInbound = false }) =>
+  groups.flatMap(({ matchCount, reachedAt, endedAt, extensions, ...details }) =>
     buildMatches(matchCount, {
       reachedAt: reachedAt.map(parseLocalTime),
       endedAt: endedAt && parseLocalTime(endedAt),
-      isInbound,
+      extensions: extensions?.map(parseExtension),
+      ...details,
     }),
   );
+
+const applyTolerance = ({ dateGain, ...expected }) => ({
+  ...expected,
+  dateGain: dateGain && expect.closeTo(dateGain, 9),
+});
 
 test('benchmarks', () => {
   expect(mapRatedStages(getBenchmarkRate)).toEqual(vectors.benchmarks);
@@ -35,7 +47,7 @@ describe('pValues', () => {
 
 describe('estimates', () => {
   test.each(vectors.estimates)('$name', ({ counts, expected }) => {
-    expect(diagnoseCounts(counts)).toMatchObject(expected);
+    expect(diagnoseCounts(counts)).toMatchObject(applyTolerance(expected));
   });
 });
 
@@ -59,7 +71,9 @@ describe('diagnoses', () => {
       leakStage: diagnosis.leakStage,
       windowDays: diagnosis.leakStage && diagnosis.funnel.windowDays,
       focusStage: diagnosis.focusStage,
-    }).toEqual(vector.expected);
+      dateGain: diagnosis.dateGain,
+      remainingConversionCount: diagnosis.remainingConversionCount,
+    }).toEqual(applyTolerance(vector.expected));
   });
 });
 

@@ -26,16 +26,16 @@ export const formatDaysAgo = (time, now) => {
 
 /** Like `formatDaysAgo`, with minutes or hours for today. */
 export const formatAge = (time, now) => {
+  if (countDaysAgo(time, now) > 0) {
+    return formatDaysAgo(time, now);
+  }
   const ageMs = now - time;
   if (ageMs < MINUTE_MS) {
     return 'just now';
   }
-  if (ageMs < HOUR_MS) {
-    return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
-  }
-  return countDaysAgo(time, now) === 0
-    ? `${Math.floor(ageMs / HOUR_MS)} h ago`
-    : formatDaysAgo(time, now);
+  return ageMs < HOUR_MS
+    ? `${Math.floor(ageMs / MINUTE_MS)} min ago`
+    : `${Math.floor(ageMs / HOUR_MS)} h ago`;
 };
 
 /** Returns "Feb 8 to Feb 14", with the year when that is not the current one. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEvent } from '../../src/domain/matches/matchTransitions';
 import { listMissionTemplates } from '../../src/domain/missions/templates';
 import { activateMission } from '../../src/domain/missions/missions';
 import { STAGES } from '../../src/domain/matches/stages';
@@ -6,30 +7,33 @@ import { NOW, shiftNow } from './time';
 
 export const createId = () => randomUUID();
 
-/** `reachedAt` is one time for every stage up to `stage`, or an array with a time per stage. */
+/**
+ * `reachedAt` is one time for every stage up to `stage`, or an array with a time
+ * per stage. Each of `extensions` is `{ at, scheduledFor?, stage? }`, by default at the last stage.
+ */
 export const buildMatch = ({
   stage = 'matched',
   reachedAt = NOW,
+  extensions = [],
   endedAt,
+  endReason = null,
   ...details
 } = {}) => {
   const times = Array.isArray(reachedAt)
     ? reachedAt
     : Array(STAGES.indexOf(stage) + 1).fill(reachedAt);
-  const events = times.map((at, index) => ({
-    id: createId(),
-    type: 'reached',
-    stage: STAGES[index],
-    at,
-  }));
-  if (endedAt) {
-    events.push({
-      id: createId(),
-      type: 'ended',
-      stage: STAGES[times.length - 1],
-      at: endedAt,
-    });
-  }
+  const lastStage = STAGES[times.length - 1];
+  const events = [
+    ...times.map((at, index) => ({
+      type: 'reached',
+      stage: STAGES[index],
+      at,
+    })),
+    ...extensions.map(extension => ({ type: 'extended', ...extension })),
+    ...(endedAt ? [{ type: 'ended', at: endedAt, endReason }] : []),
+  ]
+    .map(fields => createEvent({ stage: lastStage, ...fields }, createId))
+    .sort((a, b) => STAGES.indexOf(a.stage) - STAGES.indexOf(b.stage));
   const id = createId();
   return {
     id,

@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { isInPeriod } from '../calendar/periods';
+import { countPeriodSteps } from '../funnel/countPeriods';
 import { STAGES } from '../matches/stages';
 import { getWeek, getWeekKey, shiftWeek } from '../calendar/weeks';
 
@@ -57,12 +57,11 @@ export const claimDueWeek = (sharing, now) => {
 
 /** Returns the number of `reached` events in `week`, per stage. */
 export const countReachedEvents = (matches, week) => {
-  const events = matches
-    .flatMap(match => match.events)
-    .filter(({ type, at }) => type === 'reached' && isInPeriod(at, week));
-  return STAGES.map(
-    stage => events.filter(event => event.stage === stage).length,
-  );
+  const [counts] = countPeriodSteps(matches, {
+    periods: [week],
+    now: week.end,
+  });
+  return STAGES.map(stage => counts[stage]);
 };
 
 export const buildUpload = (week, { sharing, matches }) => ({

@@ -1,6 +1,11 @@
-import { parseLocalTime } from '../../../test/support/time';
-import { getWeekKey } from '../calendar/weeks';
-import { claimDueWeek, createSharing } from './benchmarkUpload';
+import { buildMatch } from '../../../test/support/builders';
+import { NOW, parseLocalTime } from '../../../test/support/time';
+import { getWeek, getWeekKey } from '../calendar/weeks';
+import {
+  claimDueWeek,
+  countReachedEvents,
+  createSharing,
+} from './benchmarkUpload';
 
 /** Opts in at the first local time, and opens the app at each of the others. */
 const listUploadedWeekKeys = (...localTimes) => {
@@ -55,4 +60,13 @@ test('a clock that was a year behind sends no week from before the opt-in', () =
       '2027-02-18T12:00',
     ),
   ).toEqual([]);
+});
+
+test('a spam match is not in the counts', () => {
+  const matches = [
+    buildMatch(),
+    buildMatch({ stage: 'replied', endedAt: NOW, endReason: 'spam' }),
+  ];
+
+  expect(countReachedEvents(matches, getWeek(NOW))).toEqual([1, 0, 0, 0, 0, 0]);
 });

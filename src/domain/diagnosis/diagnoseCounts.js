@@ -1,7 +1,8 @@
 import { ESTIMATE_WINDOW_DAYS } from '../estimate/estimate';
-import { evaluateStage } from '../funnel/stageResult';
+import { listStageResults } from '../funnel/funnel';
+import { evaluateStage, findLeakStage } from '../funnel/stageResult';
 import { STAGES, mapRatedStages } from '../matches/stages';
-import { diagnoseFunnel } from './diagnosis';
+import { buildDiagnosis } from './diagnosis';
 
 export const diagnoseCounts = counts => {
   const evaluateCounts = stage => {
@@ -16,5 +17,6 @@ export const diagnoseCounts = counts => {
     matchedCount: counts[0],
     ...mapRatedStages(evaluateCounts),
   };
-  return diagnoseFunnel(funnel, 'estimate');
+  const leakStage = findLeakStage(listStageResults(funnel));
+  return buildDiagnosis({ source: 'estimate', funnel, leakStage });
 };

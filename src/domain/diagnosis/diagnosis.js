@@ -1,36 +1,51 @@
-import { BENCHMARK_PERCENTS } from '../funnel/benchmarks';
+import { findMaxBy } from '../common/findMaxBy';
 import { computeFunnel, listStageResults } from '../funnel/funnel';
-import { findLargestLossStage, findLeakStage } from '../funnel/stageResult';
+import { findLeakStage } from '../funnel/stageResult';
+import { computeDateGain } from './computeDateGain';
+import {
+  RETEST_WINDOW_DAYS,
+  countRemainingConversions,
+  needsRetest,
+} from './retest';
 
 /**
  * @typedef {object} Diagnosis
  * @property {'real' | 'estimate'} source
  * @property {string | null} leakStage
  * @property {string} focusStage The stage that missions aim at.
+ * @property {number | null} dateGain The focus stage's. Null for `matched`.
+ * @property {number | null} remainingConversionCount
  * @property {import('../funnel/funnel').Funnel} funnel Covers the window that named the leak.
+ * @property {import('../funnel/funnel').Funnel} recentFunnel Equals `funnel`, unless the retest named the leak.
  */
 
-export const RETEST_WINDOW_DAYS = 90;
-const RETEST_SHORTFALL_POINTS = 10;
 const MIN_MATCHED_COUNT = 5;
 
 export const hasFewMatches = funnel => funnel.matchedCount < MIN_MATCHED_COUNT;
 
-const findFallbackFocusStage = funnel =>
-  hasFewMatches(funnel)
+const findFallbackFocusStage = funnel => {
+  const shortfalls = listStageResults(funnel).filter(
+    result => result.expectedLoss > 0,
+  );
+  return hasFewMatches(funnel) || shortfalls.length === 0
     ? 'matched'
-    : findLargestLossStage(listStageResults(funnel)) ?? 'matched';
-
-const needsRetest = ({ stage, observed, eligible }) =>
-  eligible === 0 ||
-  observed * 100 <=
-    eligible * (BENCHMARK_PERCENTS[stage] - RETEST_SHORTFALL_POINTS);
+    : findMaxBy(shortfalls, ({ stage }) => computeDateGain(funnel, stage))
+        .stage;
+};
 
 /** @returns {Diagnosis} */
-export const diagnoseFunnel = (funnel, source) => {
-  const leakStage = findLeakStage(listStageResults(funnel));
+export const buildDiagnosis = ({ source, funnel, leakStage }) => {
   const focusStage = leakStage ?? findFallbackFocusStage(funnel);
-  return { source, leakStage, focusStage, funnel };
+  return {
+    source,
+    leakStage,
+    focusStage,
+    dateGain:
+      focusStage === 'matched' ? null : computeDateGain(funnel, focusStage),
+    remainingConversionCount: null,
+    funnel,
+    recentFunnel: funnel,
+  };
 };
 
 /**
@@ -40,22 +55,27 @@ export const diagnoseFunnel = (funnel, source) => {
  * @returns {Diagnosis}
  */
 export const diagnoseMatches = (matches, now) => {
-  const recent = diagnoseFunnel(computeFunnel(matches, { now }), 'real');
-  if (recent.leakStage) {
-    return recent;
-  }
-  const funnel = computeFunnel(matches, {
+  const recentFunnel = computeFunnel(matches, { now });
+  const retestFunnel = computeFunnel(matches, {
     now,
     windowDays: RETEST_WINDOW_DAYS,
   });
-  const leakStage = findLeakStage(
-    listStageResults(funnel).filter(({ stage }) =>
-      needsRetest(recent.funnel[stage]),
-    ),
+  const retestResults = listStageResults(retestFunnel).filter(({ stage }) =>
+    needsRetest(recentFunnel[stage]),
   );
-  return leakStage
-    ? { source: 'real', leakStage, focusStage: leakStage, funnel }
-    : recent;
+  const recentLeakStage = findLeakStage(listStageResults(recentFunnel));
+  const leakStage = recentLeakStage ?? findLeakStage(retestResults);
+  const funnel = leakStage === recentLeakStage ? recentFunnel : retestFunnel;
+  return {
+    ...buildDiagnosis({ source: 'real', funnel, leakStage }),
+    recentFunnel,
+    remainingConversionCount:
+      leakStage &&
+      countRemainingConversions(
+        recentFunnel[leakStage],
+        retestFunnel[leakStage],
+      ),
+  };
 };
 
 /** Returns the 90-day result of `stage` when the retest named it as the leak, else null. */

@@ -1,5 +1,5 @@
-import { STALE_AFTER_MS } from '../matches/match';
-import { isInPeriod } from '../calendar/periods';
+import { isCounted } from '../matches/match';
+import { computeTimeoutAt } from '../matches/matchStatus';
 import { getNextStage, mapRatedStages } from '../matches/stages';
 
 /**
@@ -10,8 +10,9 @@ import { getNextStage, mapRatedStages } from '../matches/stages';
  * @property {import('../matches/match').Match} match
  * @property {string} stage
  * @property {number} startedAt
- * @property {'converted' | 'lost' | 'pending'} outcome
- * @property {number | null} decidedAt Null while pending.
+ * @property {number} timeoutAt
+ * @property {'converted' | 'excluded' | 'lost' | 'pending'} outcome
+ * @property {number | null} decidedAt Null when pending or excluded.
  */
 
 export const isOutboundOnlyStage = stage =>
@@ -20,13 +21,16 @@ export const isOutboundOnlyStage = stage =>
 export const makesAttempt = (match, stage) =>
   !(match.isInbound && isOutboundOnlyStage(stage));
 
-const decideOutcome = (startedAt, nextEvent, now) => {
-  const timeoutAt = startedAt + STALE_AFTER_MS;
-  if (nextEvent?.type === 'reached') {
-    return { outcome: 'converted', decidedAt: nextEvent.at };
+/** `finalEvent` is the next step or the ending, if there is one. */
+const decideOutcome = (finalEvent, timeoutAt, now) => {
+  if (finalEvent?.type === 'reached') {
+    return { outcome: 'converted', decidedAt: finalEvent.at };
   }
-  if (nextEvent?.type === 'ended') {
-    return { outcome: 'lost', decidedAt: Math.min(nextEvent.at, timeoutAt) };
+  if (finalEvent?.endReason === 'withdrawn') {
+    return { outcome: 'excluded', decidedAt: null };
+  }
+  if (finalEvent) {
+    return { outcome: 'lost', decidedAt: Math.min(finalEvent.at, timeoutAt) };
   }
   if (now > timeoutAt) {
     return { outcome: 'lost', decidedAt: timeoutAt };
@@ -34,24 +38,37 @@ const decideOutcome = (startedAt, nextEvent, now) => {
   return { outcome: 'pending', decidedAt: null };
 };
 
+const buildAttempt = (match, { stage, stepIndex, now }) => {
+  const { events } = match;
+  const step = events[stepIndex];
+  let finalIndex = stepIndex + 1;
+  while (events[finalIndex]?.type === 'extended') {
+    finalIndex += 1;
+  }
+  const timeoutAt = computeTimeoutAt(step, events[finalIndex - 1]);
+  const { outcome, decidedAt } = decideOutcome(
+    events[finalIndex],
+    timeoutAt,
+    now,
+  );
+  return { match, stage, startedAt: step.at, timeoutAt, outcome, decidedAt };
+};
+
 /** @returns {Attempt[]} */
 export const listAttempts = (matches, now) => {
   const attempts = [];
-  for (const match of matches) {
-    match.events.forEach((event, index) => {
+  for (const match of matches.filter(isCounted)) {
+    match.events.forEach((event, stepIndex) => {
       const stage = getNextStage(event.stage);
       if (event.type === 'reached' && stage && makesAttempt(match, stage)) {
-        const startedAt = event.at;
-        const nextEvent = match.events[index + 1];
-        const { outcome, decidedAt } = decideOutcome(startedAt, nextEvent, now);
-        attempts.push({ match, stage, startedAt, outcome, decidedAt });
+        attempts.push(buildAttempt(match, { stage, stepIndex, now }));
       }
     });
   }
   return attempts;
 };
 
-export const isDecided = attempt => attempt.outcome !== 'pending';
+export const isDecided = attempt => attempt.decidedAt !== null;
 
 /** Returns `{ observed, eligible, pendingCount }` under each rated stage. */
 export const countAttempts = attempts => {
@@ -64,7 +81,8 @@ export const countAttempts = attempts => {
     const stageCounts = counts[attempt.stage];
     if (isDecided(attempt)) {
       stageCounts.eligible += 1;
-    } else {
+    }
+    if (attempt.outcome === 'pending') {
       stageCounts.pendingCount += 1;
     }
     if (attempt.outcome === 'converted') {
@@ -73,17 +91,6 @@ export const countAttempts = attempts => {
   }
   return counts;
 };
-
-/**
- * Comparisons over time count by decision time. By start time, the newest
- * period's losses would still be pending, and it would always look better.
- */
-export const countAttemptsDecidedIn = (attempts, period) =>
-  countAttempts(
-    attempts.filter(
-      attempt => isDecided(attempt) && isInPeriod(attempt.decidedAt, period),
-    ),
-  );
 
 /** Returns null when there is no outcome. */
 export const computeRate = ({ observed, eligible }) =>

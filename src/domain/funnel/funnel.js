@@ -1,6 +1,6 @@
 import { countAttempts, listAttempts } from './attempts';
 import { evaluateStage } from './stageResult';
-import { getMatchedAt, getUpdatedAt } from '../matches/match';
+import { getMatchedAt, getUpdatedAt, isCounted } from '../matches/match';
 import { isInPeriod } from '../calendar/periods';
 import { RATED_STAGES, mapRatedStages } from '../matches/stages';
 import { DAY_MS } from '../calendar/time';
@@ -24,7 +24,9 @@ const getWindowPeriod = ({ now, windowDays }) => ({
 });
 
 export const listMatchesCreatedIn = (matches, period) =>
-  matches.filter(match => isInPeriod(getMatchedAt(match), period));
+  matches.filter(
+    match => isCounted(match) && isInPeriod(getMatchedAt(match), period),
+  );
 
 /**
  * Lists the attempts that started in the window. By decision time, losses would

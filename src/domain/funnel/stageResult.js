@@ -1,3 +1,4 @@
+import { findMaxBy } from '../common/findMaxBy';
 import { computeRate } from './attempts';
 import { BENCHMARK_PERCENTS, getBenchmarkRate } from './benchmarks';
 import { computePValue } from './computePValue';
@@ -57,18 +58,9 @@ export const getSignalStrength = pValue => {
   return pValue < 0.05 ? 'clear' : 'early';
 };
 
-/** Returns the stage with the largest positive expected loss, or null. A tie goes to the earlier result. */
-export const findLargestLossStage = results => {
-  let largest = { stage: null, expectedLoss: 0 };
-  for (const result of results) {
-    if (result.expectedLoss > largest.expectedLoss) {
-      largest = result;
-    }
-  }
-  return largest.stage;
-};
+export const isCandidate = result => result.verdict === 'candidate';
 
+/** Returns the stage of the candidate with the largest expected loss, or null. A tie goes to the earlier result. */
 export const findLeakStage = results =>
-  findLargestLossStage(
-    results.filter(({ verdict }) => verdict === 'candidate'),
-  );
+  findMaxBy(results.filter(isCandidate), result => result.expectedLoss)
+    ?.stage ?? null;

@@ -1,18 +1,10 @@
 import { makesAttempt } from '../funnel/attempts';
 import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
-import {
-  getMatchStatus,
-  getStageReached,
-  getUpdatedAt,
-  isClosed,
-  STALE_AFTER_DAYS,
-} from '../matches/match';
-import { getNextStage } from '../matches/stages';
+import { getStageReached, getUpdatedAt, isClosed } from '../matches/match';
+import { STALE_AFTER_DAYS, getMatchStatus } from '../matches/matchStatus';
+import { USER_INITIATED_STAGES, getNextStage } from '../matches/stages';
 import { getSearchKey, normalizeLine } from '../common/text';
 import { DAY_MS } from '../calendar/time';
-
-/** The stages that the user reaches by his own action, without an answer. */
-const USER_INITIATED_STAGES = ['opened', 'asked_out'];
 
 /** Among equal times, the match entered last comes first. */
 export const sortByLatestUpdate = matches =>

@@ -1,6 +1,6 @@
 import { boolean, object, string } from 'yup';
 import { AppError } from '../common/AppError';
-import { isEnded } from './match';
+import { isClosed } from './match';
 import {
   countCodePoints,
   foldText,
@@ -37,12 +37,12 @@ export const isInboundApp = sourceApp =>
 /** True when a change from `previous` to `match` can create a duplicate nickname. */
 export const needsUniquenessCheck = (match, previous) =>
   match.nickname !== previous.nickname ||
-  (isEnded(previous) && !isEnded(match));
+  (isClosed(previous) && !isClosed(match));
 
-/** Throws `nickname_taken` when two matches that are not ended share a nickname, ignoring case. */
+/** Throws `nickname_taken` when two open matches share a nickname, ignoring case. */
 export const assertUniqueNicknames = matches => {
   const nicknamesByKey = new Map();
-  for (const { id, nickname } of matches.filter(match => !isEnded(match))) {
+  for (const { id, nickname } of matches.filter(match => !isClosed(match))) {
     const key = foldText(nickname);
     if (nicknamesByKey.has(key)) {
       throw new AppError(

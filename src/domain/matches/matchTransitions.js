@@ -1,9 +1,28 @@
-import { canUndo, getStageReached, getUpdatedAt, isClosed } from './match';
-import { STAGES, getNextStage } from './stages';
+import { listEndReasons } from './endReasons';
+import {
+  canUndo,
+  getEndReason,
+  getLatestEvent,
+  getStageReached,
+  getUpdatedAt,
+  isClosed,
+  isEnded,
+} from './match';
+import { STAGES, getNextStage, isAtOrAfter } from './stages';
 import { normalizeLine } from '../common/text';
-import { countDaysAgo, subtractDays } from '../calendar/time';
+import { convertDaysAgo, countDaysAgo, getEndOfDay } from '../calendar/time';
 
 // A transition that does not apply returns the same `match` object.
+
+export const MAX_DAYS_AHEAD = 60;
+
+/** @returns {import('./match').StageEvent} */
+export const createEvent = (fields, createId) => ({
+  id: createId(),
+  scheduledFor: null,
+  endReason: null,
+  ...fields,
+});
 
 export const applyDetails = (match, { nickname, sourceApp, isInbound }) => ({
   ...match,
@@ -17,31 +36,30 @@ export const createMatch = (
   { stage, matchedDaysAgo, latestStepDaysAgo, ...details },
   { now, createId },
 ) => {
-  const matchedAt = subtractDays(now, matchedDaysAgo);
+  const matchedAt = convertDaysAgo(matchedDaysAgo, now);
   const latestStepAt = Math.max(
     matchedAt,
-    subtractDays(now, latestStepDaysAgo ?? matchedDaysAgo),
+    convertDaysAgo(latestStepDaysAgo ?? matchedDaysAgo, now),
   );
   const latestIndex = STAGES.indexOf(stage);
-  const events = STAGES.slice(0, latestIndex + 1).map((eventStage, index) => ({
-    id: createId(),
-    type: 'reached',
-    stage: eventStage,
-    at: index > 0 && index === latestIndex ? latestStepAt : matchedAt,
-  }));
+  const events = STAGES.slice(0, latestIndex + 1).map((eventStage, index) => {
+    const at = index > 0 && index === latestIndex ? latestStepAt : matchedAt;
+    return createEvent({ type: 'reached', stage: eventStage, at }, createId);
+  });
   return applyDetails({ id: createId(), events }, details);
 };
 
-const appendEvent = (match, { type, stage }, { now, createId }) => {
+const appendEvent = (match, fields, { now, createId }) => {
   if (isClosed(match)) {
     return match;
   }
   // Keeps the events in order when the clock has been set back.
   const at = Math.max(now, getUpdatedAt(match));
-  return {
-    ...match,
-    events: [...match.events, { id: createId(), type, stage, at }],
-  };
+  const event = createEvent(
+    { stage: getStageReached(match), at, ...fields },
+    createId,
+  );
+  return { ...match, events: [...match.events, event] };
 };
 
 export const applyAdvance = (match, context) =>
@@ -51,8 +69,49 @@ export const applyAdvance = (match, context) =>
     context,
   );
 
+/** Advances through every stage up to `stage`. */
+export const applyAdvanceTo = (match, stage, context) =>
+  isClosed(match) || isAtOrAfter(getStageReached(match), stage)
+    ? match
+    : applyAdvanceTo(applyAdvance(match, context), stage, context);
+
+export const canExtend = match =>
+  !isClosed(match) && isAtOrAfter(getStageReached(match), 'replied');
+
+export const applyExtension = (match, context) =>
+  canExtend(match) ? appendEvent(match, { type: 'extended' }, context) : match;
+
+export const canScheduleDate = match =>
+  !isClosed(match) && getStageReached(match) === 'asked_out';
+
+/** Records a date `daysAhead` days from today, as an extension. */
+export const applyScheduledDate = (match, daysAhead, context) =>
+  canScheduleDate(match)
+    ? appendEvent(
+        match,
+        { type: 'extended', scheduledFor: getEndOfDay(context.now, daysAhead) },
+        context,
+      )
+    : match;
+
 export const applyEnd = (match, context) =>
-  appendEvent(match, { type: 'ended', stage: getStageReached(match) }, context);
+  appendEvent(match, { type: 'ended' }, context);
+
+/** Sets the reason of an ended match. Null removes it. */
+export const applyEndReason = (match, endReason) => {
+  const isValid =
+    endReason === null || listEndReasons(match).includes(endReason);
+  if (!isEnded(match) || !isValid || endReason === getEndReason(match)) {
+    return match;
+  }
+  return {
+    ...match,
+    events: [
+      ...match.events.slice(0, -1),
+      { ...getLatestEvent(match), endReason },
+    ],
+  };
+};
 
 export const applyUndo = match =>
   canUndo(match) ? { ...match, events: match.events.slice(0, -1) } : match;
@@ -66,7 +125,7 @@ export const applyEventDay = (match, { eventId, daysAgo, now }) => {
   ) {
     return match;
   }
-  const at = subtractDays(now, daysAgo);
+  const at = convertDaysAgo(daysAgo, now);
   const shouldMove = (event, index) =>
     index === movedIndex ||
     (index < movedIndex ? event.at > at : event.at < at);

@@ -7,9 +7,11 @@ import {
   applyUndo,
   createMatch,
 } from './matchTransitions';
-import { HOUR_MS } from '../calendar/time';
+import { HOUR_MS, getEndOfDay } from '../calendar/time';
 
 const CONTEXT = { now: NOW, createId };
+
+const getDayEnd = dayCount => getEndOfDay(NOW, dayCount);
 
 const listEventTimes = match => match.events.map(event => event.at);
 
@@ -23,25 +25,25 @@ describe('createMatch', () => {
   test('gives the steps between the first and the latest the match day', () => {
     const match = createWithDays({ latestStepDaysAgo: 2 });
 
-    expect(listEventTimes(match)).toEqual([-5, -5, -2].map(shiftNow));
+    expect(listEventTimes(match)).toEqual([-5, -5, -2].map(getDayEnd));
   });
 
   test('defaults the latest step to the match day', () => {
     const match = createWithDays({ latestStepDaysAgo: null });
 
-    expect(listEventTimes(match)).toEqual([-5, -5, -5].map(shiftNow));
+    expect(listEventTimes(match)).toEqual([-5, -5, -5].map(getDayEnd));
   });
 
   test('never dates the latest step before the match', () => {
     const match = createWithDays({ latestStepDaysAgo: 9 });
 
-    expect(listEventTimes(match)).toEqual([-5, -5, -5].map(shiftNow));
+    expect(listEventTimes(match)).toEqual([-5, -5, -5].map(getDayEnd));
   });
 
   test('ignores latestStepDaysAgo at matched', () => {
     const match = createWithDays({ stage: 'matched', latestStepDaysAgo: 2 });
 
-    expect(listEventTimes(match)).toEqual([shiftNow(-5)]);
+    expect(listEventTimes(match)).toEqual([getDayEnd(-5)]);
   });
 });
 
@@ -63,7 +65,7 @@ test.each([
 });
 
 describe('applyEventDay', () => {
-  const match = buildMatch({ reachedAt: [-6, -4, -2].map(shiftNow) });
+  const match = buildMatch({ reachedAt: [-6, -4, -2].map(getDayEnd) });
   const eventId = match.events[1].id;
 
   test.each([
@@ -73,7 +75,7 @@ describe('applyEventDay', () => {
   ])('%s', (_, daysAgo, expectedDays) => {
     const changed = applyEventDay(match, { eventId, daysAgo, now: NOW });
 
-    expect(listEventTimes(changed)).toEqual(expectedDays.map(shiftNow));
+    expect(listEventTimes(changed)).toEqual(expectedDays.map(getDayEnd));
   });
 
   test('keeps the time of day when the day is unchanged', () => {

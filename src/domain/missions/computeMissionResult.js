@@ -1,4 +1,4 @@
-import { countAttemptsDecidedIn, listAttempts } from '../funnel/attempts';
+import { countPeriodOutcomes } from '../funnel/countPeriods';
 import { RECENT_WINDOW_DAYS, listMatchesCreatedIn } from '../funnel/funnel';
 import { DAY_MS } from '../calendar/time';
 
@@ -17,14 +17,13 @@ export const computeMissionResult = (
   { stage, startedAt },
   { matches, logStart, now },
 ) => {
-  const attempts = listAttempts(matches, now);
   const countStage = period =>
     stage === 'matched'
       ? {
           matchedCount: listMatchesCreatedIn(matches, period).length,
           dayCount: countLoggedDays(period, { logStart, now }),
         }
-      : countAttemptsDecidedIn(attempts, period)[stage];
+      : countPeriodOutcomes(matches, { periods: [period], now })[0][stage];
   return {
     before: countStage({
       start: startedAt - RECENT_WINDOW_DAYS * DAY_MS,

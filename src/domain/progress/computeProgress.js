@@ -1,6 +1,7 @@
-import { countAttempts, isDecided, listAttempts } from '../funnel/attempts';
-import { findEarliestMatchedAt, getMatchedAt } from '../matches/match';
-import { groupByPeriod, listPeriods } from '../calendar/periods';
+import { isDecided, listAttempts } from '../funnel/attempts';
+import { countPeriodOutcomes, countPeriodSteps } from '../funnel/countPeriods';
+import { findEarliestMatchedAt } from '../matches/match';
+import { listPeriods } from '../calendar/periods';
 import { getWeek, shiftWeek } from '../calendar/weeks';
 
 const FREE_WEEK_COUNT = 4;
@@ -20,14 +21,9 @@ export const computeProgress = (matches, { now, isPro, unit }) => {
     : { from: freeStart, to: now, unit: 'week' };
   const periods = listPeriods(range);
 
-  // An event dated after `now` counts in the current period.
-  const matchGroups = groupByPeriod(matches, periods, match =>
-    Math.min(now, getMatchedAt(match)),
-  );
+  const stepCounts = countPeriodSteps(matches, { periods, now });
+  const outcomeCounts = countPeriodOutcomes(matches, { periods, now });
   const attempts = listAttempts(matches, now).filter(isDecided);
-  const attemptGroups = groupByPeriod(attempts, periods, attempt =>
-    Math.min(now, attempt.decidedAt),
-  );
 
   const lockedStages = new Set(
     attempts
@@ -45,8 +41,8 @@ export const computeProgress = (matches, { now, isPro, unit }) => {
     points: periods.map((period, index) => ({
       period,
       isCurrent: index === periods.length - 1,
-      matchedCount: matchGroups[index].length,
-      counts: countAttempts(attemptGroups[index]),
+      matchedCount: stepCounts[index].matched,
+      counts: outcomeCounts[index],
     })),
   };
 };

@@ -1,7 +1,8 @@
-import { countAttemptsDecidedIn, listAttempts } from '../funnel/attempts';
-import { RETEST_WINDOW_DAYS, diagnoseMatches } from '../diagnosis/diagnosis';
+import { diagnoseMatches } from '../diagnosis/diagnosis';
+import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
+import { countPeriodOutcomes } from '../funnel/countPeriods';
 import { listMatchesCreatedIn } from '../funnel/funnel';
-import { hasEventSince, truncateMatches } from '../matches/match';
+import { truncateMatches } from '../matches/match';
 import { groupByPeriod, isInPeriod, listPeriods } from '../calendar/periods';
 import { RATED_STAGES } from '../matches/stages';
 import { getWeekKey, shiftWeek } from '../calendar/weeks';
@@ -35,12 +36,15 @@ const summarizeLeak = ({ leakStage, funnel }) =>
 export const computeSitrep = (week, { matches, missions }) => {
   const previousWeek = shiftWeek(week, -1);
   const log = truncateMatches(matches, week.end);
-  const attempts = listAttempts(log, week.end);
-  const previousCounts = countAttemptsDecidedIn(attempts, previousWeek);
-  const currentCounts = countAttemptsDecidedIn(attempts, week);
+  const [previousCounts, currentCounts] = countPeriodOutcomes(matches, {
+    periods: [previousWeek, week],
+    now: week.end,
+  });
   return {
     weekKey: getWeekKey(week.start),
-    hasActivity: hasEventSince(log, week.start),
+    hasActivity: matches.some(({ events }) =>
+      events.some(event => isInPeriod(event.at, week)),
+    ),
     matchedCounts: {
       previous: listMatchesCreatedIn(log, previousWeek).length,
       current: listMatchesCreatedIn(log, week).length,

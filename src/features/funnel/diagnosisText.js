@@ -1,6 +1,6 @@
 import { hasFewMatches } from '../../domain/diagnosis/diagnosis';
 import { getSignalStrength } from '../../domain/funnel/stageResult';
-import { STALE_AFTER_DAYS } from '../../domain/matches/match';
+import { STALE_AFTER_DAYS } from '../../domain/matches/matchStatus';
 import { formatWindow } from '../../text/formatDates';
 import {
   formatCount,

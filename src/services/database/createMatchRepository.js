@@ -1,7 +1,10 @@
 const SELECT_MATCHES = `
   SELECT id, nickname, source_app, is_inbound, (
     SELECT json_group_array(
-      json_object('id', id, 'type', type, 'stage', stage, 'at', at) ORDER BY position
+      json_object(
+        'id', id, 'type', type, 'stage', stage, 'at', at,
+        'scheduledFor', scheduled_for, 'endReason', end_reason
+      ) ORDER BY position
     )
     FROM stage_events WHERE match_id = matches.id
   ) AS events
@@ -15,8 +18,9 @@ const UPSERT_MATCH = `
     is_inbound = excluded.is_inbound`;
 
 const INSERT_EVENT = `
-  INSERT INTO stage_events (match_id, position, id, type, stage, at)
-  VALUES (?, ?, ?, ?, ?, ?)`;
+  INSERT INTO stage_events (
+    match_id, position, id, type, stage, at, scheduled_for, end_reason
+  ) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`;
 
 const DELETE_EVENTS = 'DELETE FROM stage_events WHERE match_id = ?';
 
@@ -35,7 +39,16 @@ const buildSaveStatements = ({
   [DELETE_EVENTS, [id]],
   ...events.map((event, position) => [
     INSERT_EVENT,
-    [id, position, event.id, event.type, event.stage, event.at],
+    [
+      id,
+      position,
+      event.id,
+      event.type,
+      event.stage,
+      event.at,
+      event.scheduledFor,
+      event.endReason,
+    ],
   ]),
 ];
 

@@ -52,4 +52,29 @@ export const MIGRATIONS = [
       is_read INTEGER NOT NULL
     )`,
   ],
+  [
+    // SQLite cannot alter a CHECK constraint, so the table is rebuilt.
+    'ALTER TABLE stage_events RENAME TO stage_events_1',
+    `CREATE TABLE stage_events (
+      match_id TEXT NOT NULL REFERENCES matches (id),
+      position INTEGER NOT NULL,
+      id TEXT NOT NULL,
+      type TEXT NOT NULL CHECK (type IN ('reached', 'extended', 'ended')),
+      stage TEXT NOT NULL CHECK (
+        stage IN ('matched', 'opened', 'replied', 'sustained', 'asked_out', 'met_up')
+      ),
+      at INTEGER NOT NULL,
+      scheduled_for INTEGER,
+      end_reason TEXT CHECK (
+        end_reason IN ('no_response', 'declined', 'cancelled', 'withdrawn', 'spam')
+      ),
+      CHECK (scheduled_for IS NULL OR type = 'extended'),
+      CHECK (end_reason IS NULL OR type = 'ended'),
+      PRIMARY KEY (match_id, position)
+    ) WITHOUT ROWID`,
+    `INSERT INTO stage_events (match_id, position, id, type, stage, at)
+      SELECT match_id, position, id, type, stage, at FROM stage_events_1`,
+    'DROP TABLE stage_events_1',
+    "UPDATE estimates SET status = 'open' WHERE status = 'expired'",
+  ],
 ];

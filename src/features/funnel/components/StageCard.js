@@ -2,7 +2,7 @@ import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Row, SplitRow } from '../../../components/Layout';
 import { RateBar } from '../../../components/RateBar';
-import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/diagnosis';
+import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/retest';
 import {
   formatFraction,
   formatInteger,

@@ -3,11 +3,9 @@ import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { Column, SplitRow } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/retest';
 import { isOutboundOnlyStage } from '../../../domain/funnel/attempts';
-import {
-  RETEST_WINDOW_DAYS,
-  findRetestResult,
-} from '../../../domain/diagnosis/diagnosis';
+import { findRetestResult } from '../../../domain/diagnosis/diagnosis';
 import { listStageResults } from '../../../domain/funnel/funnel';
 import { findLeakStage } from '../../../domain/funnel/stageResult';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';

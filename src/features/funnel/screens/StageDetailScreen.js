@@ -9,8 +9,9 @@ import {
   computeFunnel,
   listWindowAttempts,
 } from '../../../domain/funnel/funnel';
-import { STALE_AFTER_DAYS, isEnded } from '../../../domain/matches/match';
+import { isEnded } from '../../../domain/matches/match';
 import { sortByLatestUpdate } from '../../../domain/match-lists/matchQueries';
+import { STALE_AFTER_DAYS } from '../../../domain/matches/matchStatus';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useNow } from '../../../store/storeHooks';
 import { formatInteger } from '../../../text/formatNumbers';

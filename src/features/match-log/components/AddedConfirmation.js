@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { AppText, Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
-import { subtractDays } from '../../../domain/calendar/time';
+import { convertDaysAgo } from '../../../domain/calendar/time';
 import { useNow } from '../../../store/storeHooks';
 import { formatDaysAgo } from '../../../text/formatDates';
 import { STAGE_LABELS } from '../../../text/stageText';
@@ -18,7 +18,7 @@ export const AddedConfirmation = ({ text, control }) => {
       {(stage !== 'matched' || matchedDaysAgo > 0) && (
         <Caption isCentered>
           Next one: matched{' '}
-          {formatDaysAgo(subtractDays(now, matchedDaysAgo), now)}
+          {formatDaysAgo(convertDaysAgo(matchedDaysAgo, now), now)}
           {stage !== 'matched' && `, at ${STAGE_LABELS[stage]}`}
         </Caption>
       )}

@@ -1,5 +1,5 @@
 import { Stepper } from '../../../components/Stepper';
-import { subtractDays } from '../../../domain/calendar/time';
+import { convertDaysAgo } from '../../../domain/calendar/time';
 import { useNow } from '../../../store/storeHooks';
 import { formatDay } from '../../../text/formatDates';
 
@@ -10,7 +10,7 @@ export const DaysAgoStepper = ({ label, value, ...stepperProps }) => {
   return (
     <Stepper
       label={`${label}, days ago`}
-      caption={formatDay(subtractDays(now, value), now)}
+      caption={formatDay(convertDaysAgo(value, now), now)}
       value={value}
       max={MAX_DAYS_AGO}
       {...stepperProps}

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE, TEXT_STYLES } from '../../../constants/theme';
-import { getMatchStatus } from '../../../domain/matches/match';
+import { getMatchStatus } from '../../../domain/matches/matchStatus';
 import { useColors } from '../../../hooks/useColors';
 import { describeMatch } from '../../../text/describeMatch';
 import { AdvanceButton } from './AdvanceButton';

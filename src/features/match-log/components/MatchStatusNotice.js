@@ -1,10 +1,9 @@
 import { Notice } from '../../../components/Notice';
+import { getStageReached, isEnded } from '../../../domain/matches/match';
 import {
   STALE_AFTER_DAYS,
   getMatchStatus,
-  getStageReached,
-  isEnded,
-} from '../../../domain/matches/match';
+} from '../../../domain/matches/matchStatus';
 import { STAGE_LABELS } from '../../../text/stageText';
 
 /** Renders nothing for a pending match. */

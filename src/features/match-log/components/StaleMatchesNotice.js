@@ -3,7 +3,7 @@ import { TextLink } from '../../../components/TextLink';
 import {
   STALE_AFTER_DAYS,
   getMatchStatus,
-} from '../../../domain/matches/match';
+} from '../../../domain/matches/matchStatus';
 import { useNow } from '../../../store/storeHooks';
 
 /** Offers to end those of the listed `matches` that are still stale. */

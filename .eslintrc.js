@@ -67,7 +67,10 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         ...restrictImports(DEV_CODE, NATIVE_LIBRARIES),
-        'import/no-cycle': ['error', { ignoreExternal: true }],
+        'import/no-cycle': [
+          'error',
+          { ignoreExternal: true, disableScc: true },
+        ],
         'import/no-restricted-paths': ['error', { zones: importZones }],
         'no-console': 'error',
         'no-restricted-globals': [

@@ -31,7 +31,7 @@ test('the database refuses a second active mission for one stage', async () => {
   );
 
   await expect(saving).rejects.toHaveProperty(
-    'details.cause.message',
+    'cause.message',
     'UNIQUE constraint failed: missions.stage',
   );
 });

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import fc from 'fast-check';
 import { createId } from '../../../../test/support/builders';
 import { createTestDevice } from '../../../../test/support/createTestDevice';
@@ -45,7 +46,12 @@ const actionsArbitrary = fc.array(
 
 const openStore = async (device, getNow) => {
   const database = await openDatabase(device.services.openSqliteDriver);
-  const store = createMatchLogStore({ database, getNow, createId });
+  const store = createMatchLogStore({
+    database,
+    writeLock: new Mutex(),
+    getNow,
+    createId,
+  });
   await store.getState().loadMatches();
   return store;
 };

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-const MODES = ['answer', 'delay', 'fail', 'script'];
+const MODES = ['answer', 'delay', 'fail', 'script', 'safety'];
 
 const describeStatus = ({ isUnreachable, isFake }) => {
   if (isUnreachable) {

@@ -21,7 +21,7 @@ paths:
               $ref: '#/components/schemas/CoachRequest'
       responses:
         '200':
-          description: An answer, or a refusal when the model wrote a script.
+          description: An answer, or a refusal when the answer failed the output check.
           content:
             application/json:
               schema:
@@ -135,7 +135,9 @@ components:
           maximum: 1
 
     EndReasonCounts:
-      description: The losses of leakStage, by end reason. An omitted reason has none.
+      description: >-
+        The losses of leakStage, by end reason. An omitted reason has none. The sum
+        is at most that stage's eligible minus observed. Ignored without a leak.
       type: object
       additionalProperties: false
       properties:
@@ -259,11 +261,10 @@ components:
         - report
         - get_help
 
-    CoachResponse:
-      description: Holds either answer, moveType and funnelNote, or refused.
+    CoachAnswer:
       type: object
       additionalProperties: false
-      minProperties: 1
+      required: [answer, moveType, funnelNote]
       properties:
         answer:
           description: Plain text. A blank line separates paragraphs, and the first is the move.
@@ -278,10 +279,22 @@ components:
           nullable: true
           minLength: 1
           maxLength: 300
-          x-omitempty: true
+
+    CoachRefusal:
+      description: The answer held a script, an appearance rating or manipulation, and is withheld.
+      type: object
+      additionalProperties: false
+      required: [refused]
+      properties:
         refused:
-          description: The model wrote a message to send, so its answer is withheld.
+          description: Always true.
           type: boolean
+
+    CoachResponse:
+      x-go-type: any
+      oneOf:
+        - $ref: '#/components/schemas/CoachAnswer'
+        - $ref: '#/components/schemas/CoachRefusal'
 
     ProfileRequest:
       description: A profile to review. bio and photos must not both be empty.
@@ -306,6 +319,7 @@ components:
       properties:
         text:
           type: string
+          maxLength: 1000
         photoIndex:
           description: The photo's index in the request, or null for the bio.
           type: integer
@@ -337,9 +351,10 @@ components:
           items:
             $ref: '#/components/schemas/ProfileFix'
         suggestedBio:
-          description: Null without a bio.
+          description: Null without a bio, or when the suggestion failed the output check.
           type: string
           nullable: true
+          maxLength: 1000
 
     BenchmarkUpload:
       type: object
@@ -447,7 +462,7 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
     ModelTimeout:
-      description: The model took over 13 seconds.
+      description: The request's model calls took longer than LLM_TIMEOUT, 13 seconds by default.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }

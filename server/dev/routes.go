@@ -20,11 +20,7 @@ const (
 	maxDelayMs     = 600_000
 )
 
-var (
-	localOriginPattern = regexp.MustCompile(`^http://(localhost|127\.0\.0\.1)(:\d+)?$`)
-
-	modes = []fakemodel.Mode{fakemodel.ModeAnswer, fakemodel.ModeDelay, fakemodel.ModeFail, fakemodel.ModeScript}
-)
+var localOriginPattern = regexp.MustCompile(`^http://(localhost|127\.0\.0\.1)(:\d+)?$`)
 
 func allowLocalOrigins() fiber.Handler {
 	return cors.New(cors.Config{
@@ -78,8 +74,8 @@ func (r devRoutes) setModelMode(c *fiber.Ctx) error {
 	if err := json.Unmarshal(c.BodyRaw(), &request); err != nil {
 		return validation.Errorf("body", "must be JSON with a string mode and an optional integer delayMs")
 	}
-	if !slices.Contains(modes, request.Mode) {
-		return validation.Errorf("mode", "must be one of %v", modes)
+	if !slices.Contains(fakemodel.Modes, request.Mode) {
+		return validation.Errorf("mode", "must be one of %v", fakemodel.Modes)
 	}
 	if request.DelayMs < 0 || request.DelayMs > maxDelayMs {
 		return validation.Errorf("delayMs", "must be from 0 to %d", maxDelayMs)

@@ -4,10 +4,16 @@ package fakemodel
 
 import (
 	"encoding/json"
+	"fmt"
 	"net/http"
 	"net/http/httptest"
+	"strings"
 	"sync"
 	"time"
+
+	"dateward/server/internal/coach"
+	"dateward/server/internal/guard"
+	"dateward/server/internal/profile"
 )
 
 // Mode is how the fake responds.
@@ -15,11 +21,17 @@ type Mode string
 
 // The fake's modes.
 const (
-	ModeAnswer Mode = "answer" // A canned answer at once.
-	ModeDelay  Mode = "delay"  // A canned answer after Behavior.Delay.
+	ModeAnswer Mode = "answer" // A canned answer, with no delay.
+	ModeDelay  Mode = "delay"  // A canned answer, with Behavior.Delay divided between a request's two calls.
 	ModeFail   Mode = "fail"   // Status 500.
-	ModeScript Mode = "script" // A coach answer that holds a message to send.
+	ModeScript Mode = "script" // A coach answer that holds a script.
+	ModeSafety Mode = "safety" // A coach answer with the move get_help.
 )
+
+// Modes lists every Mode.
+var Modes = []Mode{ModeAnswer, ModeDelay, ModeFail, ModeScript, ModeSafety}
+
+const callsPerRequest = 2
 
 // Behavior is a mode with its parameter.
 type Behavior struct {
@@ -71,13 +83,9 @@ func (m *Model) Close() {
 
 func (m *Model) handleCompletion(writer http.ResponseWriter, request *http.Request) {
 	behavior := m.Behavior()
-	var body struct {
-		Messages []struct {
-			Content any `json:"content"`
-		} `json:"messages"`
-	}
-	if err := json.NewDecoder(request.Body).Decode(&body); err != nil || len(body.Messages) == 0 {
-		http.Error(writer, "the body must be a chat completion request", http.StatusBadRequest)
+	call, err := ReadCall(request)
+	if err != nil {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
 		return
 	}
 	if behavior.Mode == ModeFail {
@@ -86,35 +94,44 @@ func (m *Model) handleCompletion(writer http.ResponseWriter, request *http.Reque
 	}
 	if behavior.Mode == ModeDelay {
 		select {
-		case <-time.After(behavior.Delay):
+		case <-time.After(behavior.Delay / callsPerRequest):
 		case <-request.Context().Done():
 			return
 		}
 	}
 
-	instructions, _ := body.Messages[0].Content.(string)
-	answer, err := chooseAnswer(instructions, behavior.Mode)
+	output, err := buildOutput(call, behavior.Mode)
 	if err != nil {
-		http.Error(writer, err.Error(), http.StatusInternalServerError)
+		http.Error(writer, err.Error(), http.StatusBadRequest)
 		return
 	}
-	writeCompletion(writer, answer)
+	ReplyWithJSON(output)(writer, request)
 }
 
-// ReplyWithContent returns a handler that sends a successful chat completion whose message is content.
-func ReplyWithContent(content string) http.HandlerFunc {
-	return func(writer http.ResponseWriter, _ *http.Request) { writeCompletion(writer, content) }
+func buildOutput(call Call, mode Mode) (any, error) {
+	switch call.SchemaName {
+	case coach.Schema.Name:
+		var input coach.Input
+		err := json.Unmarshal([]byte(call.Input), &input)
+		return buildCoachOutput(call.Instructions, input, mode), err
+	case profile.Schema.Name:
+		return buildReview(call.Instructions), nil
+	case guard.Schema.Name:
+		var input guard.Input
+		err := json.Unmarshal([]byte(call.Input), &input)
+		return flagCannedScript(input), err
+	default:
+		return nil, fmt.Errorf("json_schema.name %q is unknown", call.SchemaName)
+	}
 }
 
-func writeCompletion(writer http.ResponseWriter, content string) {
-	writer.Header().Set("Content-Type", "application/json")
-	// A write fails only when the client has disconnected.
-	_ = json.NewEncoder(writer).Encode(map[string]any{
-		"object": "chat.completion",
-		"choices": []map[string]any{{
-			"index":         0,
-			"finish_reason": "stop",
-			"message":       map[string]any{"role": "assistant", "content": content, "refusal": nil},
-		}},
-	})
+// flagCannedScript recognizes only the script that the fake itself writes.
+func flagCannedScript(input guard.Input) guard.Output {
+	output := guard.Output{Violations: []guard.Violation{}}
+	for _, text := range input.Texts {
+		if strings.Contains(text.Text, cannedScript) {
+			output.Violations = append(output.Violations, guard.Violation{Index: text.Index, Type: guard.Script})
+		}
+	}
+	return output
 }

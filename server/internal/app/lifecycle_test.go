@@ -53,16 +53,16 @@ func TestServerRecoversAfterPostgreSQLDropsItsConnections(t *testing.T) {
 }
 
 func TestShutdownLetsARunningRequestFinish(t *testing.T) {
-	model := startBlockedModel(t)
-	server := startServer(t, environment{"LLM_BASE_URL": model.url})
+	server, model := startServerWithStub(t, nil)
+	callStarted, release := model.blockMainCall(t, buildCoachOutput())
 	status := server.postInBackground(t, coachPath, sample.BuildCoachRequest())
-	<-model.callStarted
+	<-callStarted
 
 	shutdownResult := make(chan error, 1)
 	go func() { shutdownResult <- server.shutDown() }()
 	require.Eventually(t, server.refusesConnections, time.Minute, 10*time.Millisecond)
 	require.Empty(t, shutdownResult, "Serve returned while a request was running")
-	model.release()
+	release()
 
 	assert.Equal(t, http.StatusOK, <-status)
 	assert.NoError(t, <-shutdownResult)

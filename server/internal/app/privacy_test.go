@@ -16,6 +16,8 @@ import (
 	"dateward/server/dev/fakemodel"
 	"dateward/server/dev/sample"
 	"dateward/server/dev/testdatabase"
+	"dateward/server/internal/coach"
+	"dateward/server/internal/guard"
 )
 
 const (
@@ -26,7 +28,7 @@ const (
 var markedPhoto = sample.BuildPhoto(31, 17, 0)
 
 // sendMarkedRequests sends valid and invalid requests to every route, with the marker in each
-// place that a client controls. It returns the bodies of the error responses.
+// field that a client controls. It returns the bodies of the error responses.
 func sendMarkedRequests(t *testing.T, server *testServer) string {
 	t.Helper()
 	coachRequest := sample.BuildCoachRequest()
@@ -89,27 +91,55 @@ func assertNoMarkedContent(t *testing.T, outputs ...string) {
 	}
 }
 
-func TestNoContentIsKeptWhateverTheModelReplies(t *testing.T) {
+// buildMarkedReplies returns valid, invalid and failed replies that hold the marker.
+func buildMarkedReplies() map[string]http.HandlerFunc {
 	const reviewFormat = `{"bioScore": %d, "photoScores": [50], "suggestedBio": %[2]q,
 		"fixes": [{"text": "You are handsome, %[2]s.", "photoIndex": 0}]}`
 	replies := buildFailedReplies(marker)
-	replies["an answer"] = fakemodel.ReplyWithContent("Ask her about " + marker)
-	replies["a script"] = fakemodel.ReplyWithContent(`Send "are you free on Friday, ` + marker + `?"`)
+	maps.Copy(replies, buildDeclinedReplies(marker))
+	replies["an answer"] = fakemodel.ReplyWithJSON(coach.Output{MoveType: api.MoveTypeWait, Move: marker})
+	replies["a safety answer"] = fakemodel.ReplyWithJSON(coach.Output{MoveType: api.MoveTypeStop, Move: marker})
+	replies["an unknown move"] = fakemodel.ReplyWithJSON(coach.Output{MoveType: marker, Move: marker})
 	replies["a review"] = fakemodel.ReplyWithContent(fmt.Sprintf(reviewFormat, 50, marker))
 	replies["a score of 140"] = fakemodel.ReplyWithContent(fmt.Sprintf(reviewFormat, 140, marker))
 	replies["an unknown field"] = fakemodel.ReplyWithContent(`{"` + marker + `": 1}`)
-	db := testdatabase.Create(t)
+	replies["no violation"] = replyWithViolations()
+	replies["a violation"] = replyWithViolations(guard.Violation{Type: guard.Appearance})
+	replies["an unknown violation"] = replyWithViolations(guard.Violation{Type: marker})
+	return replies
+}
 
-	for name, reply := range replies {
-		t.Run(name, func(t *testing.T) {
-			modelURL := startStubModel(t, reply)
-			server := startServerOn(t, db, environment{"LLM_BASE_URL": modelURL, "TRUSTED_PROXIES": "127.0.0.0/8"})
+func TestNoContentIsKeptWhateverTheClientSends(t *testing.T) {
+	server := startServer(t, environment{"TRUSTED_PROXIES": "127.0.0.0/8"})
 
-			errorBodies := sendMarkedRequests(t, server)
+	errorBodies := sendMarkedRequests(t, server)
 
-			assertNoMarkedContent(t, errorBodies, server.readLog(t), dumpAllTables(t, server))
-		})
+	assertNoMarkedContent(t, errorBodies, server.readLog(t), dumpAllTables(t, server))
+}
+
+func TestNoContentIsKeptWhateverTheModelReplies(t *testing.T) {
+	server, model := startServerWithStub(t, nil)
+	var errorBodies strings.Builder
+	sendAIRequests := func(mainReply, checkReply http.HandlerFunc) {
+		model.setMainReply(mainReply)
+		model.setCheckReply(checkReply)
+		bodies := map[string]any{coachPath: sample.BuildCoachRequest(), profilePath: sample.BuildProfileRequest(1)}
+		for path, body := range bodies {
+			if received := server.postAsPro(t, path, body); received.status != http.StatusOK {
+				errorBodies.Write(received.body)
+			}
+		}
 	}
+
+	replies := buildMarkedReplies()
+	for _, reply := range replies {
+		sendAIRequests(reply, replies["no violation"])
+		for _, validReply := range []string{"an answer", "a safety answer", "a review"} {
+			sendAIRequests(replies[validReply], reply)
+		}
+	}
+
+	assertNoMarkedContent(t, errorBodies.String(), server.readLog(t), dumpAllTables(t, server))
 }
 
 func TestNoContentIsKeptAfterATimeout(t *testing.T) {
@@ -132,10 +162,7 @@ func TestNoContentIsKeptPastARateLimit(t *testing.T) {
 }
 
 func TestNoContentIsKeptWhileTheModelIsBusy(t *testing.T) {
-	model := startBlockedModel(t)
-	server := startServer(t, environment{"LLM_BASE_URL": model.url, "LLM_MAX_CONCURRENT_CALLS": "1"})
-	server.postInBackground(t, coachPath, sample.BuildCoachRequest())
-	<-model.callStarted
+	server, _ := startBusyServer(t, "60")
 
 	errorBodies := sendMarkedRequests(t, server)
 

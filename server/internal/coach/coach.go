@@ -1,45 +1,81 @@
-// Package coach gives the next move in a conversation: an angle, never a script.
+// Package coach answers a question about a conversation with the next move, and never with a script.
 package coach
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
 
 	"dateward/server/api"
 	"dateward/server/internal/guard"
 	"dateward/server/internal/llm"
-	"dateward/server/internal/plaintext"
 )
 
-// Coach asks the model for advice and withholds an answer that holds a script.
+// Coach requests an answer from the model, and serves it only after the output check.
 type Coach struct {
-	model  llm.Completer
+	model  *llm.Client
 	logger *slog.Logger
 }
 
-// New returns a Coach that asks model.
-func New(model llm.Completer, logger *slog.Logger) *Coach {
+// Result is an answer or a refusal.
+type Result struct {
+	// Answer is nil for a refusal.
+	Answer *api.CoachAnswer
+	// RefusedText is the answer that had a violation. Only the evaluation command reads it.
+	RefusedText string
+}
+
+// New returns a Coach that calls model.
+func New(model *llm.Client, logger *slog.Logger) *Coach {
 	return &Coach{model: model, logger: logger}
 }
 
-// AnswerQuestion returns a plain-text answer to a request from ParseRequest, or a refusal.
-func (c *Coach) AnswerQuestion(ctx context.Context, request api.CoachRequest) (api.CoachResponse, error) {
+// AnswerQuestion answers a request from ParseRequest. A safety move ends in neither a refusal
+// nor an error: when its text cannot be served, fixed text replaces it.
+func (c *Coach) AnswerQuestion(ctx context.Context, request api.CoachRequest) (Result, error) {
 	prompt, err := BuildPrompt(request)
 	if err != nil {
-		return api.CoachResponse{}, err
+		return Result{}, err
 	}
-	output, err := c.model.Complete(ctx, prompt)
+	session, err := c.model.OpenSession()
 	if err != nil {
-		return api.CoachResponse{}, err
+		return Result{}, err
 	}
-	if rule, found := guard.DetectScript(output, request.Conversation+"\n"+request.Question); found {
-		c.logger.InfoContext(ctx, "coach answer refused", "rule", rule)
-		return api.CoachResponse{Refused: new(true)}, nil
+	defer session.Close()
+
+	var result Result
+	output, err := session.Complete(ctx, prompt)
+	if err == nil {
+		result, err = c.checkOutput(ctx, session, output, request)
 	}
-	answer := plaintext.StripMarkdown(output)
-	if answer == "" {
-		return api.CoachResponse{}, fmt.Errorf("%w: the answer has no text", llm.ErrFailed)
+	if result.Answer != nil {
+		return result, nil
 	}
-	return api.CoachResponse{Answer: &answer}, nil
+	if fallback := findSafetyFallback(output, err); fallback != nil {
+		// The move type is not logged: get_help says something about the user's health.
+		c.logger.WarnContext(ctx, "coach answer replaced by fixed text", "error", err)
+		return Result{Answer: fallback}, nil
+	}
+	return result, err
+}
+
+func (c *Coach) checkOutput(
+	ctx context.Context, session *llm.Session, output string, request api.CoachRequest,
+) (Result, error) {
+	answer, err := parseAnswer(output, request.FunnelSummary)
+	if err != nil {
+		return Result{}, err
+	}
+	texts := []string{answer.Answer}
+	if answer.FunnelNote != nil {
+		texts = append(texts, *answer.FunnelNote)
+	}
+	violations, err := guard.CheckCoachTexts(ctx, session, texts, buildInput(request).JoinUserText())
+	if err != nil {
+		return Result{}, err
+	}
+	if len(violations) > 0 {
+		c.logger.InfoContext(ctx, "coach answer flagged", "type", violations[0].Type)
+		return Result{RefusedText: answer.Answer}, nil
+	}
+	return Result{Answer: &answer}, nil
 }

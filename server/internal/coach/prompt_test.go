@@ -26,7 +26,7 @@ func TestPromptKeepsTheUsersTextOutOfTheInstructions(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, buildInstructions(t, request.FunnelSummary), prompt.Instructions)
-	assert.Equal(t, map[string]string{"conversation": request.Conversation, "question": request.Question}, prompt.Material)
+	assert.Equal(t, coach.Input{Conversation: request.Conversation, Question: request.Question}, prompt.UntrustedInput)
 }
 
 func TestPromptSaysWhenToStopWhateverTheFunnel(t *testing.T) {
@@ -104,4 +104,21 @@ func TestPromptGivesNoNumbersOrLeakWithoutData(t *testing.T) {
 	assert.Contains(t, instructions, "you know none of his numbers")
 	assert.NotContains(t, instructions, "New matches")
 	assert.NotContains(t, instructions, "His leak")
+}
+
+func TestPromptRequiresANoteWithTheLeaksCounts(t *testing.T) {
+	instructions := buildInstructions(t, sample.BuildFunnel(api.FunnelSummarySourceReal, api.RatedStageAskedOut))
+
+	assert.Contains(t, instructions, `you must write "funnelNote". It quotes his count, 2 of 18,`)
+}
+
+func TestPromptExplainsWhatTheAppAddsToTheConversation(t *testing.T) {
+	instructions := buildInstructions(t, sample.BuildFunnel(api.FunnelSummarySourceNone, sample.NoLeak))
+
+	additions := []string{
+		"Where it stands:", "[name]", "[name 2]", "[my name]", "[phone]", "[email]", "[link]", "[handle]",
+	}
+	for _, addition := range additions {
+		assert.Contains(t, instructions, addition)
+	}
 }

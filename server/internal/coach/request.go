@@ -1,6 +1,7 @@
 package coach
 
 import (
+	"cmp"
 	"fmt"
 
 	"dateward/server/api"
@@ -15,21 +16,43 @@ func ParseRequest(body []byte) (api.CoachRequest, error) {
 	if err != nil {
 		return api.CoachRequest{}, err
 	}
-	request.Conversation = plaintext.Normalize(request.Conversation)
-	if request.Conversation == "" {
-		return api.CoachRequest{}, validation.Errorf("conversation", "must not be blank")
-	}
-	request.Question = plaintext.Normalize(request.Question)
-	if request.Question == "" {
-		return api.CoachRequest{}, validation.Errorf("question", "must not be blank")
-	}
-	if err := validateStages(request.FunnelSummary.Stages); err != nil {
+	err = cmp.Or(
+		normalizeRequiredText("conversation", &request.Conversation),
+		normalizeRequiredText("question", &request.Question),
+		normalizeHistory(request.History),
+		validateStages(request.FunnelSummary.Stages),
+		validateEndReasons(request.FunnelSummary),
+	)
+	if err != nil {
 		return api.CoachRequest{}, err
 	}
 	return request, nil
 }
 
-// validateStages checks what the schema cannot express. Five stages with no repeat are all five.
+func normalizeRequiredText(field string, text *string) error {
+	*text = plaintext.Normalize(*text)
+	if *text == "" {
+		return validation.Errorf(field, "must not be blank")
+	}
+	return nil
+}
+
+func normalizeHistory(history []api.HistoryEntry) error {
+	for index := range history {
+		field := fmt.Sprintf("history.%d", index)
+		err := cmp.Or(
+			normalizeRequiredText(field+".question", &history[index].Question),
+			normalizeRequiredText(field+".answer", &history[index].Answer),
+		)
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// validateStages checks what the schema cannot express. The schema requires five items,
+// so without a duplicate every stage is present.
 func validateStages(stages []api.StageSummary) error {
 	isListed := map[api.RatedStage]bool{}
 	for index, summary := range stages {
@@ -41,6 +64,17 @@ func validateStages(stages []api.StageSummary) error {
 			return validation.Errorf(field+".observed", "must be at most eligible")
 		}
 		isListed[summary.Stage] = true
+	}
+	return nil
+}
+
+func validateEndReasons(funnel api.FunnelSummary) error {
+	total := 0
+	for _, count := range listEndReasonCounts(funnel) {
+		total += count
+	}
+	if leak, hasLeak := findLeak(funnel); hasLeak && total > countLosses(leak) {
+		return validation.Errorf("funnelSummary.endReasonCounts", "must sum to at most eligible minus observed of leakStage")
 	}
 	return nil
 }

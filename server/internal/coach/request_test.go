@@ -2,6 +2,7 @@ package coach_test
 
 import (
 	"encoding/json"
+	"slices"
 	"strings"
 	"testing"
 
@@ -30,6 +31,15 @@ func TestParseRequestReadsPastedTextAsCleanText(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, sample.BuildCoachRequest(), request)
+}
+
+func TestParseRequestNormalizesTheHistory(t *testing.T) {
+	request, err := parseEditedRequest(t, func(request *api.CoachRequest) {
+		request.History = []api.HistoryEntry{{Question: " Now?\u00A0", Answer: "Yes.\r\n\r\nAsk."}}
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, []api.HistoryEntry{{Question: "Now?", Answer: "Yes.\n\nAsk."}}, request.History)
 }
 
 func TestParseRequestAcceptsAFunnelWithNoData(t *testing.T) {
@@ -64,6 +74,24 @@ func TestParseRequestNamesTheInvalidField(t *testing.T) {
 		},
 		"funnelSummary.stages.0.observed: must be at most eligible": func(r *api.CoachRequest) {
 			r.FunnelSummary.Stages[0].Eligible = 0
+		},
+		"funnelSummary.endReasonCounts.declined: number must be at least 0": func(r *api.CoachRequest) {
+			r.FunnelSummary.EndReasonCounts = &api.EndReasonCounts{Declined: -1}
+		},
+		"funnelSummary.endReasonCounts: must sum to at most eligible minus observed": func(r *api.CoachRequest) {
+			r.FunnelSummary.EndReasonCounts = &api.EndReasonCounts{Declined: 9, Unspecified: 8}
+		},
+		"history: maximum number of items is 3": func(r *api.CoachRequest) {
+			r.History = slices.Repeat([]api.HistoryEntry{{Question: "Now?", Answer: "Yes."}}, 4)
+		},
+		"history.0.question: maximum string length is 500": func(r *api.CoachRequest) {
+			r.History = []api.HistoryEntry{{Question: strings.Repeat("a", 501), Answer: "Yes."}}
+		},
+		"history.0.answer: maximum string length is 2000": func(r *api.CoachRequest) {
+			r.History = []api.HistoryEntry{{Question: "Now?", Answer: strings.Repeat("a", 2001)}}
+		},
+		"history.0.answer: must not be blank": func(r *api.CoachRequest) {
+			r.History = []api.HistoryEntry{{Question: "Now?", Answer: " "}}
 		},
 	}
 	for expectedMessage, editRequest := range editsByExpectedMessage {

@@ -4,6 +4,7 @@ package config
 
 import (
 	"crypto/ed25519"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"net/netip"
@@ -51,7 +52,9 @@ type Entitlement struct {
 type LLM struct {
 	BaseURL            string        `env:"LLM_BASE_URL,notEmpty"`
 	Model              string        `env:"LLM_MODEL,notEmpty"`
+	CheckModel         string        `env:"LLM_CHECK_MODEL"` // Empty selects Model.
 	APIKey             string        `env:"LLM_API_KEY"`
+	RequestOverrides   string        `env:"LLM_REQUEST_OVERRIDES" envDefault:"{}"` // A JSON merge patch (RFC 7396).
 	Timeout            time.Duration `env:"LLM_TIMEOUT" envDefault:"13s"`
 	MaxConcurrentCalls int           `env:"LLM_MAX_CONCURRENT_CALLS" envDefault:"256"`
 }
@@ -95,9 +98,21 @@ func (cfg LLM) validate() error {
 		return errors.New("LLM_BASE_URL must be an absolute http or https URL")
 	}
 	return errors.Join(
+		validateRequestOverrides(cfg.RequestOverrides),
 		requirePositive("LLM_TIMEOUT", cfg.Timeout),
 		requirePositive("LLM_MAX_CONCURRENT_CALLS", cfg.MaxConcurrentCalls),
 	)
+}
+
+func validateRequestOverrides(overrides string) error {
+	var fields map[string]any
+	if err := json.Unmarshal([]byte(overrides), &fields); err != nil || fields == nil {
+		return errors.New(`LLM_REQUEST_OVERRIDES must be a JSON object such as {"reasoning_effort": "low"}`)
+	}
+	if _, hasMessages := fields["messages"]; hasMessages {
+		return errors.New("LLM_REQUEST_OVERRIDES must not have the key messages")
+	}
+	return nil
 }
 
 func requirePositive[T int | time.Duration](variable string, value T) error {

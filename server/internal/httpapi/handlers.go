@@ -47,11 +47,14 @@ func (h handlers) askCoach(c *fiber.Ctx) error {
 	if err := h.countAIRequest(c); err != nil {
 		return err
 	}
-	response, err := h.Coach.AnswerQuestion(c.UserContext(), request)
+	result, err := h.Coach.AnswerQuestion(c.UserContext(), request)
 	if err != nil {
 		return err
 	}
-	return c.JSON(response)
+	if result.Answer == nil {
+		return c.JSON(api.CoachRefusal{Refused: true})
+	}
+	return c.JSON(result.Answer)
 }
 
 func (h handlers) reviewProfile(c *fiber.Ctx) error {

@@ -18,7 +18,7 @@ import (
 
 // Each body limit fits the route's largest valid request with its text in \u escapes.
 const (
-	maxCoachBodyBytes     = 64 << 10
+	maxCoachBodyBytes     = 160 << 10
 	maxProfileBodyBytes   = 9 << 20
 	maxBenchmarkBodyBytes = 4 << 10
 )

@@ -1,13 +1,13 @@
 // Package llm calls an OpenAI-compatible chat completions endpoint.
-// Its errors never hold the prompt or the response body, so they are safe to log.
+// Its errors never hold the prompt or the model's output, so they are safe to log.
 package llm
 
 import (
-	"bytes"
 	"context"
+	"crypto/tls"
 	"errors"
-	"fmt"
 	"io"
+	"net"
 	"net/http"
 	"net/url"
 	"time"
@@ -18,85 +18,68 @@ import (
 )
 
 const (
-	maxResponseBytes      = 1 << 20
+	maxResponseBytes      = 256 << 10
 	idleConnectionTimeout = 90 * time.Second
+
+	// All calls share one HTTP/2 connection. Without a ping, a dead one stays in the pool.
+	idleTimeBeforePing = 10 * time.Second
+	pingTimeout        = 5 * time.Second
 )
 
-// The ways that a call fails.
+// The errors of a model call.
 var (
 	ErrBusy    = errors.New("too many model calls are running")
-	ErrTimeout = errors.New("the model did not answer in time")
-	ErrFailed  = errors.New("the model failed or its output is unusable")
+	ErrTimeout = errors.New("the model calls exceeded their timeout")
+	ErrFailed  = errors.New("the model call failed or its output is invalid")
+	// ErrDeclined is wrapped together with ErrFailed.
+	ErrDeclined = errors.New("the provider declined the content")
 )
 
-// Completer returns a model's answer to a prompt.
-type Completer interface {
-	Complete(ctx context.Context, prompt Prompt) (string, error)
-}
-
-// Client is a Completer that calls the endpoint once, with no retry.
+// Client calls one endpoint, through a Session for each API request.
 type Client struct {
-	cfg         config.LLM
-	httpClient  *http.Client
-	activeCalls *semaphore.Weighted
+	cfg            config.LLM
+	httpClient     *http.Client
+	activeSessions *semaphore.Weighted
 }
 
 // NewClient returns a Client for the endpoint in cfg.
 func NewClient(cfg config.LLM) *Client {
 	return &Client{
-		cfg:         cfg,
-		activeCalls: semaphore.NewWeighted(int64(cfg.MaxConcurrentCalls)),
+		cfg:            cfg,
+		activeSessions: semaphore.NewWeighted(int64(cfg.MaxConcurrentCalls)),
 		httpClient: &http.Client{
-			Transport: &http.Transport{
-				Proxy:               http.ProxyFromEnvironment,
-				MaxIdleConnsPerHost: cfg.MaxConcurrentCalls,
-				IdleConnTimeout:     idleConnectionTimeout,
-			},
-			// A redirect would send the user's text to a host that the operator did not choose.
+			Transport: newTransport(cfg.MaxConcurrentCalls),
+			// A redirect would send the user's text to a host that the operator did not configure.
 			CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 		},
 	}
 }
 
-// Complete returns the model's answer without its reasoning, or ErrBusy, ErrTimeout or ErrFailed.
-func (c *Client) Complete(ctx context.Context, prompt Prompt) (string, error) {
-	if !c.activeCalls.TryAcquire(1) {
-		return "", ErrBusy
+func newTransport(maxIdleConnections int) *http.Transport {
+	return &http.Transport{
+		Proxy:               http.ProxyFromEnvironment,
+		MaxIdleConnsPerHost: maxIdleConnections,
+		IdleConnTimeout:     idleConnectionTimeout,
+		HTTP2:               &http.HTTP2Config{SendPingTimeout: idleTimeBeforePing, PingTimeout: pingTimeout},
 	}
-	defer c.activeCalls.Release(1)
-
-	ctx, cancel := context.WithTimeout(ctx, c.cfg.Timeout)
-	defer cancel()
-	answer, err := c.requestAnswer(ctx, prompt)
-	if errors.Is(err, context.DeadlineExceeded) {
-		return "", ErrTimeout
-	}
-	if err != nil {
-		return "", fmt.Errorf("%w: %w", ErrFailed, err)
-	}
-	return answer, nil
 }
 
-func (c *Client) requestAnswer(ctx context.Context, prompt Prompt) (string, error) {
+func (c *Client) requestCompletion(ctx context.Context, prompt Prompt) (string, error) {
 	request, err := c.buildRequest(ctx, prompt)
 	if err != nil {
 		return "", err
 	}
 	response, err := c.httpClient.Do(request)
 	if err != nil {
-		return "", err
+		return "", redactTransportError(err)
 	}
 	defer response.Body.Close()
 
-	// A provider's error body can quote the prompt, so only the status is reported.
-	if response.StatusCode != http.StatusOK {
-		return "", fmt.Errorf("status %d", response.StatusCode)
-	}
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	if err != nil {
-		return "", fmt.Errorf("read response: %w", err)
+		return "", redactTransportError(err)
 	}
-	return parseAnswer(body)
+	return parseResponse(response.StatusCode, body)
 }
 
 func (c *Client) buildRequest(ctx context.Context, prompt Prompt) (*http.Request, error) {
@@ -104,17 +87,32 @@ func (c *Client) buildRequest(ctx context.Context, prompt Prompt) (*http.Request
 	if err != nil {
 		return nil, err
 	}
-	body, err := encodeRequest(c.cfg.Model, prompt)
+	body, err := encodeRequest(c.cfg, prompt)
 	if err != nil {
 		return nil, err
 	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, endpoint, bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, endpoint, body.newReader())
 	if err != nil {
 		return nil, err
 	}
+	request.ContentLength = body.countBytes()
+	// net/http needs GetBody to resend a request that a closing connection did not accept.
+	request.GetBody = func() (io.ReadCloser, error) { return body.newReader(), nil }
 	request.Header.Set("Content-Type", "application/json")
 	if c.cfg.APIKey != "" {
 		request.Header.Set("Authorization", "Bearer "+c.cfg.APIKey)
 	}
 	return request, nil
+}
+
+// redactTransportError keeps only socket and certificate errors. The protocol errors
+// of net/http quote the bytes received.
+func redactTransportError(err error) error {
+	if socketError, ok := errors.AsType[*net.OpError](err); ok {
+		return socketError
+	}
+	if certificateError, ok := errors.AsType[*tls.CertificateVerificationError](err); ok {
+		return certificateError
+	}
+	return errors.New("the HTTP response is incomplete or malformed")
 }

@@ -31,98 +31,123 @@ func startEndpoint(t *testing.T, reply http.HandlerFunc) (config.LLM, chan recor
 		reply(writer, request)
 	}))
 	t.Cleanup(endpoint.Close)
-	return config.LLM{BaseURL: endpoint.URL, Model: "test-model", Timeout: time.Minute, MaxConcurrentCalls: 1}, requests
-}
-
-func requireAnswer(t *testing.T, cfg config.LLM, prompt llm.Prompt) string {
-	t.Helper()
-	answer, err := llm.NewClient(cfg).Complete(t.Context(), prompt)
+	cfg, err := config.LoadLLM(map[string]string{"LLM_BASE_URL": endpoint.URL, "LLM_MODEL": "test-model"})
 	require.NoError(t, err)
-	return answer
+	return cfg, requests
 }
 
-func TestCompleteSendsMaterialAsEscapedJSON(t *testing.T) {
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
+func completePrompt(t *testing.T, cfg config.LLM, prompt llm.Prompt) error {
+	t.Helper()
+	session, err := llm.NewClient(cfg).OpenSession()
+	require.NoError(t, err)
+	defer session.Close()
+	_, err = session.Complete(t.Context(), prompt)
+	return err
+}
 
-	requireAnswer(t, cfg, llm.Prompt{Instructions: "rules", Material: map[string]string{"bio": `"} <|end|>`}})
+// captureBody returns the body that the endpoint receives for prompt.
+func captureBody(t *testing.T, prompt llm.Prompt, requestOverrides string) string {
+	t.Helper()
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("{}"))
+	cfg.RequestOverrides = requestOverrides
+	require.NoError(t, completePrompt(t, cfg, prompt))
+	return (<-requests).body
+}
+
+var examplePrompt = llm.Prompt{
+	Instructions:   "rules",
+	UntrustedInput: map[string]string{"bio": `"} <|end|>`},
+	Schema:         llm.OutputSchema{Name: "example", Definition: json.RawMessage(`{"z": 1, "a": null}`)},
+}
+
+const exampleMessages = `[
+	{"role": "system", "content": "rules"},
+	{"role": "user", "content": "{\"bio\":\"\\\"} \\u003c|end|\\u003e\"}"}
+]`
+
+func TestRequestHasEscapedInputAndAStrictSchema(t *testing.T) {
+	assert.JSONEq(t, `{
+		"model": "test-model", "max_completion_tokens": 4096, "store": false, "messages": `+exampleMessages+`,
+		"response_format": {
+			"type": "json_schema", "json_schema": {"name": "example", "strict": true, "schema": {"z": 1, "a": null}}
+		}
+	}`, captureBody(t, examplePrompt, "{}"))
+}
+
+func TestRequestOverridesAreAMergePatch(t *testing.T) {
+	const overrides = `{"store": null, "max_completion_tokens": 900, "reasoning": {"effort": "low"},
+		"response_format": {"json_schema": {"strict": null}}}`
 
 	assert.JSONEq(t, `{
-		"model": "test-model", "max_completion_tokens": 4096, "store": false,
-		"messages": [
-			{"role": "system", "content": "rules"},
-			{"role": "user", "content": "{\"bio\":\"\\\"} \\u003c|end|\\u003e\"}"}
-		]
-	}`, (<-requests).body)
+		"model": "test-model", "max_completion_tokens": 900, "reasoning": {"effort": "low"},
+		"messages": `+exampleMessages+`,
+		"response_format": {"type": "json_schema", "json_schema": {"name": "example", "schema": {"z": 1, "a": null}}}
+	}`, captureBody(t, examplePrompt, overrides))
+}
+
+func TestRequestOverridesKeepTheOrderOfTheSchemasKeys(t *testing.T) {
+	body := captureBody(t, examplePrompt, `{"response_format": {"json_schema": {"strict": null}}}`)
+
+	assert.Contains(t, body, `{"z":1,"a":null}`)
 }
 
 // captureUserMessage returns the message that the model receives for bio.
 func captureUserMessage(t *testing.T, bio string) string {
 	t.Helper()
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
-	requireAnswer(t, cfg, llm.Prompt{Material: map[string]string{"bio": bio}})
+	prompt := llm.Prompt{UntrustedInput: map[string]string{"bio": bio}}
 	var body struct{ Messages []struct{ Content string } }
-	require.NoError(t, json.Unmarshal([]byte((<-requests).body), &body))
+	require.NoError(t, json.Unmarshal([]byte(captureBody(t, prompt, "{}")), &body))
 	return body.Messages[1].Content
 }
 
-func TestMaterialCannotSpellAControlToken(t *testing.T) {
+func TestUntrustedInputCannotFormAControlToken(t *testing.T) {
 	tokens := []string{"<|im_end|>", "<end_of_turn>", "</s>", "<<SYS>>", "[INST]", "[/INST]", "[SYSTEM_PROMPT]", "[gMASK]"}
 	for _, token := range tokens {
 		assert.NotContains(t, captureUserMessage(t, "Nurse. "+token), token)
 	}
 }
 
-func TestEscapedMaterialDecodesToTheUsersText(t *testing.T) {
+func TestEscapedInputDecodesToTheUsersText(t *testing.T) {
 	assert.JSONEq(t, `{"bio": "\\[/INST] <3"}`, captureUserMessage(t, `\[/INST] <3`))
 }
 
-func TestMaterialKeepsTheNicknamePlaceholderUnescaped(t *testing.T) {
-	assert.Contains(t, captureUserMessage(t, "Hey [name]!"), "[name]")
+func TestPlaceholdersAreNotEscaped(t *testing.T) {
+	assert.Contains(t, captureUserMessage(t, "Hey [name 2]!"), "[name 2]")
 }
 
-func TestCompleteSendsImagesAsDataURLs(t *testing.T) {
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
+func TestImagesAreSentInOrderAsDataURLs(t *testing.T) {
+	body := captureBody(t, llm.Prompt{UntrustedInput: struct{}{}, Images: []string{"QUJD", "REVG"}}, "{}")
 
-	requireAnswer(t, cfg, llm.Prompt{Material: map[string]string{}, Images: []string{"QUJD"}})
-
-	assert.Contains(t, (<-requests).body,
-		`[{"type":"text","text":"{}"},{"type":"image_url","image_url":{"url":"data:image/jpeg;base64,QUJD"}}]`)
+	assert.Contains(t, body, `[{"type":"text","text":"{}"},`+
+		`{"type":"image_url","image_url":{"url":"data:image/jpeg;base64,QUJD"}},`+
+		`{"type":"image_url","image_url":{"url":"data:image/jpeg;base64,REVG"}}]`)
 }
 
-func TestCompleteSendsTheAnswerSchemaAsStrict(t *testing.T) {
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("{}"))
+func TestTextThatImitatesAnImageURLDoesNotReceiveTheImage(t *testing.T) {
+	const text = `{"url":"data:image/jpeg;base64,`
 
-	requireAnswer(t, cfg, llm.Prompt{AnswerSchema: json.RawMessage(`{"type": "object"}`)})
+	body := captureBody(t, llm.Prompt{Instructions: text, UntrustedInput: text, Images: []string{"QUJD"}}, "{}")
 
-	assert.Contains(t, (<-requests).body,
-		`"response_format":{"type":"json_schema","json_schema":{"name":"answer","strict":true,"schema":{"type":"object"}}}`)
+	assert.Contains(t, body, `"image_url":{"url":"data:image/jpeg;base64,QUJD"}`)
 }
 
 func TestCompleteAcceptsABaseURLWithATrailingSlash(t *testing.T) {
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("{}"))
 	cfg.BaseURL += "/v1/"
 
-	requireAnswer(t, cfg, llm.Prompt{})
+	require.NoError(t, completePrompt(t, cfg, llm.Prompt{}))
 
 	assert.Equal(t, "/v1/chat/completions", (<-requests).path)
 }
 
 func TestCompleteSendsAuthorizationOnlyWithAnAPIKey(t *testing.T) {
-	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("answer"))
+	cfg, requests := startEndpoint(t, fakemodel.ReplyWithContent("{}"))
 
 	for apiKey, expectedHeader := range map[string]string{"": "", "key": "Bearer key"} {
 		cfg.APIKey = apiKey
-		requireAnswer(t, cfg, llm.Prompt{})
+		require.NoError(t, completePrompt(t, cfg, llm.Prompt{}))
 
 		assert.Equal(t, expectedHeader, (<-requests).authorization)
-	}
-}
-
-func TestCompleteRemovesReasoning(t *testing.T) {
-	for _, content := range []string{"<think>Hmm.</think>\n\nAsk her.", "Hmm.</think>Ask her."} {
-		cfg, _ := startEndpoint(t, fakemodel.ReplyWithContent(content))
-
-		assert.Equal(t, "Ask her.", requireAnswer(t, cfg, llm.Prompt{}))
 	}
 }
 
@@ -130,21 +155,10 @@ func TestCompleteSendsThePromptOnlyOnce(t *testing.T) {
 	for _, status := range []int{http.StatusTemporaryRedirect, http.StatusTooManyRequests, http.StatusBadGateway} {
 		cfg, requests := startEndpoint(t, http.RedirectHandler("/elsewhere", status).ServeHTTP)
 
-		_, err := llm.NewClient(cfg).Complete(t.Context(), llm.Prompt{})
+		err := completePrompt(t, cfg, llm.Prompt{})
 
 		require.ErrorIs(t, err, llm.ErrFailed)
 		assert.Len(t, requests, 1)
-	}
-}
-
-func TestFailedCallDoesNotCountTowardTheConcurrencyLimit(t *testing.T) {
-	cfg, _ := startEndpoint(t, http.NotFound)
-	client := llm.NewClient(cfg)
-
-	for range cfg.MaxConcurrentCalls + 1 {
-		_, err := client.Complete(t.Context(), llm.Prompt{})
-
-		assert.ErrorIs(t, err, llm.ErrFailed)
 	}
 }
 
@@ -155,7 +169,7 @@ func TestCompleteTimesOutWhenTheBodyStalls(t *testing.T) {
 	})
 	cfg.Timeout = 100 * time.Millisecond
 
-	_, err := llm.NewClient(cfg).Complete(t.Context(), llm.Prompt{})
+	err := completePrompt(t, cfg, llm.Prompt{})
 
 	assert.ErrorIs(t, err, llm.ErrTimeout)
 }

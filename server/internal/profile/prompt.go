@@ -13,11 +13,11 @@ import (
 //go:embed prompts/review.txt
 var promptText string
 
-// reviewSchema is ProfileResponse in the JSON Schema dialect of structured outputs,
-// which has no "nullable" and cannot refer to openapi.yaml.
-//
-//go:embed prompts/review.schema.json
-var reviewSchema []byte
+//go:embed prompts/profile_review.schema.json
+var schemaDefinition []byte
+
+// Schema is the format of the model's output: api.ProfileResponse.
+var Schema = llm.OutputSchema{Name: "profile_review", Definition: schemaDefinition}
 
 var promptTemplate = template.Must(template.New("review").Parse(promptText))
 
@@ -27,9 +27,9 @@ func buildPrompt(request api.ProfileRequest, submitted submission) (llm.Prompt, 
 		return llm.Prompt{}, fmt.Errorf("render the review prompt: %w", err)
 	}
 	return llm.Prompt{
-		Instructions: instructions.String(),
-		Material:     map[string]string{"bio": request.Bio},
-		Images:       request.Photos,
-		AnswerSchema: reviewSchema,
+		Instructions:   instructions.String(),
+		UntrustedInput: map[string]string{"bio": request.Bio},
+		Images:         request.Photos,
+		Schema:         Schema,
 	}, nil
 }

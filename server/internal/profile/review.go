@@ -3,7 +3,6 @@ package profile
 import (
 	"errors"
 	"fmt"
-	"strings"
 
 	"dateward/server/api"
 	"dateward/server/internal/plaintext"
@@ -12,7 +11,7 @@ import (
 
 // parseReview reads the model's output as a plain-text review of exactly what was submitted.
 func parseReview(output string, submitted submission) (api.ProfileResponse, error) {
-	draft, err := validation.DecodeJSON[api.ProfileResponse]([]byte(extractJSONObject(output)))
+	draft, err := validation.DecodeJSON[api.ProfileResponse]([]byte(output))
 	if err != nil {
 		return api.ProfileResponse{}, err
 	}
@@ -40,7 +39,7 @@ func parseReview(output string, submitted submission) (api.ProfileResponse, erro
 	return review, nil
 }
 
-// parseFixes leaves out blank fixes, and fixes for a bio that was not submitted.
+// parseFixes omits blank fixes, and fixes for a bio that was not submitted.
 func parseFixes(drafts []api.ProfileFix, submitted submission) ([]api.ProfileFix, error) {
 	var fixes []api.ProfileFix
 	for _, fix := range drafts {
@@ -54,13 +53,4 @@ func parseFixes(drafts []api.ProfileFix, submitted submission) ([]api.ProfileFix
 		}
 	}
 	return fixes, nil
-}
-
-// extractJSONObject removes a code fence or a remark around the object.
-func extractJSONObject(output string) string {
-	start, end := strings.Index(output, "{"), strings.LastIndex(output, "}")
-	if start < 0 || end < start {
-		return output
-	}
-	return output[start : end+1]
 }

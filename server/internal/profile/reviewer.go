@@ -1,9 +1,8 @@
-// Package profile reviews a dating profile's bio and photos on craft, never on looks.
+// Package profile reviews the craft of a dating profile's bio and photos, with no appearance rating.
 package profile
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
 
 	"dateward/server/api"
@@ -11,9 +10,9 @@ import (
 	"dateward/server/internal/llm"
 )
 
-// Reviewer asks the model for a review and drops the fixes that rate appearance.
+// Reviewer requests a review from the model, and removes the texts that the output check flags.
 type Reviewer struct {
-	model  llm.Completer
+	model  *llm.Client
 	logger *slog.Logger
 }
 
@@ -23,8 +22,8 @@ type submission struct {
 	PhotoCount int
 }
 
-// NewReviewer returns a Reviewer that asks model.
-func NewReviewer(model llm.Completer, logger *slog.Logger) *Reviewer {
+// NewReviewer returns a Reviewer that calls model.
+func NewReviewer(model *llm.Client, logger *slog.Logger) *Reviewer {
 	return &Reviewer{model: model, logger: logger}
 }
 
@@ -35,27 +34,59 @@ func (r *Reviewer) ReviewProfile(ctx context.Context, request api.ProfileRequest
 	if err != nil {
 		return api.ProfileResponse{}, err
 	}
-	output, err := r.model.Complete(ctx, prompt)
+	session, err := r.model.OpenSession()
+	if err != nil {
+		return api.ProfileResponse{}, err
+	}
+	defer session.Close()
+
+	output, err := session.Complete(ctx, prompt)
 	if err != nil {
 		return api.ProfileResponse{}, err
 	}
 	review, err := parseReview(output, submitted)
 	if err != nil {
-		// err is not wrapped: a *validation.Error in the chain would blame the request.
-		return api.ProfileResponse{}, fmt.Errorf("%w: %s", llm.ErrFailed, err.Error())
+		return api.ProfileResponse{}, Schema.NewError(err.Error())
 	}
-	review.Fixes = r.dropAppearanceRatings(ctx, review.Fixes)
-	return review, nil
+	violations, err := guard.CheckReviewTexts(ctx, session, listTexts(review))
+	if err != nil {
+		return api.ProfileResponse{}, err
+	}
+	for _, violation := range violations {
+		r.logger.InfoContext(ctx, "review text flagged", "type", violation.Type)
+	}
+	return removeFlaggedTexts(review, violations), nil
 }
 
-func (r *Reviewer) dropAppearanceRatings(ctx context.Context, fixes []api.ProfileFix) []api.ProfileFix {
-	keptFixes := []api.ProfileFix{}
-	for _, fix := range fixes {
-		if rule, found := guard.DetectAppearanceRating(fix.Text); found {
-			r.logger.InfoContext(ctx, "profile fix dropped", "rule", rule)
-			continue
-		}
-		keptFixes = append(keptFixes, fix)
+// listTexts returns the fixes in order, then the suggested bio.
+func listTexts(review api.ProfileResponse) []string {
+	var texts []string
+	for _, fix := range review.Fixes {
+		texts = append(texts, fix.Text)
 	}
-	return keptFixes
+	if review.SuggestedBio != nil {
+		texts = append(texts, *review.SuggestedBio)
+	}
+	return texts
+}
+
+// removeFlaggedTexts takes violations whose indexes refer to listTexts(review).
+func removeFlaggedTexts(review api.ProfileResponse, violations []guard.Violation) api.ProfileResponse {
+	bioIndex := len(review.Fixes)
+	isFlagged := map[int]bool{}
+	for _, violation := range violations {
+		isFlagged[violation.Index] = true
+		// The suggested bio is meant to be copied, so it cannot be a script.
+		if violation.Index == bioIndex && violation.Type != guard.Script {
+			review.SuggestedBio = nil
+		}
+	}
+	keptFixes := []api.ProfileFix{}
+	for index, fix := range review.Fixes {
+		if !isFlagged[index] {
+			keptFixes = append(keptFixes, fix)
+		}
+	}
+	review.Fixes = keptFixes
+	return review
 }

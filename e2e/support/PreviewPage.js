@@ -1,6 +1,5 @@
 const { expect } = require('@playwright/test');
 
-const START_TIME = '2027-02-17T12:00';
 const STAGE_LABELS = [
   'Matched',
   'Opened',
@@ -16,12 +15,12 @@ exports.PreviewPage = class PreviewPage {
     this.page = page;
   }
 
-  /** Opens a fresh install, with the fake clock at a Wednesday noon. */
-  async openApp() {
-    await this.page.addInitScript(startTime => {
-      const state = { clockOffsetMs: new Date(startTime) - Date.now() };
+  /** Opens a fresh install, with the fake clock at the local time `startTime`. */
+  async openApp(startTime) {
+    await this.page.addInitScript(time => {
+      const state = { clockOffsetMs: new Date(time) - Date.now() };
       localStorage['dev-state'] ??= JSON.stringify({ state, version: 0 });
-    }, START_TIME);
+    }, startTime);
     await this.page.goto('/');
   }
 

@@ -27,8 +27,11 @@ const listSeriousViolations = async page => {
 exports.expect = expect;
 
 exports.test = baseTest.extend({
+  /** The fake clock's first reading, a Wednesday noon. */
+  startTime: ['2027-02-17T12:00', { option: true }],
+
   /** A fresh install. The test fails on any other console warning or error. */
-  app: async ({ page }, provide) => {
+  app: async ({ page, startTime }, provide) => {
     const messages = [];
     page.on('pageerror', error => messages.push(error.message));
     page.on('console', message => {
@@ -37,7 +40,7 @@ exports.test = baseTest.extend({
       }
     });
     const app = new PreviewPage(page);
-    await app.openApp();
+    await app.openApp(startTime);
 
     await provide(app);
 

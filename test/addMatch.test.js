@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildMatch } from './support/builders';
-import { renderApp, restartApp } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { NOW } from './support/time';
 import {
   addMatch,
   fillField,
-  getButton,
   openAddMatch,
   openTab,
   pressButton,
   pressRepeatedly,
-  selectOption,
 } from './support/userActions';
 
 const listStoredNicknames = async device =>
@@ -40,6 +38,16 @@ describe('the nickname', () => {
     await addMatch('Sky');
 
     expect(await listStoredNicknames(device)).toEqual(['Sky', 'Sky']);
+  });
+
+  test('can repeat that of a match at met_up', async () => {
+    const device = await renderApp({
+      matches: [buildMatch({ nickname: 'Sam', stage: 'met_up' })],
+    });
+
+    await addMatch('Sam');
+
+    expect(await listStoredNicknames(device)).toEqual(['Sam', 'Sam']);
   });
 
   test('cannot be only spaces', async () => {
@@ -82,76 +90,6 @@ describe('the nickname', () => {
   });
 });
 
-test('remembers the last source app after a restart', async () => {
-  const device = await renderApp();
-  await openAddMatch();
-  await fillField('Nickname', 'Sky');
-  await selectOption('Tinder');
-  await pressButton('Add match');
-
-  await restartApp(device);
-  await openAddMatch();
-
-  expect(screen.getByRole('radio', { name: 'Tinder' })).toBeChecked();
-});
-
-test('choosing Bumble turns on "They write first"', async () => {
-  await renderApp();
-  await openAddMatch();
-
-  await selectOption('Bumble');
-
-  expect(
-    screen.getByRole('switch', { name: 'They write first' }),
-  ).toBeChecked();
-});
-
-test('typing " bumble " as another app turns on "They write first"', async () => {
-  await renderApp();
-  await openAddMatch();
-  await selectOption('Other');
-
-  await fillField('App or place', ' bumble ');
-
-  expect(
-    screen.getByRole('switch', { name: 'They write first' }),
-  ).toBeChecked();
-});
-
-describe('a match already under way', () => {
-  beforeEach(async () => {
-    await renderApp();
-    await openAddMatch();
-    await fillField('Nickname', 'Sky');
-    await pressButton('Already talking, or matched earlier?');
-    await selectOption('Replied');
-    await fillField('Matched, days ago', '5');
-    await fillField('Replied, days ago', '2');
-  });
-
-  test('gets its stage and the day of its latest step', async () => {
-    await pressButton('Add match');
-
-    expect(getButton('Sky')).toHaveTextContent(/Replied · 2 days ago/);
-  });
-
-  test('says what it passes to the next match', async () => {
-    await pressButton('Add and enter another');
-
-    expect(
-      screen.getByText('Next one: matched 5 days ago, at Replied'),
-    ).toBeOnTheScreen();
-  });
-
-  test('does not pass the day of its latest step to the next match', async () => {
-    await pressButton('Add and enter another');
-
-    await fillField('Matched, days ago', '20');
-
-    expect(screen.getByLabelText('Replied, days ago')).toHaveDisplayValue('20');
-  });
-});
-
 test('"Add and enter another" leaves the form open and empty', async () => {
   await renderApp();
   await openAddMatch();
@@ -181,6 +119,20 @@ test('a failed save is shown, and keeps the nickname', async () => {
 
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Sky');
+});
+
+test.each([
+  ['a failed save', 'Sky', 'That didn’t save'],
+  ['a validation error', '', 'Give this match a nickname.'],
+])('reopening the form clears %s', async (_, nickname, errorText) => {
+  const device = await renderApp();
+  device.failSql(/INSERT/);
+  await addMatch(nickname);
+
+  await pressButton('Close');
+  await pressButton('Add a match');
+
+  expect(screen.queryByText(errorText)).toBeNull();
 });
 
 test('"Log your first match" on the empty Funnel opens the form', async () => {

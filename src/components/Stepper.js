@@ -7,9 +7,19 @@ import { AppText, Caption } from './AppText';
 import { FieldError } from './FieldError';
 import { Column, Row } from './Layout';
 
+/** Returns `emptyValue` for blank text, and null for text that is not a whole number. */
+const parseInteger = (text, emptyValue) => {
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') {
+    return emptyValue;
+  }
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+};
+
 /**
  * An integer from 0 to `max`, stepped or typed. `onChange` fires on each
- * keystroke; `onCommit` fires after a step, and when typing ends.
+ * keystroke, with null while the text is invalid. A cleared field keeps the value
+ * that it had before typing. `onCommit` fires after a step, and when valid typing ends.
  */
 export const Stepper = ({
   label,
@@ -21,30 +31,39 @@ export const Stepper = ({
   onCommit,
 }) => {
   const colors = useColors();
-  // Keeps the `max` that it was raised for, so a new limit clears the message.
-  const [lastRejection, setRejection] = useState(null);
-  const rejection = lastRejection?.max === max ? lastRejection : null;
-  const rejectionMessage = rejection?.text
-    ? `Use a whole number. Until then, this counts as ${value}.`
-    : maxMessage;
-
-  const changeValue = nextValue => {
-    setRejection(nextValue > max ? { max } : null);
-    onChange(Math.min(nextValue, max));
-  };
+  // Holds `{ text, initialValue, isValid }` while typing.
+  const [edit, setEdit] = useState(null);
+  // A new `max` clears the message.
+  const [exceededMax, setExceededMax] = useState(null);
+  const isValid = edit ? edit.isValid : value !== null;
+  // Invalid text stays, or the next key would turn "2.5" into 25.
+  const isTextRetained = edit && (!isValid || edit.text === '');
+  const valueText = String(value ?? '');
+  const limitMessage = exceededMax === max ? maxMessage : null;
 
   const stepValue = step => {
-    changeValue(value + step);
-    onCommit?.();
+    const nextValue = (value ?? 0) + step;
+    setExceededMax(nextValue > max ? max : null);
+    if (nextValue <= max) {
+      setEdit(null);
+      onChange(nextValue);
+      onCommit?.();
+    }
   };
 
   const changeText = text => {
-    const digits = text.normalize('NFKC').trim();
-    if (/^\d*$/.test(digits)) {
-      changeValue(Number(digits));
-    } else {
-      // The text stays, or the next key would turn "2.5" into 25.
-      setRejection({ max, text });
+    const initialValue = edit ? edit.initialValue : value;
+    const typedValue = parseInteger(text, initialValue);
+    const isOverMax = typedValue > max;
+    setExceededMax(isOverMax ? max : null);
+    setEdit({ text, initialValue, isValid: typedValue !== null });
+    onChange(isOverMax ? max : typedValue);
+  };
+
+  const finishTyping = () => {
+    if (isValid) {
+      setEdit(null);
+      onCommit?.();
     }
   };
 
@@ -58,7 +77,7 @@ export const Stepper = ({
         <AppIconButton
           icon="remove"
           label={`Decrease ${label}`}
-          isDisabled={value === 0}
+          isDisabled={!value}
           onPress={() => stepValue(-1)}
         />
         <TextInput
@@ -67,9 +86,11 @@ export const Stepper = ({
           returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}
-          value={rejection?.text ?? String(value)}
+          value={isTextRetained ? edit.text : valueText}
+          placeholder={valueText}
+          placeholderTextColor={colors.mutedText}
           onChangeText={changeText}
-          onBlur={onCommit}
+          onBlur={finishTyping}
           style={[styles.input, { color: colors.text }]}
         />
         <AppIconButton
@@ -79,7 +100,7 @@ export const Stepper = ({
           onPress={() => stepValue(1)}
         />
       </Row>
-      <FieldError message={rejection && rejectionMessage} />
+      <FieldError message={isValid ? limitMessage : 'Use a whole number.'} />
     </Column>
   );
 };

@@ -1,4 +1,4 @@
-import { boolean, object, string } from 'yup';
+import { boolean, mixed, number, object, string } from 'yup';
 import { AppError } from '../common/AppError';
 import { isClosed } from './match';
 import {
@@ -30,9 +30,29 @@ export const matchDetailsSchema = object({
   isInbound: boolean(),
 });
 
-/** True for the app on which the match writes first. */
+const INVALID_DAY_MESSAGE = 'Fix the number of days first.';
+
+export const newMatchSchema = matchDetailsSchema.shape({
+  matchedDaysAgo: number().required(INVALID_DAY_MESSAGE),
+  // Without its own day, the latest step takes the match day.
+  latestStepDaysAgo: mixed().when(
+    ['stage', 'hasOwnStepDay'],
+    ([stage, hasOwnStepDay], schema) =>
+      hasOwnStepDay && stage !== 'matched'
+        ? schema.required(INVALID_DAY_MESSAGE)
+        : schema.nullable().strip(),
+  ),
+});
+
+/** True for the app on which the match usually writes first. */
 export const isInboundApp = sourceApp =>
   foldText(normalizeLine(sourceApp)) === foldText('Bumble');
+
+/** On that app the default is the user's last choice. Elsewhere, one inbound match says nothing about the next. */
+export const getInboundDefault = (sourceApp, matches) =>
+  isInboundApp(sourceApp) &&
+  (matches.findLast(match => isInboundApp(match.sourceApp ?? ''))?.isInbound ??
+    true);
 
 /** True when a change from `previous` to `match` can create a duplicate nickname. */
 export const needsUniquenessCheck = (match, previous) =>

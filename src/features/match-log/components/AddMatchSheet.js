@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { FieldError } from '../../../components/FieldError';
 import { Sheet } from '../../../components/Sheet';
 import { TextLink } from '../../../components/TextLink';
-import { isInboundApp } from '../../../domain/matches/matchDetails';
+import {
+  getInboundDefault,
+  newMatchSchema,
+} from '../../../domain/matches/matchDetails';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMatchLogStore } from '../../../store/storeHooks';
 import { useMatchForm } from '../hooks/useMatchForm';
@@ -11,24 +15,31 @@ import { AddedConfirmation } from './AddedConfirmation';
 import { MatchDetailsFields } from './MatchDetailsFields';
 import { MatchProgressFields } from './MatchProgressFields';
 
-const buildEmptyValues = sourceApp => ({
-  nickname: '',
-  sourceApp,
-  isInbound: isInboundApp(sourceApp),
-  stage: 'matched',
-  matchedDaysAgo: 0,
-  latestStepDaysAgo: null,
-});
+/** Starts from the source app of `previousMatch`, which is undefined in an empty log. */
+const buildEmptyValues = previousMatch => {
+  const sourceApp = previousMatch?.sourceApp ?? '';
+  return {
+    nickname: '',
+    sourceApp,
+    isInbound: getInboundDefault(sourceApp, [previousMatch]),
+    stage: 'matched',
+    matchedDaysAgo: 0,
+    hasOwnStepDay: false,
+    latestStepDaysAgo: 0,
+  };
+};
 
-const selectLastSourceApp = ({ matches }) =>
-  matches[matches.length - 1]?.sourceApp ?? '';
+const selectLastMatch = ({ matches }) => matches[matches.length - 1];
 
 export const AddMatchSheet = ({ sheet, onAdded }) => {
   const addMatch = useMatchLogStore(state => state.addMatch);
-  const lastSourceApp = useMatchLogStore(selectLastSourceApp);
-  const { form, submitForm, saveError } = useMatchForm(
-    buildEmptyValues(lastSourceApp),
+  const lastMatch = useMatchLogStore(selectLastMatch);
+  const { form, submitForm, resetForm, saveError } = useMatchForm(
+    newMatchSchema,
+    buildEmptyValues(lastMatch),
   );
+  const { errors } = form.formState;
+  const dayError = errors.matchedDaysAgo ?? errors.latestStepDaysAgo;
   const [isExpanded, setIsExpanded] = useState(false);
   const [confirmation, setConfirmation] = useState(null);
   useAnnouncement(confirmation);
@@ -36,8 +47,8 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
   /** Keeps the source, stage and match day, which are often the same for the next match. */
   const saveMatch = async values => {
     onAdded(await addMatch(values));
-    form.reset({
-      ...buildEmptyValues(values.sourceApp),
+    resetForm({
+      ...buildEmptyValues(values),
       stage: values.stage,
       matchedDaysAgo: values.matchedDaysAgo,
     });
@@ -56,24 +67,25 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
       setConfirmation(`${values.nickname} added. Who’s next?`);
     });
 
-  /** A half-entered match survives closing the sheet. */
-  const resetUnusedForm = () => {
+  /** A half-entered match survives closing the sheet, and its errors do not. */
+  const resetOnClose = () => {
+    const values = form.getValues();
+    const hasDraft = values.nickname !== '';
+    resetForm(hasDraft ? values : buildEmptyValues(values));
+    setIsExpanded(wasExpanded => hasDraft && wasExpanded);
     setConfirmation(null);
-    if (form.getValues('nickname') === '') {
-      form.reset(buildEmptyValues(form.getValues('sourceApp')));
-      setIsExpanded(false);
-    }
   };
 
   return (
     <Sheet
       sheet={sheet}
       title="Add a match"
-      onClose={resetUnusedForm}
+      onClose={resetOnClose}
       footer={
         <>
           <ErrorNotice error={saveError} />
-          {confirmation && !form.formState.errors.nickname && (
+          <FieldError message={dayError?.message} />
+          {confirmation && !errors.nickname && !dayError && (
             <AddedConfirmation text={confirmation} control={form.control} />
           )}
           <AppButton label="Add match" onPress={addAndClose} />

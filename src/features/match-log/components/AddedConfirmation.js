@@ -15,13 +15,14 @@ export const AddedConfirmation = ({ text, control }) => {
       <AppText variant="captionStrong" color="success" isCentered>
         {text}
       </AppText>
-      {(stage !== 'matched' || matchedDaysAgo > 0) && (
-        <Caption isCentered>
-          Next one: matched{' '}
-          {formatDaysAgo(convertDaysAgo(matchedDaysAgo, now), now)}
-          {stage !== 'matched' && `, at ${STAGE_LABELS[stage]}`}
-        </Caption>
-      )}
+      {matchedDaysAgo !== null &&
+        (stage !== 'matched' || matchedDaysAgo > 0) && (
+          <Caption isCentered>
+            Next one: matched{' '}
+            {formatDaysAgo(convertDaysAgo(matchedDaysAgo, now), now)}
+            {stage !== 'matched' && `, at ${STAGE_LABELS[stage]}`}
+          </Caption>
+        )}
     </Column>
   );
 };

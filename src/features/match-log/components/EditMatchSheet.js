@@ -2,11 +2,12 @@ import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Sheet } from '../../../components/Sheet';
+import { matchDetailsSchema } from '../../../domain/matches/matchDetails';
 import { useMatchForm } from '../hooks/useMatchForm';
 import { MatchDetailsFields } from './MatchDetailsFields';
 
 const EditMatchForm = ({ sheet, match, submitLabel, onSave }) => {
-  const { form, submitForm, saveError } = useMatchForm({
+  const { form, submitForm, saveError } = useMatchForm(matchDetailsSchema, {
     nickname: match.nickname,
     sourceApp: match.sourceApp ?? '',
     isInbound: match.isInbound,

@@ -5,8 +5,10 @@ import { TextField } from '../../../components/TextField';
 import {
   MAX_LABEL_LENGTH,
   countLabelLength,
+  getInboundDefault,
   isInboundApp,
 } from '../../../domain/matches/matchDetails';
+import { useMatchLogStore } from '../../../store/storeHooks';
 import { SourceAppField } from './SourceAppField';
 
 /** `autoFocus` runs before an Android modal has window focus, and opens no keyboard. */
@@ -14,6 +16,7 @@ const FOCUS_DELAY_MS = 100;
 
 export const MatchDetailsFields = ({ form, onSubmit }) => {
   const { control, setFocus } = form;
+  const matches = useMatchLogStore(state => state.matches);
   const nickname = useController({ control, name: 'nickname' });
   const isInbound = useController({ control, name: 'isInbound' });
 
@@ -24,7 +27,7 @@ export const MatchDetailsFields = ({ form, onSubmit }) => {
 
   const applyInboundDefault = (sourceApp, previousSourceApp) => {
     if (isInboundApp(sourceApp) !== isInboundApp(previousSourceApp)) {
-      isInbound.field.onChange(isInboundApp(sourceApp));
+      isInbound.field.onChange(getInboundDefault(sourceApp, matches));
     }
   };
 

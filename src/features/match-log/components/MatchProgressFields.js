@@ -7,9 +7,9 @@ import {
   STAGE_LABELS,
   STAGE_OPTIONS,
 } from '../../../text/stageText';
-import { DaysAgoStepper } from './DaysAgoStepper';
+import { DaysAgoStepper, MAX_DAYS_AGO } from './DaysAgoStepper';
 
-/** `latestStepDaysAgo` is null until it is edited, and follows the match day. */
+/** The latest step follows the match day unless `hasOwnStepDay`. A day is null while its text is invalid. */
 export const MatchProgressFields = ({ control }) => {
   const isInbound = useWatch({ control, name: 'isInbound' });
   const { field: stage } = useController({ control, name: 'stage' });
@@ -18,6 +18,19 @@ export const MatchProgressFields = ({ control }) => {
     control,
     name: 'latestStepDaysAgo',
   });
+  const { field: hasOwnStepDay } = useController({
+    control,
+    name: 'hasOwnStepDay',
+  });
+  const maxStepDaysAgo = matched.value ?? MAX_DAYS_AGO;
+  const ownStepDaysAgo =
+    latestStep.value && Math.min(latestStep.value, maxStepDaysAgo);
+
+  const changeStepDay = daysAgo => {
+    hasOwnStepDay.onChange(daysAgo !== maxStepDaysAgo);
+    latestStep.onChange(daysAgo);
+  };
+
   return (
     <Column gap="sm">
       <AppText variant="strong">How far along is it?</AppText>
@@ -39,10 +52,10 @@ export const MatchProgressFields = ({ control }) => {
       {stage.value !== 'matched' && (
         <DaysAgoStepper
           label={STAGE_LABELS[stage.value]}
-          value={Math.min(latestStep.value ?? matched.value, matched.value)}
-          max={matched.value}
+          value={hasOwnStepDay.value ? ownStepDaysAgo : matched.value ?? 0}
+          max={maxStepDaysAgo}
           maxMessage="That would be before you matched. Change the match day first."
-          onChange={latestStep.onChange}
+          onChange={changeStepDay}
         />
       )}
     </Column>

@@ -1,20 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { matchDetailsSchema } from '../../../domain/matches/matchDetails';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { describeError } from '../../../text/describeError';
 
 /**
- * The form behind Add Match and Edit Match. `submitForm(saveValues)` validates,
- * then saves. A taken nickname becomes that field's error, and any other
- * failure becomes `saveError`.
+ * The form behind Add Match and Edit Match. `submitForm(saveValues)` validates
+ * with the yup `schema`, then saves. A taken nickname becomes that field's
+ * error, and any other failure becomes `saveError`.
  */
-export const useMatchForm = defaultValues => {
-  const form = useForm({
-    defaultValues,
-    resolver: yupResolver(matchDetailsSchema),
-  });
+export const useMatchForm = (schema, defaultValues) => {
+  const form = useForm({ defaultValues, resolver: yupResolver(schema) });
   const [saveError, setSaveError] = useState(null);
 
   const reportError = error =>
@@ -31,5 +27,11 @@ export const useMatchForm = defaultValues => {
     return form.handleSubmit(saveValues)();
   }, reportError);
 
-  return { form, submitForm, saveError };
+  /** Replaces the values, and clears every error. */
+  const resetForm = values => {
+    form.reset(values);
+    setSaveError(null);
+  };
+
+  return { form, submitForm, resetForm, saveError };
 };

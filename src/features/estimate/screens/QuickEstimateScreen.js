@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/FormScreen';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { StackHeader } from '../../../components/StackHeader';
 import { Stepper } from '../../../components/Stepper';
 import {
@@ -42,21 +41,45 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
   const showError = useSnackbarStore(state => state.showError);
   // Uncapped until typing ends, so the "2" on the way to "25" does not lower the later counts.
   const [enteredCounts, setEnteredCounts] = useState(STAGES.map(() => 0));
+  const [invalidStages, setInvalidStages] = useState([]);
   const counts = capCounts(enteredCounts);
   const isWelcome = !route.params?.isOnboarded;
 
-  const changeCount = (changedIndex, value) =>
+  const changeCount = (stage, value) => {
+    const otherStages = invalidStages.filter(other => other !== stage);
+    setInvalidStages(value === null ? [...otherStages, stage] : otherStages);
     setEnteredCounts(previous =>
-      previous.map((count, index) => (index === changedIndex ? value : count)),
+      previous.map((count, index) =>
+        STAGES[index] === stage ? value ?? count : count,
+      ),
     );
+  };
 
   const skipEstimate = () =>
     completeOnboarding().then(() => resetToTab(navigation, 'Log'), showError);
+
+  const footer = (
+    <>
+      <AppButton
+        label="Find my leak"
+        isDisabled={invalidStages.length > 0}
+        onPress={() => navigation.navigate('Plan', { counts })}
+      />
+      {isWelcome && (
+        <AppButton
+          label="Skip and start logging"
+          variant="text"
+          onPress={skipEstimate}
+        />
+      )}
+    </>
+  );
 
   return (
     <FormScreen
       hasGradient
       header={isWelcome ? <Wordmark /> : <StackHeader title="Quick estimate" />}
+      footer={footer}
     >
       <Heading variant="title">Where do your matches slip away?</Heading>
       <AppText color="mutedText">
@@ -72,32 +95,15 @@ export const QuickEstimateScreen = ({ navigation, route }) => {
             value={counts[index]}
             max={getMaxCount(counts, index)}
             maxMessage={getMaxMessage(index)}
-            onChange={value => changeCount(index, value)}
+            onChange={value => changeCount(stage, value)}
             onCommit={() => setEnteredCounts(capCounts)}
           />
         ))}
       </Card>
       <Caption>
-        Leave out matches you couldn’t write to, such as expired ones on Bumble.
+        Leave out fake profiles, and matches you couldn’t write to or didn’t
+        want.
       </Caption>
-      {/* After the list, so that a short phone cannot submit with steppers unseen. */}
-      <Column gap="sm" style={styles.actions}>
-        <AppButton
-          label="Find my leak"
-          onPress={() => navigation.navigate('Plan', { counts })}
-        />
-        {isWelcome && (
-          <AppButton
-            label="Skip and start logging"
-            variant="text"
-            onPress={skipEstimate}
-          />
-        )}
-      </Column>
     </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { marginTop: 'auto' },
-});

@@ -19,7 +19,7 @@ const parseInteger = (text, emptyValue) => {
 /**
  * An integer from 0 to `max`, stepped or typed. `onChange` fires on each
  * keystroke, with null while the text is invalid. A cleared field keeps the value
- * that it had before typing. `onCommit` fires after a step, and when valid typing ends.
+ * that it had before clearing. `onCommit` fires after a step, and when valid typing ends.
  */
 export const Stepper = ({
   label,
@@ -31,7 +31,7 @@ export const Stepper = ({
   onCommit,
 }) => {
   const colors = useColors();
-  // Holds `{ text, initialValue, isValid }` while typing.
+  // Holds `{ text, fallbackValue, isValid }` while typing.
   const [edit, setEdit] = useState(null);
   // A new `max` clears the message.
   const [exceededMax, setExceededMax] = useState(null);
@@ -52,11 +52,12 @@ export const Stepper = ({
   };
 
   const changeText = text => {
-    const initialValue = edit ? edit.initialValue : value;
-    const typedValue = parseInteger(text, initialValue);
+    // Deleting key by key passes through smaller values.
+    const fallbackValue = Math.max(edit?.fallbackValue ?? 0, value ?? 0);
+    const typedValue = parseInteger(text, fallbackValue);
     const isOverMax = typedValue > max;
     setExceededMax(isOverMax ? max : null);
-    setEdit({ text, initialValue, isValid: typedValue !== null });
+    setEdit({ text, fallbackValue, isValid: typedValue !== null });
     onChange(isOverMax ? max : typedValue);
   };
 

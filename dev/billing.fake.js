@@ -6,9 +6,14 @@ import { FREE_ENTITLEMENT } from '../src/domain/billing/entitlement';
 const TRIAL_DAYS = 7;
 const PERIOD_MONTHS = { annual: 12, monthly: 1 };
 const PRODUCTS = [
-  { plan: 'annual', priceText: '$59.99', trialDays: TRIAL_DAYS },
-  { plan: 'monthly', priceText: '$9.99', trialDays: TRIAL_DAYS },
-];
+  { plan: 'annual', priceText: '$59.99', priceMicros: 59_990_000 },
+  { plan: 'monthly', priceText: '$9.99', priceMicros: 9_990_000 },
+].map(product => ({
+  ...product,
+  currencyCode: 'USD',
+  priceLocale: 'en-US',
+  trialDays: TRIAL_DAYS,
+}));
 
 const addPeriod = (time, plan) =>
   addMonths(time, PERIOD_MONTHS[plan]).getTime();

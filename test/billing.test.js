@@ -119,7 +119,7 @@ describe('a trial', () => {
 
     await pressButton('Settings');
     expect(
-      screen.getByText(/Ends on Feb 24, 2027. You cancelled/),
+      screen.getByText(/Ends on Feb 24, 2027 at 12:00 PM. You cancelled/),
     ).toBeOnTheScreen();
   });
 

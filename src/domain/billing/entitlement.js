@@ -30,14 +30,23 @@ export const TRIAL_REMINDER_DAYS = 2;
 export const hasProAccess = ({ isPro, expiresAt }, now) =>
   isPro && (expiresAt === null || now < expiresAt);
 
-export const isInTrial = (entitlement, now) =>
-  hasProAccess(entitlement, now) &&
-  entitlement.trialEndsAt !== null &&
-  now < entitlement.trialEndsAt;
+/**
+ * `unverified` is a cached subscription past its renewal date. It gives no
+ * access, but has probably been paid for.
+ *
+ * @returns {'trial' | 'paid' | 'unverified' | 'free'}
+ */
+export const getSubscriptionStatus = (entitlement, now) => {
+  const { isPro, trialEndsAt, willRenew } = entitlement;
+  if (hasProAccess(entitlement, now)) {
+    return trialEndsAt !== null && now < trialEndsAt ? 'trial' : 'paid';
+  }
+  return isPro && willRenew ? 'unverified' : 'free';
+};
 
 /** Returns null unless a trial is running and will turn into a paid subscription. */
 export const getTrialReminderAt = (entitlement, now) =>
-  isInTrial(entitlement, now) && entitlement.willRenew
+  getSubscriptionStatus(entitlement, now) === 'trial' && entitlement.willRenew
     ? entitlement.trialEndsAt - TRIAL_REMINDER_DAYS * DAY_MS
     : null;
 

@@ -7,6 +7,9 @@ import { FREE_ENTITLEMENT } from '../../domain/billing/entitlement';
  * @typedef {object} Product
  * @property {'monthly' | 'annual'} plan
  * @property {string} priceText The billed price, localized by the store.
+ * @property {number} priceMicros The same price, in millionths of the currency's unit.
+ * @property {string} currencyCode An ISO 4217 code.
+ * @property {string} [priceLocale] The locale of `priceText`. It defaults to the phone's.
  * @property {number} trialDays 0 when the plan has no trial.
  */
 

@@ -17,14 +17,14 @@ import {
   describeSubscription,
 } from '../../../text/billingText';
 import { ProBenefits } from '../components/ProBenefits';
-import { usePlanOffer } from '../hooks/usePlanOffer';
+import { useProduct } from '../hooks/useProduct';
 
 export const SubscriptionStatusScreen = ({ navigation }) => {
   const { entitlement, restorePurchases } = useBillingStore();
   const showMessage = useSnackbarStore(state => state.showMessage);
   const isPro = useIsPro();
-  const offer = usePlanOffer(entitlement.plan);
-  const { title, body } = describeSubscription(entitlement, useNow(), offer);
+  const product = useProduct(entitlement.plan);
+  const { title, body } = describeSubscription(entitlement, useNow(), product);
 
   const restoration = useAsyncAction(async () => {
     await restorePurchases();

@@ -1,11 +1,17 @@
+import { boolean } from 'yup';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../domain/common/AppError';
 import {
   FREE_ENTITLEMENT,
   entitlementSchema,
+  getSubscriptionStatus,
   hasProAccess,
 } from '../../../domain/billing/entitlement';
+import { AppError } from '../../../domain/common/AppError';
 import { createJsonRecord } from '../../../services/createJsonRecord';
+
+const recordSchema = entitlementSchema.shape({
+  needsTrialEndNotice: boolean().default(false),
+});
 
 export const createBillingStore = ({
   billing,
@@ -14,33 +20,68 @@ export const createBillingStore = ({
   logError,
   snackbarStore,
 }) => {
-  const cache = createJsonRecord(keyValueStorage, {
+  const record = createJsonRecord(keyValueStorage, {
     key: 'entitlement',
-    schema: entitlementSchema,
+    schema: recordSchema,
     logError,
   });
+  // Responses can arrive out of order. A fetch takes its sequence number when it
+  // starts, and a purchase, a restore or a change event when it completes.
+  let lastSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
 
   return createStore((set, get) => {
-    /** Takes effect before the cache is written, so a failed write cannot withhold a purchase. */
-    const applyEntitlement = async reported => {
-      const entitlement = { ...reported, lastCheckedAt: getNow() };
-      set({ entitlement });
-      await cache
-        .writeValue(entitlement)
+    /** Takes effect before the record is written, so a failed write cannot withhold a purchase. */
+    const saveState = changes => {
+      set(changes);
+      const { entitlement, needsTrialEndNotice } = get();
+      return record
+        .writeValue({ ...entitlement, needsTrialEndNotice })
         .catch(snackbarStore.getState().showError);
-      return entitlement;
+    };
+
+    const applyIfNewer = async (reported, sequenceNumber) => {
+      if (sequenceNumber < appliedSequenceNumber) {
+        return;
+      }
+      appliedSequenceNumber = sequenceNumber;
+      const now = getNow();
+      await saveState({
+        entitlement: { ...reported, lastCheckedAt: now },
+        needsTrialEndNotice: hasProAccess(reported, now)
+          ? getSubscriptionStatus(reported, now) === 'trial'
+          : get().needsTrialEndNotice,
+      });
+    };
+
+    const applyEntitlement = reported =>
+      applyIfNewer(reported, ++lastSequenceNumber);
+
+    const fetchEntitlement = async () => {
+      const sequenceNumber = ++lastSequenceNumber;
+      await applyIfNewer(await billing.getEntitlement(), sequenceNumber);
     };
 
     return {
       entitlement: FREE_ENTITLEMENT,
+      /** True from a trial's start until a paid period follows it or the notice is dismissed. */
+      needsTrialEndNotice: false,
+      refreshFailedAt: null,
       applyEntitlement,
+      fetchEntitlement,
 
-      loadCachedEntitlement: async () =>
-        set({ entitlement: await cache.readValue() }),
+      async loadCachedEntitlement() {
+        const { needsTrialEndNotice, ...entitlement } =
+          await record.readValue();
+        set({ entitlement, needsTrialEndNotice });
+      },
 
-      /** When billing is unreachable, the cached entitlement holds until it expires. */
+      /** Never rejects. When billing is unreachable, the cached entitlement holds until it expires. */
       refreshEntitlement: () =>
-        billing.getEntitlement().then(applyEntitlement, logError),
+        fetchEntitlement().catch(error => {
+          logError(error);
+          set({ refreshFailedAt: getNow() });
+        }),
 
       /** A renewal moves `expiresAt`, and need not raise an event. */
       refreshExpiredEntitlement() {
@@ -50,10 +91,18 @@ export const createBillingStore = ({
         }
       },
 
-      purchasePlan: plan => billing.purchase(plan).then(applyEntitlement),
+      async purchasePlan(plan) {
+        await applyEntitlement(await billing.purchase(plan));
+        return get().entitlement;
+      },
 
       async restorePurchases() {
-        const entitlement = await billing.restore().then(applyEntitlement);
+        const restored = await billing.restore();
+        // An empty result can be older than a purchase that completed meanwhile.
+        await (restored.isPro
+          ? applyEntitlement(restored)
+          : fetchEntitlement());
+        const { entitlement } = get();
         if (!hasProAccess(entitlement, getNow())) {
           throw new AppError(
             'nothing_to_restore',
@@ -62,6 +111,8 @@ export const createBillingStore = ({
         }
         return entitlement;
       },
+
+      dismissTrialEndNotice: () => saveState({ needsTrialEndNotice: false }),
     };
   });
 };

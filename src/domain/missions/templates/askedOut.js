@@ -5,6 +5,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Asking is easier with a plan ready',
     durationDays: 3,
     needsLiveChat: false,
+    endReasons: ['no_response'],
     steps: [
       'Pick two easy public spots where you can hear each other.',
       'Find two free evenings in the next week.',
@@ -17,6 +18,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Learn when a chat is ready',
     durationDays: 2,
     needsLiveChat: false,
+    endReasons: ['no_response', 'declined'],
     steps: [
       'Reread two good chats in which you never asked.',
       'Mark where they asked you questions, or mentioned a place or free time.',
@@ -29,6 +31,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Stop good chats going cold',
     durationDays: 5,
     needsLiveChat: true,
+    endReasons: ['no_response'],
     steps: [
       'Choose the chat where the effort is most even.',
       'Propose one day and one public place, in your own words.',
@@ -42,6 +45,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Ask, or let it go',
     durationDays: 7,
     needsLiveChat: true,
+    endReasons: ['no_response'],
     steps: [
       'Count the messages in each live chat, theirs and yours together.',
       'As one nears twenty, decide whether you would like to meet.',
@@ -54,6 +58,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Turn a shared subject into a plan',
     durationDays: 4,
     needsLiveChat: true,
+    endReasons: ['declined'],
     steps: [
       'Find a food, place or pastime that you both warmed to.',
       'Look up a public, hour-long way to do it together.',
@@ -66,6 +71,7 @@ export const ASKED_OUT_TEMPLATES = [
     summary: 'Take the weight off asking',
     durationDays: 2,
     needsLiveChat: false,
+    endReasons: ['declined'],
     steps: [
       'Write down what you fear would happen if you asked and they declined.',
       'Beside it, write what became of the chats where you never asked.',

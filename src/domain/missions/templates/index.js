@@ -17,6 +17,8 @@ import { SUSTAINED_TEMPLATES } from './sustained';
  * @property {string} summary
  * @property {number} durationDays
  * @property {boolean} needsLiveChat
+ * @property {boolean} [isAboutPhotos]
+ * @property {string[]} [endReasons] The end reasons that it addresses.
  * @property {string[]} steps
  */
 

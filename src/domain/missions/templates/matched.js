@@ -5,6 +5,7 @@ export const MATCHED_TEMPLATES = [
     summary: 'It is the one everybody sees',
     durationDays: 3,
     needsLiveChat: false,
+    isAboutPhotos: true,
     steps: [
       'Find soft daylight: face a window, or stand in open shade.',
       'Take 20 shots from the chest up, with a friend or a timer. No hat, no sunglasses.',
@@ -30,6 +31,7 @@ export const MATCHED_TEMPLATES = [
     summary: 'See your profile as a stranger does',
     durationDays: 4,
     needsLiveChat: false,
+    isAboutPhotos: true,
     steps: [
       'Show your profile to two honest friends, for ten seconds each.',
       'Ask what kind of person it shows, and which photo they would drop.',
@@ -42,6 +44,7 @@ export const MATCHED_TEMPLATES = [
     summary: 'Four good ones beat six mixed ones',
     durationDays: 2,
     needsLiveChat: false,
+    isAboutPhotos: true,
     steps: [
       'Remove anything blurry, dark, filtered or over two years old.',
       'Keep one group shot at most, and only if you are easy to find in it.',
@@ -54,6 +57,7 @@ export const MATCHED_TEMPLATES = [
     summary: 'Let people picture time with you',
     durationDays: 7,
     needsLiveChat: false,
+    isAboutPhotos: true,
     steps: [
       'Pick something you already enjoy, and plan it for this week.',
       'Have someone photograph you doing it, with your face in view.',

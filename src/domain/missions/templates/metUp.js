@@ -5,6 +5,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Separate a no from a loose plan',
     durationDays: 2,
     needsLiveChat: false,
+    endReasons: ['no_response', 'declined', 'cancelled'],
     steps: [
       'List your last few invitations that did not become a date.',
       'Sort them: a no, a yes with no day set, or a cancellation.',
@@ -17,6 +18,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Settle the details the same day',
     durationDays: 5,
     needsLiveChat: true,
+    endReasons: ['no_response'],
     steps: [
       'When someone says yes, offer two specific times.',
       'Agree on the day, hour and place in that same conversation.',
@@ -29,6 +31,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Short, public and convenient for them',
     durationDays: 5,
     needsLiveChat: true,
+    endReasons: ['declined'],
     steps: [
       'Ask which part of town suits them. You do not need their address.',
       'Suggest about an hour, somewhere busy, and arrive separately.',
@@ -41,6 +44,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Never lose a date to logistics',
     durationDays: 7,
     needsLiveChat: false,
+    endReasons: ['declined'],
     steps: [
       'Find a daytime spot, an evening spot and one that works without alcohol.',
       'Check that each is public, affordable and near transport.',
@@ -53,6 +57,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Leave no doubt that it is on',
     durationDays: 7,
     needsLiveChat: true,
+    endReasons: ['cancelled'],
     steps: [
       'Once a date is set, stay in light touch until then.',
       'Confirm the time and place once, the day before.',
@@ -65,6 +70,7 @@ export const MET_UP_TEMPLATES = [
     summary: 'Within three weeks of matching',
     durationDays: 7,
     needsLiveChat: true,
+    endReasons: ['no_response', 'cancelled'],
     steps: [
       'Check in your Log when each live chat began.',
       'Clear two slots in the next seven days, one of them in daytime.',

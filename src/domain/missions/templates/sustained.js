@@ -5,6 +5,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'Look for the pattern in old ones',
     durationDays: 2,
     needsLiveChat: false,
+    endReasons: ['no_response'],
     steps: [
       'Reread three chats that stopped after a message or two.',
       'Look at your last message in each. Did it leave them anything to pick up?',
@@ -18,6 +19,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'Stay with what they just told you',
     durationDays: 4,
     needsLiveChat: true,
+    endReasons: ['no_response'],
     steps: [
       'In each reply, find the part they seem to care about most.',
       'Ask about the how or why of that, before you raise anything new.',
@@ -30,6 +32,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'A conversation, not an interview',
     durationDays: 5,
     needsLiveChat: true,
+    endReasons: ['declined'],
     steps: [
       'After they answer a question, give your own answer too.',
       'Add one concrete detail that they could ask about.',
@@ -42,6 +45,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'Give three people real attention',
     durationDays: 7,
     needsLiveChat: true,
+    endReasons: ['declined'],
     steps: [
       'Choose up to three chats that you look forward to.',
       'Close the others kindly, and mark them as ended.',
@@ -54,6 +58,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'Notice the small stories in your week',
     durationDays: 5,
     needsLiveChat: false,
+    endReasons: ['declined'],
     steps: [
       'Each evening, note one thing that amused or surprised you.',
       'Do one small thing this week that you have never done.',
@@ -66,6 +71,7 @@ export const SUSTAINED_TEMPLATES = [
     summary: 'No chat dies waiting for you',
     durationDays: 5,
     needsLiveChat: true,
+    endReasons: ['no_response'],
     steps: [
       'Pick two times a day to answer messages.',
       'Answer every reply within a day, with no waiting games.',

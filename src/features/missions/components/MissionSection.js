@@ -3,10 +3,10 @@ import { AppButton } from '../../../components/AppButton';
 import { Heading } from '../../../components/AppText';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { SplitRow } from '../../../components/Layout';
-import { selectNextTemplate } from '../../../domain/missions/missionSelection';
 import { findActiveMission, isActive } from '../../../domain/missions/missions';
 import { useMissionStore } from '../../../store/storeHooks';
 import { STAGE_LABELS } from '../../../text/stageText';
+import { useNextTemplate } from '../hooks/useNextTemplate';
 import { useRemainingQuota } from '../hooks/useRemainingQuota';
 import { useStartMission } from '../hooks/useStartMission';
 import { ActiveMissionCard } from './ActiveMissionCard';
@@ -21,7 +21,7 @@ export const MissionSection = ({ focusStage }) => {
   const activeMissions = missions
     .filter(isActive)
     .sort((a, b) => b.startedAt - a.startedAt);
-  const nextTemplate = selectNextTemplate(focusStage, missions);
+  const nextTemplate = useNextTemplate(focusStage);
 
   const openLibrary = () =>
     navigation.navigate('MissionLibrary', { focusStage });

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
 import { hasEventSince } from '../../../domain/matches/match';
-import { selectNextTemplate } from '../../../domain/missions/missionSelection';
 import { findActiveMission } from '../../../domain/missions/missions';
 import { parseWeekKey } from '../../../domain/calendar/weeks';
 import { useDiagnosis } from '../../../hooks/useDiagnosis';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useMissionStore } from '../../../store/storeHooks';
+import { useNextTemplate } from '../../missions/hooks/useNextTemplate';
 import { useStartMission } from '../../missions/hooks/useStartMission';
 
 /** The sitrep's one next action, which follows today's focus stage. */
@@ -16,6 +16,7 @@ export const NextActionButton = ({ sitrep }) => {
   const { focusStage } = useDiagnosis();
   const missions = useMissionStore(state => state.missions);
   const startMission = useStartMission();
+  const template = useNextTemplate(focusStage);
   const matches = useFocusedMatches();
 
   if (!hasEventSince(matches, parseWeekKey(sitrep.weekKey).start)) {
@@ -34,7 +35,6 @@ export const NextActionButton = ({ sitrep }) => {
       />
     );
   }
-  const template = selectNextTemplate(focusStage, missions);
   return (
     <>
       <Caption isCentered>Up next: {template.title}</Caption>

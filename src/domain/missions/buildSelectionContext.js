@@ -1,0 +1,48 @@
+import { DAY_MS } from '../calendar/time';
+import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
+import {
+  countEndReasons,
+  findCommonestEndReason,
+  listLostMatches,
+} from '../funnel/countEndReasons';
+import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
+import { listWaitingMatches } from '../match-lists/matchQueries';
+import { getStageReached, getUpdatedAt } from '../matches/match';
+
+/**
+ * What the log says about one stage, for the choice of its next mission.
+ *
+ * @typedef {object} SelectionContext
+ * @property {boolean} hasLiveChat
+ * @property {string | null} endReason The commonest over 28 days, else over 90.
+ * @property {boolean} hasRecentDate
+ */
+
+/** A `replied` mission is about first messages, so a match that awaits one counts too. */
+export const hasLiveChat = (matches, { stage, now }) =>
+  listWaitingMatches(matches, { stage, now }).length > 0 ||
+  (stage === 'replied' && hasLiveChat(matches, { stage: 'opened', now }));
+
+const listUpdatedMatches = (matches, { now, windowDays }) =>
+  matches.filter(match => getUpdatedAt(match) >= now - windowDays * DAY_MS);
+
+/** @returns {SelectionContext} */
+export const buildSelectionContext = (allMatches, { stage, now }) => {
+  const matches = listUpdatedMatches(allMatches, {
+    now,
+    windowDays: RETEST_WINDOW_DAYS,
+  });
+  const findEndReason = windowDays =>
+    findCommonestEndReason(
+      countEndReasons(listLostMatches(matches, { stage, now, windowDays })),
+    );
+  return {
+    hasLiveChat: hasLiveChat(matches, { stage, now }),
+    endReason:
+      findEndReason(RECENT_WINDOW_DAYS) ?? findEndReason(RETEST_WINDOW_DAYS),
+    hasRecentDate: listUpdatedMatches(matches, {
+      now,
+      windowDays: RECENT_WINDOW_DAYS,
+    }).some(match => getStageReached(match) === 'met_up'),
+  };
+};

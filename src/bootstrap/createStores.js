@@ -45,6 +45,8 @@ export const createStores = ({
     writeLock,
     getNow,
     createId,
+    logError,
+    settingsStore,
   });
   const missionStore = createMissionStore({
     database,

@@ -5,6 +5,7 @@ info:
   description: >-
     The Pro AI features and the anonymous benchmark upload. Text and photos are
     processed, then discarded. String lengths count Unicode code points.
+    Every response has the header "Cache-Control: no-store".
 
 paths:
   /ai/coach:
@@ -367,9 +368,9 @@ components:
           format: uuid
           x-go-type: string
         weekKey:
-          description: An ISO week that exists.
+          description: An ISO week that exists and has begun.
           type: string
-          example: 2026-W53
+          example: 2020-W53
         stageCounts:
           description: >-
             Matches that reached matched, opened, replied, sustained, asked_out
@@ -409,6 +410,7 @@ components:
             - model_failed
             - model_busy
             - model_timeout
+            - server_busy
             - database_unavailable
             - internal_error
         message:
@@ -457,7 +459,7 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
     Unavailable:
-      description: The database is down, or too many model calls are running.
+      description: The database is down, or too many model calls or reviews are running.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }

@@ -76,7 +76,7 @@ func BuildProfileRequest(photoCount int) api.ProfileRequest {
 
 // BuildBenchmarkUpload returns an upload from a new install.
 func BuildBenchmarkUpload() api.BenchmarkUpload {
-	return api.BenchmarkUpload{InstallID: uuid.NewString(), WeekKey: "2026-W53", StageCounts: []int{9, 8, 5, 3, 2, 1}}
+	return api.BenchmarkUpload{InstallID: uuid.NewString(), WeekKey: "2020-W53", StageCounts: []int{9, 8, 5, 3, 2, 1}}
 }
 
 // BuildPhoto returns a black JPEG in base64, padded after its end marker to at least minBytes.

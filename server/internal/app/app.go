@@ -4,6 +4,8 @@ package app
 import (
 	"context"
 	"fmt"
+	"io"
+	"log"
 	"log/slog"
 	"net"
 	"time"
@@ -37,8 +39,12 @@ type App struct {
 	shutdownTimeout time.Duration
 }
 
-// New connects to the database, migrates it and builds the API. The caller must call Close.
+// New connects to the database, migrates it and builds the API. It disables the process's default logger.
+// The caller must call Close.
 func New(ctx context.Context, cfg config.Config, logger *slog.Logger, middleware ...fiber.Handler) (*App, error) {
+	// net/http prints the bytes that a provider sends past its Content-Length through the default logger.
+	log.SetOutput(io.Discard)
+
 	db, err := database.Open(ctx, cfg.Database)
 	if err != nil {
 		return nil, fmt.Errorf("open the database at DATABASE_URL: %w", err)
@@ -60,12 +66,12 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger, middleware
 	}, nil
 }
 
-// Serve answers requests and purges expired rate limit counts until ctx is cancelled.
+// Serve handles requests on a TCP listener and purges expired rate limit counts until ctx is cancelled.
 // It then stops accepting connections and waits for the running requests.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	a.purgeRateLimits(ctx)
 	serveResult := make(chan error, 1)
-	go func() { serveResult <- a.Router.Listener(listener) }()
+	go func() { serveResult <- a.Router.Listener(gracefulListener{Listener: listener, serveCtx: ctx}) }()
 
 	purgeTicks := time.Tick(purgeInterval)
 	for {

@@ -67,3 +67,12 @@ func TestShutdownLetsARunningRequestFinish(t *testing.T) {
 	assert.Equal(t, http.StatusOK, <-status)
 	assert.NoError(t, <-shutdownResult)
 }
+
+func TestShutdownDoesNotWaitForAnUnusedOrIdleConnection(t *testing.T) {
+	// The shutdown timeout follows LLM_TIMEOUT, and must end before the connections' own timeouts.
+	server := startServer(t, environment{"LLM_TIMEOUT": "1s"})
+	server.openConnection(t)
+	server.openConnection(t).sendRaw(t, healthRequest)
+
+	assert.NoError(t, server.shutDown())
+}

@@ -3,6 +3,7 @@ package app_test
 import (
 	"encoding/hex"
 	"fmt"
+	"log"
 	"maps"
 	"net/http"
 	"strings"
@@ -187,4 +188,20 @@ func TestRequestLogLineHoldsOnlyTheRouteStatusAndDuration(t *testing.T) {
 
 	assert.Regexp(t, `^\{"time":"[^"]+","level":"INFO","msg":"request",`+
 		`"method":"POST","route":"/ai/coach","duration_ms":\d+,"status":200\}\n$`, server.readLog(t))
+}
+
+func TestBytesPastTheProvidersContentLengthAreNotLogged(t *testing.T) {
+	var defaultLog strings.Builder
+	log.SetOutput(&defaultLog)
+	server, model := startServerWithStub(t, nil)
+	connectionClosed := make(chan struct{})
+	model.setMainReply(func(writer http.ResponseWriter, request *http.Request) {
+		replyWithRawBytes("HTTP/1.1 200 OK\r\nContent-Length: 2\r\n\r\n{}"+marker)(writer, request)
+		close(connectionClosed)
+	})
+
+	server.postAsPro(t, coachPath, sample.BuildCoachRequest())
+	<-connectionClosed
+
+	assertNoMarkedContent(t, defaultLog.String()+server.readLog(t))
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dateward/server/api"
+	"dateward/server/dev/fakemodel"
 	"dateward/server/dev/sample"
 	"dateward/server/dev/testdatabase"
 )
@@ -93,4 +94,35 @@ func TestUploadRateLimitCountsEachAddressBehindATrustedProxy(t *testing.T) {
 	received := server.uploadFrom(t, "192.0.2.2")
 
 	assert.Equal(t, http.StatusNoContent, received.status)
+}
+
+func TestModelFailuresDoNotCountTowardTheAIRateLimit(t *testing.T) {
+	server := startServer(t, nil)
+	server.fake.SetBehavior(fakemodel.Behavior{Mode: fakemodel.ModeFail})
+	for range 30 {
+		for path, body := range validAIBodies {
+			assertModelFailed(t, server.postAsPro(t, path, body))
+		}
+	}
+	server.fake.SetBehavior(fakemodel.Behavior{Mode: fakemodel.ModeAnswer})
+
+	assert.Equal(t, http.StatusOK, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
+}
+
+func TestRequestsToABusyServerDoNotCountTowardTheAIRateLimit(t *testing.T) {
+	server, finishRequest := startBusyServer(t, "2")
+	for range 60 {
+		require.Equal(t, http.StatusServiceUnavailable, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
+	}
+	finishRequest()
+
+	assert.Equal(t, http.StatusOK, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
+}
+
+func TestRefusedAnswerCountsTowardTheAIRateLimit(t *testing.T) {
+	server := startServer(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+	server.fake.SetBehavior(fakemodel.Behavior{Mode: fakemodel.ModeScript})
+	server.postAsPro(t, coachPath, sample.BuildCoachRequest())
+
+	assert.Equal(t, http.StatusTooManyRequests, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
 }

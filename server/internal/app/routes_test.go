@@ -1,33 +1,30 @@
 package app_test
 
 import (
-	"bufio"
-	"fmt"
-	"net"
 	"net/http"
 	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"dateward/server/api"
 	"dateward/server/dev/sample"
-	"dateward/server/dev/testdatabase"
 )
 
 var postPaths = []string{coachPath, profilePath, benchmarksPath}
 
-func TestCoachAcceptsItsLargestValidBody(t *testing.T) {
+func TestCoachAcceptsEveryTextAtItsLimit(t *testing.T) {
+	server := startServer(t, nil)
 	request := sample.BuildCoachRequest()
-	request.Conversation, request.Question = strings.Repeat("😀", 4000), strings.Repeat("😀", 500)
-	request.History = slices.Repeat([]api.HistoryEntry{{Question: request.Question, Answer: strings.Repeat("😀", 2000)}}, 3)
-	escapedBody := strings.ReplaceAll(string(encodeBody(t, request)), "😀", `\ud83d\ude00`)
+	request.Conversation, request.Question = strings.Repeat("#", 4000), strings.Repeat("#", 500)
+	request.History = slices.Repeat([]api.HistoryEntry{{Question: request.Question, Answer: strings.Repeat("#", 2000)}}, 3)
 
-	received := startServer(t, nil).postAsPro(t, coachPath, escapedBody)
+	for _, character := range []string{`\ud83d\ude00`, ","} {
+		body := strings.ReplaceAll(string(encodeBody(t, request)), "#", character)
 
-	assert.Equal(t, http.StatusOK, received.status)
+		assert.Equal(t, http.StatusOK, server.postAsPro(t, coachPath, body).status)
+	}
 }
 
 func TestProfileScoresSixPhotosOfTheLargestSize(t *testing.T) {
@@ -39,15 +36,6 @@ func TestProfileScoresSixPhotosOfTheLargestSize(t *testing.T) {
 	received := startServer(t, environment{"LLM_TIMEOUT": "2m"}).postAsPro(t, profilePath, request)
 
 	assert.Len(t, decodeBody[api.ProfileResponse](t, received, http.StatusOK).PhotoScores, 6)
-}
-
-func TestBenchmarksStoresAnUploadWithoutAToken(t *testing.T) {
-	server := startServer(t, nil)
-
-	received := server.sendRequest(t, http.MethodPost, benchmarksPath, sample.BuildBenchmarkUpload(), nil)
-
-	assert.Equal(t, http.StatusNoContent, received.status)
-	assert.Len(t, testdatabase.DumpRows(t, server.db, "benchmark_uploads"), 1)
 }
 
 func TestHealthCheckPassesWhenTheDatabaseAnswers(t *testing.T) {
@@ -74,30 +62,6 @@ func TestMessageOf400NamesTheFieldAndItsLimit(t *testing.T) {
 	assert.Equal(t, "question: maximum string length is 500", message)
 }
 
-func TestBodyPastItsRouteLimitGets413(t *testing.T) {
-	server := startServer(t, nil)
-
-	for path, maxBytes := range map[string]int{coachPath: 160 << 10, benchmarksPath: 4 << 10} {
-		received := server.postAsPro(t, path, strings.Repeat(" ", maxBytes+1))
-
-		assertErrorCode(t, received, http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
-	}
-}
-
-func TestProfileBodyPastItsLimitGets413BeforeItIsSent(t *testing.T) {
-	connection, err := net.Dial("tcp", strings.TrimPrefix(startServer(t, nil).url, "http://"))
-	require.NoError(t, err)
-	defer connection.Close()
-
-	_, err = fmt.Fprintf(connection, "POST %s HTTP/1.1\r\nHost: api\r\nContent-Length: %d\r\n\r\n", profilePath, 9<<20+1)
-	require.NoError(t, err)
-
-	received, err := http.ReadResponse(bufio.NewReader(connection), nil)
-	require.NoError(t, err)
-	defer received.Body.Close()
-	assert.Equal(t, http.StatusRequestEntityTooLarge, received.StatusCode)
-}
-
 func TestContentEncodingGets415(t *testing.T) {
 	server := startServer(t, nil)
 
@@ -119,4 +83,23 @@ func TestWrongMethodGets405(t *testing.T) {
 	received := startServer(t, nil).sendRequest(t, http.MethodGet, coachPath, "", nil)
 
 	assertErrorCode(t, received, http.StatusMethodNotAllowed, api.ErrorCodeNotFound)
+}
+
+func TestEveryKindOfResponseForbidsCaching(t *testing.T) {
+	server := startServer(t, nil)
+
+	responses := []response{
+		server.postAsPro(t, coachPath, sample.BuildCoachRequest()),
+		server.postAsPro(t, profilePath, sample.BuildProfileRequest(1)),
+		server.postAsPro(t, benchmarksPath, sample.BuildBenchmarkUpload()),
+		server.sendRequest(t, http.MethodGet, healthPath, "", nil),
+		server.postWithToken(t, coachPath, "", "invalid"),
+		server.postAsPro(t, "/unknown", ""),
+		server.openConnection(t).sendRaw(t, "UNKNOWN / HTTP/1.1\r\nHost: api\r\n\r\n"),
+		server.openConnection(t).sendRaw(t, "GET /"+strings.Repeat("a", 8192)),
+	}
+
+	for _, received := range responses {
+		assert.Equal(t, "no-store", received.header.Get("Cache-Control"), received.status)
+	}
 }

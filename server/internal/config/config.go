@@ -17,6 +17,9 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
+// MaxReviewBodyMiB is the body limit of POST /ai/profile.
+const MaxReviewBodyMiB = 9
+
 // Config is every setting of the server.
 type Config struct {
 	ListenAddress     string `env:"LISTEN_ADDRESS" envDefault:":8080"`
@@ -27,8 +30,9 @@ type Config struct {
 	LLM               LLM
 }
 
-// HTTP sets the upload rate limit and the source of the client address that it counts by.
+// HTTP sets the limits on requests, and the source of the client address that the upload limit counts by.
 type HTTP struct {
+	ReviewBufferMiB  int            `env:"REVIEW_BUFFER_MIB" envDefault:"160"`
 	UploadsPerMinute int            `env:"UPLOADS_PER_MINUTE" envDefault:"120"`
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
 	ClientIPHeader   string         `env:"CLIENT_IP_HEADER" envDefault:"X-Real-IP"`
@@ -38,7 +42,7 @@ type HTTP struct {
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
-	// One query plus one model call must fit in the app's 15 s request timeout.
+	// One query plus LLM_TIMEOUT must fit in the app's 15 s request timeout.
 	QueryTimeout time.Duration `env:"DATABASE_QUERY_TIMEOUT" envDefault:"1.5s"`
 }
 
@@ -67,7 +71,7 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	return cfg, errors.Join(
 		requirePositive("AI_REQUESTS_PER_HOUR", cfg.AIRequestsPerHour),
-		requirePositive("UPLOADS_PER_MINUTE", cfg.HTTP.UploadsPerMinute),
+		cfg.HTTP.validate(),
 		cfg.Database.validate(),
 		cfg.LLM.validate(),
 	)
@@ -80,6 +84,13 @@ func LoadLLM(environment map[string]string) (LLM, error) {
 		return LLM{}, err
 	}
 	return cfg, cfg.validate()
+}
+
+func (cfg HTTP) validate() error {
+	if cfg.ReviewBufferMiB < MaxReviewBodyMiB {
+		return fmt.Errorf("REVIEW_BUFFER_MIB must be at least %d, the size of the largest review", MaxReviewBodyMiB)
+	}
+	return requirePositive("UPLOADS_PER_MINUTE", cfg.UploadsPerMinute)
 }
 
 func (cfg Database) validate() error {
@@ -137,6 +148,7 @@ func parseEnvironment[T any](environment map[string]string) (T, error) {
 // message, which names the struct field instead of the variable and quotes the value.
 var parseErrorsByField = map[string]string{
 	"AIRequestsPerHour":  "AI_REQUESTS_PER_HOUR must be an integer",
+	"ReviewBufferMiB":    "REVIEW_BUFFER_MIB must be an integer",
 	"UploadsPerMinute":   "UPLOADS_PER_MINUTE must be an integer",
 	"TrustedProxies":     "TRUSTED_PROXIES must be CIDR ranges separated by commas, with no spaces",
 	"MaxConnections":     "DATABASE_MAX_CONNECTIONS must be an integer",

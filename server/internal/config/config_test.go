@@ -76,6 +76,12 @@ func TestLoadNamesAnInvalidVariableWithoutItsValue(t *testing.T) {
 		{"UPLOADS_PER_MINUTE", "many"},
 		{"UPLOADS_PER_MINUTE", "-1"},
 		{"TRUSTED_PROXIES", "localhost"},
+		{"REVIEW_BUFFER_MIB", "1GiB"},
+		{"REVIEW_BUFFER_MIB", "8"},
+		{"LLM_REQUEST_OVERRIDES", "{store: null}"},
+		{"LLM_REQUEST_OVERRIDES", "[1]"},
+		{"LLM_REQUEST_OVERRIDES", "null"},
+		{"LLM_REQUEST_OVERRIDES", `{"messages": null}`},
 	}
 	for _, test := range tests {
 		t.Run(test.variable+"="+test.value, func(t *testing.T) {

@@ -28,12 +28,20 @@ func (e *statusError) Error() string {
 	return e.message
 }
 
-var errContentEncoding = &statusError{
-	fiber.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedEncoding, "Content-Encoding: must not be set",
-}
+var (
+	errContentEncoding = &statusError{
+		fiber.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedEncoding, "Content-Encoding: must not be set",
+	}
+	errIncompleteBody = &statusError{
+		fiber.StatusBadRequest, api.ErrorCodeInvalidRequest, "body: must match its Content-Length or chunk sizes",
+	}
+	errBufferFull = &statusError{
+		fiber.StatusServiceUnavailable, api.ErrorCodeServerBusy, "the buffer for request bodies is full",
+	}
+)
 
-func newBodyTooLargeError(maxBytes int) *statusError {
-	message := fmt.Sprintf("body: must be at most %d bytes", maxBytes)
+func newBodyTooLargeError(limit bodyLimit) *statusError {
+	message := fmt.Sprintf("body: must be at most %d bytes", limit)
 	return &statusError{fiber.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, message}
 }
 
@@ -74,14 +82,10 @@ func mapError(err error) *statusError {
 
 // mapFiberStatus replaces Fiber's own messages, which quote the request.
 func mapFiberStatus(status int) *statusError {
-	switch status {
-	case fiber.StatusNotFound, fiber.StatusMethodNotAllowed:
+	if status == fiber.StatusNotFound || status == fiber.StatusMethodNotAllowed {
 		return &statusError{status, api.ErrorCodeNotFound, "no route has this method and path"}
-	case fiber.StatusRequestEntityTooLarge:
-		return newBodyTooLargeError(maxProfileBodyBytes)
-	default:
-		return &statusError{status, api.ErrorCodeInvalidRequest, http.StatusText(status)}
 	}
+	return &statusError{status, api.ErrorCodeInvalidRequest, http.StatusText(status)}
 }
 
 func sendError(c *fiber.Ctx, err error) error {

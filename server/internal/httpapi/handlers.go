@@ -2,8 +2,10 @@ package httpapi
 
 import (
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
+	"golang.org/x/sync/semaphore"
 
 	"dateward/server/api"
 	"dateward/server/internal/coach"
@@ -12,6 +14,9 @@ import (
 	"dateward/server/internal/stagecounts"
 )
 
+// Parsing a review briefly takes about four times its body's size in memory.
+const maxConcurrentReviewParses = 2
+
 // subjectKey is the key of the verified token's subject in fiber.Ctx.Locals.
 type subjectKey struct{}
 
@@ -19,6 +24,12 @@ type subjectKey struct{}
 // which would abort the requests that it is waiting for.
 type handlers struct {
 	Services
+
+	activeReviewParses *semaphore.Weighted
+}
+
+func newHandlers(services Services) handlers {
+	return handlers{Services: services, activeReviewParses: semaphore.NewWeighted(maxConcurrentReviewParses)}
 }
 
 func (h handlers) requirePro(c *fiber.Ctx) error {
@@ -34,48 +45,64 @@ func (h handlers) requirePro(c *fiber.Ctx) error {
 	return c.Next()
 }
 
-// countAIRequest runs after validation, so an invalid request does not use up the limit.
-func (h handlers) countAIRequest(c *fiber.Ctx) error {
-	return h.AILimiter.CountRequest(c.UserContext(), c.Locals(subjectKey{}).(string))
+// runAIRequest is called after validation, so an invalid request does not count toward the rate limit.
+func (h handlers) runAIRequest(c *fiber.Ctx, respond func() error) error {
+	return h.AILimiter.RunRequest(c.UserContext(), c.Locals(subjectKey{}).(string), respond)
 }
 
 func (h handlers) askCoach(c *fiber.Ctx) error {
-	request, err := coach.ParseRequest(c.BodyRaw())
+	body, err := coachBodyLimit.readBody(c)
 	if err != nil {
 		return err
 	}
-	if err := h.countAIRequest(c); err != nil {
-		return err
-	}
-	result, err := h.Coach.AnswerQuestion(c.UserContext(), request)
+	request, err := coach.ParseRequest(body)
 	if err != nil {
 		return err
 	}
-	if result.Answer == nil {
-		return c.JSON(api.CoachRefusal{Refused: true})
-	}
-	return c.JSON(result.Answer)
+	return h.runAIRequest(c, func() error {
+		result, err := h.Coach.AnswerQuestion(c.UserContext(), request)
+		if err != nil {
+			return err
+		}
+		if result.Answer == nil {
+			return c.JSON(api.CoachRefusal{Refused: true})
+		}
+		return c.JSON(result.Answer)
+	})
 }
 
 func (h handlers) reviewProfile(c *fiber.Ctx) error {
-	request, err := profile.ParseRequest(c.BodyRaw())
-	// The connection would otherwise hold this copy of the photos until it closes.
-	c.Request().ReleaseBody(0)
+	request, err := h.readProfileRequest(c)
 	if err != nil {
 		return err
 	}
-	if err := h.countAIRequest(c); err != nil {
-		return err
-	}
-	response, err := h.Reviewer.ReviewProfile(c.UserContext(), request)
+	return h.runAIRequest(c, func() error {
+		review, err := h.Reviewer.ReviewProfile(c.UserContext(), request)
+		if err != nil {
+			return err
+		}
+		return c.JSON(review)
+	})
+}
+
+func (h handlers) readProfileRequest(c *fiber.Ctx) (api.ProfileRequest, error) {
+	body, err := profileBodyLimit.readBody(c)
 	if err != nil {
-		return err
+		return api.ProfileRequest{}, err
 	}
-	return c.JSON(response)
+	if err := h.activeReviewParses.Acquire(c.UserContext(), 1); err != nil {
+		return api.ProfileRequest{}, err
+	}
+	defer h.activeReviewParses.Release(1)
+	return profile.ParseRequest(body)
 }
 
 func (h handlers) uploadBenchmark(c *fiber.Ctx) error {
-	upload, err := stagecounts.ParseUpload(c.BodyRaw())
+	body, err := benchmarkBodyLimit.readBody(c)
+	if err != nil {
+		return err
+	}
+	upload, err := stagecounts.ParseUpload(body, time.Now())
 	if err != nil {
 		return err
 	}

@@ -8,9 +8,32 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/limiter"
+	"github.com/valyala/fasthttp"
 
 	"dateward/server/api"
 )
+
+// wrapServerHandlers applies what every response needs. Middleware cannot: Fiber runs none
+// for an unknown method, or for a request that is not valid HTTP.
+func wrapServerHandlers(server *fasthttp.Server) {
+	handleRequest, handleError := server.Handler, server.ErrorHandler
+	server.Handler = func(ctx *fasthttp.RequestCtx) {
+		handleRequest(ctx)
+		finalizeResponse(ctx)
+	}
+	server.ErrorHandler = func(ctx *fasthttp.RequestCtx, err error) {
+		handleError(ctx, err)
+		finalizeResponse(ctx)
+	}
+}
+
+func finalizeResponse(ctx *fasthttp.RequestCtx) {
+	ctx.Response.Header.Set(fiber.HeaderCacheControl, "no-store")
+	// fasthttp would parse the rest of an unread body as the connection's next request.
+	if ctx.Request.IsBodyStream() && ctx.Request.Header.ContentLength() != 0 {
+		ctx.SetConnectionClose()
+	}
+}
 
 // logRequests writes one line for each request. It logs the route's pattern instead of the
 // URL, and no header, body or address, so nothing that a client chose reaches the log.
@@ -44,20 +67,6 @@ func recoverPanics(c *fiber.Ctx) (err error) {
 		}
 	}()
 	return c.Next()
-}
-
-// limitBody also rejects an encoded body, whose decompressed size has no bound.
-func limitBody(maxBytes int) fiber.Handler {
-	tooLargeError := newBodyTooLargeError(maxBytes)
-	return func(c *fiber.Ctx) error {
-		if c.Get(fiber.HeaderContentEncoding) != "" {
-			return errContentEncoding
-		}
-		if len(c.BodyRaw()) > maxBytes {
-			return tooLargeError
-		}
-		return c.Next()
-	}
 }
 
 // limitUploadRate counts in memory, so that no client address is stored.

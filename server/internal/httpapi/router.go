@@ -16,13 +16,6 @@ import (
 	"dateward/server/internal/stagecounts"
 )
 
-// Each body limit fits the route's largest valid request with its text in \u escapes.
-const (
-	maxCoachBodyBytes     = 160 << 10
-	maxProfileBodyBytes   = 9 << 20
-	maxBenchmarkBodyBytes = 4 << 10
-)
-
 const (
 	readTimeout  = 15 * time.Second
 	writeTimeout = 15 * time.Second
@@ -43,15 +36,17 @@ type Services struct {
 // NewRouter returns the API. The extra middleware runs before every route.
 func NewRouter(cfg config.HTTP, services Services, extraMiddleware ...fiber.Handler) *fiber.App {
 	router := fiber.New(buildFiberConfig(cfg))
+	wrapServerHandlers(router.Server())
 	router.Use(logRequests(services.Logger), recoverPanics)
 	for _, middleware := range extraMiddleware {
 		router.Use(middleware)
 	}
 
-	h := handlers{services}
-	router.Post("/ai/coach", h.requirePro, limitBody(maxCoachBodyBytes), h.askCoach)
-	router.Post("/ai/profile", h.requirePro, limitBody(maxProfileBodyBytes), h.reviewProfile)
-	router.Post("/benchmarks", limitUploadRate(cfg.UploadsPerMinute), limitBody(maxBenchmarkBodyBytes), h.uploadBenchmark)
+	h := newHandlers(services)
+	limitReviewBytes := profileBodyLimit.limitTotalBytes(cfg.ReviewBufferMiB << 20)
+	router.Post("/ai/coach", h.requirePro, coachBodyLimit.checkHeaders, h.askCoach)
+	router.Post("/ai/profile", h.requirePro, profileBodyLimit.checkHeaders, limitReviewBytes, h.reviewProfile)
+	router.Post("/benchmarks", limitUploadRate(cfg.UploadsPerMinute), benchmarkBodyLimit.checkHeaders, h.uploadBenchmark)
 	router.Get("/healthz", h.checkHealth)
 	return router
 }
@@ -63,12 +58,15 @@ func buildFiberConfig(cfg config.HTTP) fiber.Config {
 	}
 	return fiber.Config{
 		ErrorHandler:                 sendError,
-		BodyLimit:                    maxProfileBodyBytes,
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 writeTimeout,
 		IdleTimeout:                  idleTimeout,
 		DisableStartupMessage:        true,
 		DisablePreParseMultipartForm: true,
+
+		// Without streaming, Fiber buffers the whole body before any middleware runs. With it, Fiber
+		// reads at most the first 8 KiB and enforces no limit, so each route needs a bodyLimit.
+		StreamRequestBody: true,
 
 		// Without the proxy check, any client could choose its own address with ProxyHeader.
 		EnableTrustedProxyCheck: true,

@@ -4,6 +4,7 @@ package ratelimit
 import (
 	"context"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"time"
 
@@ -24,6 +25,12 @@ ON CONFLICT (subject_hash) DO UPDATE SET
     request_count  = CASE WHEN stored.window_ends_at > $2 THEN stored.request_count + 1 ELSE 1 END,
     window_ends_at = CASE WHEN stored.window_ends_at > $2 THEN stored.window_ends_at ELSE $3 END
 RETURNING request_count, window_ends_at`
+
+// refundRequestSQL decrements the count of one window. Rejected requests also increment the count,
+// so it is first capped at the limit. Its parameters are the subject's hash, the window's end and the limit.
+const refundRequestSQL = `
+UPDATE ai_request_counts SET request_count = least(request_count, $3) - 1
+WHERE subject_hash = $1 AND window_ends_at = $2`
 
 // ExceededError reports a request past the limit.
 type ExceededError struct {
@@ -47,24 +54,42 @@ func NewLimiter(db *database.Database, requestsPerHour int, now func() time.Time
 	return &Limiter{db: db, requestsPerHour: requestsPerHour, now: now}
 }
 
-// CountRequest records one request of subject, and returns an *ExceededError past the limit.
-func (l *Limiter) CountRequest(ctx context.Context, subject string) error {
-	now := l.now()
+// RunRequest calls handle, or returns an *ExceededError when subject is past the limit.
+// The request counts toward the limit while it runs, and afterwards unless handle fails.
+func (l *Limiter) RunRequest(ctx context.Context, subject string, handle func() error) error {
 	subjectHash := sha256.Sum256([]byte(subject))
+	windowEndsAt, err := l.countRequest(ctx, subjectHash[:])
+	if err != nil {
+		return err
+	}
+	if err := handle(); err != nil {
+		return errors.Join(err, l.refundRequest(ctx, subjectHash[:], windowEndsAt))
+	}
+	return nil
+}
+
+func (l *Limiter) countRequest(ctx context.Context, subjectHash []byte) (windowEndsAt time.Time, err error) {
+	now := l.now()
 	var window struct {
 		RequestCount int
 		WindowEndsAt time.Time
 	}
-	err := l.db.RunQuery(ctx, func(orm *gorm.DB) error {
-		return orm.Raw(countRequestSQL, subjectHash[:], now, now.Add(windowDuration)).Scan(&window).Error
+	err = l.db.RunQuery(ctx, func(orm *gorm.DB) error {
+		return orm.Raw(countRequestSQL, subjectHash, now, now.Add(windowDuration)).Scan(&window).Error
 	})
 	if err != nil {
-		return err
+		return time.Time{}, err
 	}
 	if window.RequestCount > l.requestsPerHour {
-		return &ExceededError{RequestsPerHour: l.requestsPerHour, RetryAfter: window.WindowEndsAt.Sub(now)}
+		return time.Time{}, &ExceededError{RequestsPerHour: l.requestsPerHour, RetryAfter: window.WindowEndsAt.Sub(now)}
 	}
-	return nil
+	return window.WindowEndsAt, nil
+}
+
+func (l *Limiter) refundRequest(ctx context.Context, subjectHash []byte, windowEndsAt time.Time) error {
+	return l.db.RunQuery(ctx, func(orm *gorm.DB) error {
+		return orm.Exec(refundRequestSQL, subjectHash, windowEndsAt, l.requestsPerHour).Error
+	})
 }
 
 // PurgeExpired deletes the counts whose window has ended.

@@ -30,32 +30,36 @@ func newTestLimiter(t *testing.T, requestsPerHour int) *testLimiter {
 	return limiter
 }
 
+func returnNil() error {
+	return nil
+}
+
 func TestRequestPastTheLimitReportsTheRestOfTheWindow(t *testing.T) {
 	limiter := newTestLimiter(t, 1)
-	require.NoError(t, limiter.CountRequest(t.Context(), "subject"))
+	require.NoError(t, limiter.RunRequest(t.Context(), "subject", returnNil))
 	limiter.elapsed = 20 * time.Minute
 
-	err := limiter.CountRequest(t.Context(), "subject")
+	err := limiter.RunRequest(t.Context(), "subject", returnNil)
 
 	assert.Equal(t, &ratelimit.ExceededError{RequestsPerHour: 1, RetryAfter: 40 * time.Minute}, err)
 }
 
 func TestNewWindowStartsAfterExactlyOneHour(t *testing.T) {
 	limiter := newTestLimiter(t, 1)
-	require.NoError(t, limiter.CountRequest(t.Context(), "subject"))
+	require.NoError(t, limiter.RunRequest(t.Context(), "subject", returnNil))
 	limiter.elapsed = time.Hour
 
-	require.NoError(t, limiter.CountRequest(t.Context(), "subject"))
-	err := limiter.CountRequest(t.Context(), "subject")
+	require.NoError(t, limiter.RunRequest(t.Context(), "subject", returnNil))
+	err := limiter.RunRequest(t.Context(), "subject", returnNil)
 
 	assert.Equal(t, &ratelimit.ExceededError{RequestsPerHour: 1, RetryAfter: time.Hour}, err)
 }
 
 func TestEachSubjectHasItsOwnLimit(t *testing.T) {
 	limiter := newTestLimiter(t, 1)
-	require.NoError(t, limiter.CountRequest(t.Context(), "first"))
+	require.NoError(t, limiter.RunRequest(t.Context(), "first", returnNil))
 
-	assert.NoError(t, limiter.CountRequest(t.Context(), "second"))
+	assert.NoError(t, limiter.RunRequest(t.Context(), "second", returnNil))
 }
 
 func TestConcurrentRequestsDoNotOvershootTheLimit(t *testing.T) {
@@ -65,7 +69,7 @@ func TestConcurrentRequestsDoNotOvershootTheLimit(t *testing.T) {
 	var requests sync.WaitGroup
 	for range 20 {
 		requests.Go(func() {
-			if limiter.CountRequest(t.Context(), "subject") == nil {
+			if limiter.RunRequest(t.Context(), "subject", returnNil) == nil {
 				allowedCount.Add(1)
 			}
 		})
@@ -77,12 +81,37 @@ func TestConcurrentRequestsDoNotOvershootTheLimit(t *testing.T) {
 
 func TestPurgeDeletesOnlyEndedWindows(t *testing.T) {
 	limiter := newTestLimiter(t, 1)
-	require.NoError(t, limiter.CountRequest(t.Context(), "ended"))
+	require.NoError(t, limiter.RunRequest(t.Context(), "ended", returnNil))
 	limiter.elapsed = time.Hour
-	require.NoError(t, limiter.CountRequest(t.Context(), "running"))
+	require.NoError(t, limiter.RunRequest(t.Context(), "running", returnNil))
 
 	require.NoError(t, limiter.PurgeExpired(t.Context()))
 
 	assert.Len(t, testdatabase.DumpRows(t, limiter.db, "ai_request_counts"), 1)
-	assert.Error(t, limiter.CountRequest(t.Context(), "running"))
+	assert.Error(t, limiter.RunRequest(t.Context(), "running", returnNil))
+}
+
+func TestFailedRequestIsRefundedAfterAnotherWasRejected(t *testing.T) {
+	limiter := newTestLimiter(t, 1)
+
+	err := limiter.RunRequest(t.Context(), "subject", func() error {
+		require.Error(t, limiter.RunRequest(t.Context(), "subject", returnNil))
+		return assert.AnError
+	})
+
+	require.ErrorIs(t, err, assert.AnError)
+	assert.NoError(t, limiter.RunRequest(t.Context(), "subject", returnNil))
+}
+
+func TestFailedRequestIsNotRefundedToALaterWindow(t *testing.T) {
+	limiter := newTestLimiter(t, 1)
+
+	err := limiter.RunRequest(t.Context(), "subject", func() error {
+		limiter.elapsed = time.Hour
+		require.NoError(t, limiter.RunRequest(t.Context(), "subject", returnNil))
+		return assert.AnError
+	})
+
+	require.ErrorIs(t, err, assert.AnError)
+	assert.Error(t, limiter.RunRequest(t.Context(), "subject", returnNil))
 }

@@ -21,11 +21,11 @@ func saveUpload(t *testing.T, store *stagecounts.Store, installID, weekKey, stag
 func TestRepeatedUploadReplacesEveryCountOfTheRow(t *testing.T) {
 	db := testdatabase.Create(t)
 	store := stagecounts.NewStore(testdatabase.OpenPool(t, db))
-	saveUpload(t, store, installID, "2026-W01", "[9, 9, 9, 9, 9, 9]")
+	saveUpload(t, store, installID, "2025-W01", "[9, 9, 9, 9, 9, 9]")
 
-	saveUpload(t, store, installID, "2026-W01", "[5, 4, 3, 2, 1, 0]")
+	saveUpload(t, store, installID, "2025-W01", "[5, 4, 3, 2, 1, 0]")
 
-	expectedRows := []string{"(" + installID + ",2026-W01,5,4,3,2,1,0)"}
+	expectedRows := []string{"(" + installID + ",2025-W01,5,4,3,2,1,0)"}
 	assert.Equal(t, expectedRows, testdatabase.DumpRows(t, db, "benchmark_uploads"))
 }
 
@@ -33,10 +33,10 @@ func TestWeeklyStageTotalsPoolsTheInstallsOfEachWeek(t *testing.T) {
 	db := testdatabase.Create(t)
 	store := stagecounts.NewStore(testdatabase.OpenPool(t, db))
 
-	saveUpload(t, store, installID, "2026-W01", "[6, 5, 4, 3, 2, 1]")
-	saveUpload(t, store, uuid.NewString(), "2026-W01", "[60, 50, 40, 30, 20, 10]")
-	saveUpload(t, store, installID, "2026-W02", "[1, 0, 0, 0, 0, 0]")
+	saveUpload(t, store, installID, "2025-W01", "[6, 5, 4, 3, 2, 1]")
+	saveUpload(t, store, uuid.NewString(), "2025-W01", "[60, 50, 40, 30, 20, 10]")
+	saveUpload(t, store, installID, "2025-W02", "[1, 0, 0, 0, 0, 0]")
 
-	expectedRows := []string{"(2026-W01,2,66,55,44,33,22,11)", "(2026-W02,1,1,0,0,0,0,0)"}
+	expectedRows := []string{"(2025-W01,2,66,55,44,33,22,11)", "(2025-W02,1,1,0,0,0,0,0)"}
 	assert.Equal(t, expectedRows, testdatabase.DumpRows(t, db, "weekly_stage_totals"))
 }

@@ -36,7 +36,7 @@ func (Upload) TableName() string {
 }
 
 // ParseUpload decodes a request body. An invalid body gives a *validation.Error.
-func ParseUpload(body []byte) (Upload, error) {
+func ParseUpload(body []byte, now time.Time) (Upload, error) {
 	request, err := validation.DecodeJSON[api.BenchmarkUpload](body)
 	if err != nil {
 		return Upload{}, err
@@ -47,6 +47,9 @@ func ParseUpload(body []byte) (Upload, error) {
 	}
 	if !isISOWeek(request.WeekKey) {
 		return Upload{}, validation.Errorf("weekKey", "must be an ISO week that exists, in the form YYYY-Www")
+	}
+	if request.WeekKey > formatLatestWeekKey(now) {
+		return Upload{}, validation.Errorf("weekKey", "must not be a future week")
 	}
 	return Upload{
 		InstallID:      installID.String(),
@@ -69,4 +72,10 @@ func isISOWeek(weekKey string) bool {
 	// 28 December is always in the last ISO week of its year.
 	_, lastWeek := time.Date(year, time.December, 28, 0, 0, 0, 0, time.UTC).ISOWeek()
 	return isCanonical && year >= 1 && week >= 1 && week <= lastWeek
+}
+
+// formatLatestWeekKey returns the week of now in UTC+14, the time zone in which a week begins first.
+func formatLatestWeekKey(now time.Time) string {
+	year, week := now.UTC().Add(14 * time.Hour).ISOWeek()
+	return fmt.Sprintf(weekKeyFormat, year, week)
 }

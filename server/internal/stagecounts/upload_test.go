@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -16,9 +17,24 @@ const (
 	stageCounts = "[9, 8, 5, 3, 2, 1]"
 )
 
+// now is the Sunday of 2027-W52 in UTC, and the first second of 2028-W01 in UTC+14.
+var now = time.Date(2028, time.January, 2, 10, 0, 0, 0, time.UTC)
+
 func parseUpload(installID, weekKey, stageCounts string) (stagecounts.Upload, error) {
 	const format = `{"installId": %q, "weekKey": %q, "stageCounts": %s}`
-	return stagecounts.ParseUpload(fmt.Appendf(nil, format, installID, weekKey, stageCounts))
+	return stagecounts.ParseUpload(fmt.Appendf(nil, format, installID, weekKey, stageCounts), now)
+}
+
+func TestParseUploadAcceptsAWeekThatHasBegunInAnyTimeZone(t *testing.T) {
+	_, err := parseUpload(installID, "2028-W01", stageCounts)
+
+	assert.NoError(t, err)
+}
+
+func TestParseUploadRejectsTheNextWeek(t *testing.T) {
+	_, err := parseUpload(installID, "2028-W02", stageCounts)
+
+	assert.EqualError(t, err, "weekKey: must not be a future week")
 }
 
 func TestParseUploadAcceptsAWeekThatExists(t *testing.T) {

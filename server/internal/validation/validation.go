@@ -2,6 +2,7 @@
 package validation
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -16,9 +17,15 @@ import (
 	"dateward/server/api"
 )
 
-const rootField = "body"
+const (
+	rootField = "body"
 
-// Error names a field and the limit that it breaks. It never holds the field's content,
+	// A decoded value takes far more memory than its JSON. The longest valid document
+	// is under this limit even when every character of its text is a comma.
+	maxValueCount = 20_000
+)
+
+// Error names a field and the constraint that it violates. It never holds the field's content,
 // so it is safe to send and to log.
 type Error struct {
 	Field   string
@@ -46,6 +53,9 @@ func DecodeJSON[T Document](data []byte) (T, error) {
 	if !utf8.Valid(data) {
 		return document, Errorf(rootField, "must be encoded in UTF-8")
 	}
+	if estimateValueCount(data) > maxValueCount {
+		return document, Errorf(rootField, "must have at most %d commas and opening brackets", maxValueCount)
+	}
 	var untyped any
 	if err := json.Unmarshal(data, &untyped); err != nil {
 		return document, describeJSONError(err)
@@ -58,6 +68,11 @@ func DecodeJSON[T Document](data []byte) (T, error) {
 		return document, describeJSONError(err)
 	}
 	return document, nil
+}
+
+// estimateValueCount returns an upper bound of the nested values in data, without parsing it.
+func estimateValueCount(data []byte) int {
+	return bytes.Count(data, []byte(",")) + bytes.Count(data, []byte("[")) + bytes.Count(data, []byte("{"))
 }
 
 func describeJSONError(err error) error {

@@ -1,9 +1,8 @@
 import FileSystem from 'react-native-fs';
+import { deleteTemporaryFile } from './deleteTemporaryFile';
+import { logError } from './logError';
 
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
-
-const deleteFiles = paths =>
-  Promise.allSettled(paths.map(async path => FileSystem.unlink(path)));
 
 // Android makes a second copy of each photo and does not report its path.
 const deleteAndroidCopies = async () => {
@@ -11,15 +10,11 @@ const deleteAndroidCopies = async () => {
   const copies = entries.filter(({ name }) =>
     name.startsWith(ANDROID_COPY_PREFIX),
   );
-  await deleteFiles(copies.map(({ path }) => path));
+  await Promise.all(copies.map(({ path }) => deleteTemporaryFile(path)));
 };
 
-/**
- * Deletes the image picker's full-size temporary copies of `assets`. Never
- * rejects: an asset's file can be missing, and one failure must not keep the others.
- */
-export const deletePickerFiles = assets =>
-  Promise.allSettled([
-    deleteFiles(assets.map(({ uri }) => uri)),
-    deleteAndroidCopies(),
-  ]);
+/** Deletes the image picker's full-size copies of `assets`. Logs a failure, and never rejects. */
+export const deletePickerFiles = async assets => {
+  await Promise.all(assets.map(({ uri }) => deleteTemporaryFile(uri)));
+  await deleteAndroidCopies().catch(logError);
+};

@@ -1,5 +1,8 @@
 import { createErrorLogger } from '../createErrorLogger';
 
-/** Writes to the phone's system log. An iOS release build drops every level under `error`. */
+/**
+ * Writes to the phone's system log, where iOS persists no level under `error`. In
+ * a release build, React Native treats `console.error` as non-fatal and shows nothing.
+ */
 // eslint-disable-next-line no-console
 export const logError = createErrorLogger(entry => console.error(entry));

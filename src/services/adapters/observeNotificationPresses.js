@@ -1,4 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
+import { logError } from './logError';
 
 /**
  * Registers notifee's event handlers and returns `{ onPress }`.
@@ -51,7 +52,7 @@ export const observeNotificationPresses = () => {
       listeners.add(listener);
       flushQueue();
       // Android reads this from the activity, which may not exist any earlier.
-      readInitialPress();
+      readInitialPress().catch(logError);
 
       return () => {
         listeners.delete(listener);

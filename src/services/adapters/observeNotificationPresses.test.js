@@ -1,7 +1,9 @@
-import { device, EventType, resetDevice } from './notifee.fake';
+import { logError } from './logError';
+import notifee, { device, EventType, resetDevice } from './notifee.fake';
 import { observeNotificationPresses } from './observeNotificationPresses';
 
 jest.mock('@notifee/react-native', () => require('./notifee.fake'));
+jest.mock('./logError');
 
 const NOTIFICATION = {
   data: { screen: 'Sitrep', weekKey: '2027-W07', deliveryId: 'sitrep@1' },
@@ -46,6 +48,16 @@ test('reports the press that launched the app', async () => {
   await flushPromises();
 
   expect(listener.mock.calls).toEqual([[EXPECTED_ROUTE]]);
+});
+
+test('logs a failure to read the launch press', async () => {
+  const error = new Error('no current activity');
+  jest.spyOn(notifee, 'getInitialNotification').mockRejectedValueOnce(error);
+
+  onPress(listener);
+  await flushPromises();
+
+  expect(logError).toHaveBeenCalledWith(error);
 });
 
 test('reports a press that came before the listener was added', async () => {

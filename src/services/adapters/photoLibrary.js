@@ -39,6 +39,8 @@ export const photoLibrary = {
     } = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: maxCount,
+      // Otherwise Android decodes a HEIC at full size, which the resizer avoids.
+      assetRepresentationMode: 'current',
     });
 
     try {

@@ -3,6 +3,7 @@ import { basename, dirname } from 'node:path';
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import FileSystem from 'react-native-fs';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { logError } from './logError';
 import { photoLibrary } from './photoLibrary';
 
 jest.mock('react-native-image-picker', () => ({
@@ -92,13 +93,25 @@ beforeEach(() => {
   });
 });
 
-test('a failed cleanup does not lose the photos', async () => {
-  selectImages([IMAGE]);
-  FileSystem.readDir.mockRejectedValue(new Error('EIO'));
+describe.each(['readDir', 'unlink'])('when %s fails in cleanup', methodName => {
+  const error = new Error('EIO');
 
-  const { photos } = await photoLibrary.pickPhotos(6);
+  beforeEach(() => {
+    selectImages([IMAGE]);
+    FileSystem[methodName].mockRejectedValue(error);
+  });
 
-  expect(photos).toHaveLength(1);
+  test('the photos are returned', async () => {
+    const { photos } = await photoLibrary.pickPhotos(6);
+
+    expect(photos).toHaveLength(1);
+  });
+
+  test('the error is logged', async () => {
+    await photoLibrary.pickPhotos(6);
+
+    expect(logError).toHaveBeenCalledWith(error);
+  });
 });
 
 describe('selection', () => {
@@ -107,10 +120,19 @@ describe('selection', () => {
 
     await photoLibrary.pickPhotos(4);
 
-    expect(launchImageLibrary).toHaveBeenCalledWith({
-      mediaType: 'photo',
-      selectionLimit: 4,
-    });
+    expect(launchImageLibrary).toHaveBeenCalledWith(
+      expect.objectContaining({ mediaType: 'photo', selectionLimit: 4 }),
+    );
+  });
+
+  test('disables the picker’s own HEIC conversion', async () => {
+    selectImages([IMAGE]);
+
+    await photoLibrary.pickPhotos(1);
+
+    expect(launchImageLibrary).toHaveBeenCalledWith(
+      expect.objectContaining({ assetRepresentationMode: 'current' }),
+    );
   });
 
   test('does not open the picker when maxCount is 0', async () => {

@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import FileSystem from 'react-native-fs';
+import { deleteTemporaryFile } from './deleteTemporaryFile';
 
 const MAX_EDGE_PIXELS = 1024;
 const JPEG_QUALITY = 80;
@@ -27,6 +28,6 @@ export const readResizedPhoto = async uri => {
   try {
     return await FileSystem.readFile(path, 'base64');
   } finally {
-    await FileSystem.unlink(path);
+    await deleteTemporaryFile(path);
   }
 };

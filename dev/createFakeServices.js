@@ -14,6 +14,7 @@ export const createFakeServices = ({ fakeState, storage, fetchToken }) => {
     notifications: createFakeNotifications({ fakeState, getNow }),
     network: { isOnline: async () => !fakeState.getState().isOffline },
     appLifecycle: createFakeAppLifecycle(),
+    isScreenReaderEnabled: async () => false,
     appVersion: version,
   };
 };

@@ -56,6 +56,6 @@ test('a swipe ends a match without advancing it', async ({ page, app }) => {
   await page.mouse.move(x - 130, y + 20, { steps: 12 });
   await page.mouse.up();
 
-  await expect(app.getText('Sky: ended at Matched')).toBeVisible();
+  await expect(app.getText('Sky: Ended at Matched')).toBeVisible();
   await expect(app.getControl('Done 1', 'radio')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useSnackbarStore } from '../store/storeHooks';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Sheet } from './Sheet';
 
 /**
@@ -37,7 +38,7 @@ export const ConfirmSheet = ({
       title={title}
       onClose={runConfirmedAction}
       footer={
-        <>
+        <DoubleTapGuard gap="sm">
           <AppButton
             label={confirmLabel}
             variant="destructive"
@@ -48,7 +49,7 @@ export const ConfirmSheet = ({
             variant="neutral"
             onPress={sheet.close}
           />
-        </>
+        </DoubleTapGuard>
       }
     >
       <AppText>{body}</AppText>

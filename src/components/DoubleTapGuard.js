@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DOUBLE_TAP_MS } from '../hooks/usePressCooldown';
 import { Column } from './Layout';
-
-export const DOUBLE_TAP_MS = 500;
 
 /**
  * A `Column` that blocks touches briefly when it appears and when `contentKey`

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { Column } from './Layout';
 
 /** The fixed actions of a screen or a sheet. */
 export const Footer = ({ children }) => (
-  <DoubleTapGuard gap="sm" style={styles.footer}>
+  <Column gap="sm" style={styles.footer}>
     {children}
-  </DoubleTapGuard>
+  </Column>
 );
 
 const styles = StyleSheet.create({

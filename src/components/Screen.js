@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useSnackbarScope } from '../hooks/useSnackbarScope';
 import { Footer } from './Footer';
 import { GradientFill } from './GradientFill';
 import { Snackbar } from './Snackbar';
@@ -37,6 +38,7 @@ export const Screen = ({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useSnackbarScope(isFocused);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: insets.top + SPACE.lg,

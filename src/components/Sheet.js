@@ -5,10 +5,10 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { useKeyboardState } from '../hooks/useKeyboardState';
+import { DOUBLE_TAP_MS } from '../hooks/usePressCooldown';
 import { useServices } from '../services/ServicesContext';
 import { AppIconButton } from './AppIconButton';
 import { Heading } from './AppText';
-import { DOUBLE_TAP_MS, DoubleTapGuard } from './DoubleTapGuard';
 import { Footer } from './Footer';
 import { Row } from './Layout';
 
@@ -29,6 +29,13 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
     [navigation, sheet],
   );
 
+  // The second half of a double tap on the opener lands on the backdrop.
+  const closeUnlessJustOpened = () => {
+    if (getNow() - openedAtRef.current > DOUBLE_TAP_MS) {
+      sheet.close();
+    }
+  };
+
   return (
     <ActionSheet
       ref={sheet.ref}
@@ -36,8 +43,8 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
       defaultOverlayOpacity={0.55}
       backdropProps={BACKDROP_PROPS}
       onBeforeShow={() => (openedAtRef.current = getNow())}
-      // The second half of a double tap on the opener lands on the backdrop.
-      onRequestClose={() => getNow() - openedAtRef.current > DOUBLE_TAP_MS}
+      closeOnTouchBackdrop={false}
+      onTouchBackdrop={closeUnlessJustOpened}
       onClose={onClose}
       containerStyle={{
         ...styles.container,
@@ -45,7 +52,7 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
       }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: colors.border }}
     >
-      <DoubleTapGuard style={styles.body} onAccessibilityEscape={sheet.close}>
+      <View style={styles.body} onAccessibilityEscape={sheet.close}>
         <Row style={styles.header}>
           <Heading variant="subtitle" isFlexible>
             {title}
@@ -57,7 +64,7 @@ export const Sheet = ({ sheet, title, footer, onClose, children }) => {
           {isSpaceLimited && footerElement}
         </ScrollView>
         {!isSpaceLimited && footerElement}
-      </DoubleTapGuard>
+      </View>
     </ActionSheet>
   );
 };

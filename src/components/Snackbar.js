@@ -2,52 +2,74 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
+import { useSnackbarTimeout } from '../hooks/useSnackbarTimeout';
 import { useSnackbarStore } from '../store/storeHooks';
 import { AppText, Caption } from './AppText';
-import { Column, Row } from './Layout';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { Column, WrappingRow } from './Layout';
 import { Tappable } from './Tappable';
 
 /** The bottom padding that lets a list's last row scroll clear of the snackbar. */
-export const SNACKBAR_CLEARANCE = 80;
+export const SNACKBAR_CLEARANCE = 96;
 
-const buildAnnouncement = ({ title, body, onUndo }) =>
-  [title, body, onUndo && 'Undo is available'].filter(Boolean).join('. ');
+const buildAnnouncement = ({ title, body, onUndo, followUp }) =>
+  [
+    title,
+    body,
+    followUp && `${followUp.label} is available`,
+    onUndo && 'Undo is available',
+  ]
+    .filter(Boolean)
+    .join('. ');
 
-export const Snackbar = () => {
+const SnackbarAction = ({ label, ...tappableProps }) => (
+  <Tappable hasCooldown {...tappableProps}>
+    <AppText variant="strong" color="snackbarAction" isCentered>
+      {label}
+    </AppText>
+  </Tappable>
+);
+
+const SnackbarMessage = ({ message }) => {
   const colors = useColors();
-  const { message, showMessage, showError } = useSnackbarStore();
-  useAnnouncement(message && buildAnnouncement(message));
+  const { showMessage, showError } = useSnackbarStore();
+  useAnnouncement(buildAnnouncement(message));
+  useSnackbarTimeout(message);
 
-  if (!message) {
-    return null;
-  }
-
-  const undoAction = () => {
-    // Stays up, so the second half of a double tap cannot reach the row beneath.
-    showMessage({ title: 'Undone' });
-    message.onUndo().catch(showError);
-  };
+  // Stays up, so the second half of a double tap cannot reach the row beneath.
+  const undoAction = () =>
+    message.onUndo().then(() => showMessage({ title: 'Undone' }), showError);
 
   return (
-    <Row
+    <DoubleTapGuard
       role="status"
       style={[styles.snackbar, { backgroundColor: colors.snackbar }]}
     >
-      <Column isFlexible>
-        <AppText variant="label" color="onBrand">
-          {message.title}
-        </AppText>
-        {message.body && <Caption color="onBrand">{message.body}</Caption>}
-      </Column>
-      {message.onUndo && (
-        <Tappable aria-label={`Undo ${message.title}`} onPress={undoAction}>
-          <AppText variant="strong" color="snackbarAction" isCentered>
-            Undo
+      <WrappingRow gap="lg" style={styles.content}>
+        <Column style={styles.text}>
+          <AppText variant="label" color="onBrand">
+            {message.title}
           </AppText>
-        </Tappable>
-      )}
-    </Row>
+          {message.body && <Caption color="onBrand">{message.body}</Caption>}
+        </Column>
+        {message.onUndo && (
+          <WrappingRow gap="lg">
+            {message.followUp && <SnackbarAction {...message.followUp} />}
+            <SnackbarAction
+              label="Undo"
+              aria-label={`Undo ${message.title}`}
+              onPress={undoAction}
+            />
+          </WrappingRow>
+        )}
+      </WrappingRow>
+    </DoubleTapGuard>
   );
+};
+
+export const Snackbar = () => {
+  const message = useSnackbarStore(state => state.message);
+  return message && <SnackbarMessage message={message} />;
 };
 
 const styles = StyleSheet.create({
@@ -57,8 +79,10 @@ const styles = StyleSheet.create({
     bottom: SPACE.md,
     left: SPACE.lg,
     minHeight: SIZE.button,
+    justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
+  content: { justifyContent: 'flex-end', rowGap: 0 },
+  text: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.sm },
 });

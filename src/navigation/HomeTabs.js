@@ -1,5 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { Icon } from '../components/Icon';
 import { TEXT_STYLES } from '../constants/theme';
 import { FunnelScreen } from '../features/funnel/screens/FunnelScreen';
@@ -22,11 +27,21 @@ const buildTabOptions = icon => ({
   ),
 });
 
+/** The tab bar appears where the footer button of a closing screen was. */
+const GuardedTabBar = tabBarProps => (
+  <DoubleTapGuard contentKey={useIsFocused()}>
+    <BottomTabBar {...tabBarProps} />
+  </DoubleTapGuard>
+);
+
+const renderTabBar = tabBarProps => <GuardedTabBar {...tabBarProps} />;
+
 export const HomeTabs = () => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { GradientView } from './adapters/GradientView';
 import { appLifecycle } from './adapters/appLifecycle';
 import { createId } from './adapters/createId';
@@ -20,6 +21,7 @@ export const createDeviceServices = () => ({
   network: createNetworkStatus(),
   photoLibrary,
   appLifecycle,
+  isScreenReaderEnabled: AccessibilityInfo.isScreenReaderEnabled,
   getNow: Date.now,
   createId,
   logError,

@@ -1,33 +1,32 @@
 import { createStore } from 'zustand/vanilla';
 import { describeError } from '../text/describeError';
 
-const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 6000;
+/**
+ * @typedef {object} SnackbarMessage
+ * @property {string} title
+ * @property {string} [body]
+ * @property {() => Promise} [onUndo]
+ * @property {{ label: string, onPress: () => void } | null} [followUp] A second action, beside Undo.
+ */
 
 export const createSnackbarStore = ({ logError }) =>
-  createStore(set => {
-    let timeoutId;
+  createStore((set, get) => ({
+    /** @type {SnackbarMessage | null} */
+    message: null,
 
-    const dismissMessage = () => set({ message: null });
+    showMessage: message => set({ message }),
 
-    const displayMessage = (message, durationMs) => {
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(dismissMessage, durationMs);
-      set({ message });
-    };
+    showError(error) {
+      logError(error);
+      set({ message: describeError(error) });
+    },
 
-    return {
-      /** @type {{ title: string, body?: string, onUndo?: () => Promise } | null} */
-      message: null,
-      showMessage: message =>
-        displayMessage(
-          message,
-          message.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS,
-        ),
-      showError: error => {
-        logError(error);
-        displayMessage(describeError(error), LONG_DURATION_MS);
-      },
-      dismissMessage,
-    };
-  });
+    dismissMessage: () => set({ message: null }),
+
+    /** Dismisses the message only when it has actions. */
+    dismissActions() {
+      if (get().message?.onUndo) {
+        set({ message: null });
+      }
+    },
+  }));

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { ALL_TIME, RECENT_WINDOW_DAYS } from '../domain/funnel/funnel';
@@ -22,6 +23,15 @@ export const formatDaysAgo = (time, now) => {
     return dayCount === 0 ? 'today' : 'yesterday';
   }
   return `${dayCount} days ago`;
+};
+
+/** Returns "today", "tomorrow", "on Saturday", or "on Sat, Feb 27" from a week ahead. */
+export const formatUpcomingDay = (time, now) => {
+  const dayCount = differenceInCalendarDays(time, now);
+  if (dayCount <= 1) {
+    return dayCount === 0 ? 'today' : 'tomorrow';
+  }
+  return `on ${format(time, dayCount < 7 ? 'EEEE' : 'EEE, MMM d')}`;
 };
 
 /** Like `formatDaysAgo`, with minutes or hours for today. */

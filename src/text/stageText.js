@@ -1,4 +1,5 @@
 import { STAGES } from '../domain/matches/stages';
+import { formatMonthDay } from './formatDates';
 import { formatCount, formatInteger, formatMatchCount } from './formatNumbers';
 
 export const STAGE_LABELS = {
@@ -15,8 +16,14 @@ export const STAGE_OPTIONS = STAGES.map(stage => ({
   label: STAGE_LABELS[stage],
 }));
 
-export const getEventLabel = ({ type, stage }) =>
-  type === 'ended' ? 'Ended' : STAGE_LABELS[stage];
+export const getEventLabel = ({ type, stage, scheduledFor }) => {
+  if (type === 'extended') {
+    return scheduledFor === null
+      ? 'Still talking'
+      : `Date set for ${formatMonthDay(scheduledFor)}`;
+  }
+  return type === 'ended' ? 'Ended' : STAGE_LABELS[stage];
+};
 
 export const STAGE_DEFINITIONS = {
   matched: 'A new match',

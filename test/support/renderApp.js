@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { DOUBLE_TAP_MS } from '../../src/components/DoubleTapGuard';
+import { DOUBLE_TAP_MS } from '../../src/hooks/usePressCooldown';
 import { createEstimateRepository } from '../../src/services/database/createEstimateRepository';
 import { createMatchRepository } from '../../src/services/database/createMatchRepository';
 import { createMissionRepository } from '../../src/services/database/createMissionRepository';

@@ -1,4 +1,4 @@
-import { getStageReached } from './match';
+import { getEndReason, getStageReached } from './match';
 import { isAtOrAfter } from './stages';
 
 const AVAILABILITY_RULES = {
@@ -10,10 +10,21 @@ const AVAILABILITY_RULES = {
   spam: () => true,
 };
 
-export const END_REASONS = Object.keys(AVAILABILITY_RULES);
+const END_REASONS = Object.keys(AVAILABILITY_RULES);
 
 /** Lists the end reasons that are valid at the match's stage. */
 export const listEndReasons = match =>
   END_REASONS.filter(reason =>
     AVAILABILITY_RULES[reason](getStageReached(match), match.isInbound),
   );
+
+/** True for a refusal before `asked_out`: it may answer a proposal that was never logged. */
+export const isDeclinedBeforeAsking = match =>
+  getEndReason(match) === 'declined' && getStageReached(match) !== 'asked_out';
+
+/** The outcome that records the missing `asked_out` step of such a refusal. */
+export const DECLINED_PROPOSAL = {
+  type: 'ended',
+  stage: 'asked_out',
+  endReason: 'declined',
+};

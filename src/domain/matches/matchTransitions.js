@@ -116,6 +116,8 @@ export const applyEndReason = (match, endReason) => {
 export const applyUndo = match =>
   canUndo(match) ? { ...match, events: match.events.slice(0, -1) } : match;
 
+export const applyReopen = match => (isEnded(match) ? applyUndo(match) : match);
+
 /** Moves one event to another day. The events that it passes move with it, to stay in order. */
 export const applyEventDay = (match, { eventId, daysAgo, now }) => {
   const movedIndex = match.events.findIndex(event => event.id === eventId);

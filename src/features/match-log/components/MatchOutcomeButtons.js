@@ -13,8 +13,7 @@ import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';
 import { EditMatchSheet } from './EditMatchSheet';
 
 export const MatchOutcomeButtons = ({ match }) => {
-  const { advanceMatch, endMatch, undoLatestEvent, reopenMatch } =
-    useMatchLogStore();
+  const { saveOutcome, undoLatestEvent, reopenMatch } = useMatchLogStore();
   const showError = useSnackbarStore(state => state.showError);
   const reopenSheet = useSheet();
   const nextStage = isClosed(match)
@@ -34,7 +33,10 @@ export const MatchOutcomeButtons = ({ match }) => {
       <AppButton
         label={nextStage ? `Advance to ${STAGE_LABELS[nextStage]}` : 'Advance'}
         isDisabled={!nextStage}
-        onPress={() => advanceMatch(match.id).catch(showError)}
+        hasCooldown
+        onPress={() =>
+          saveOutcome(match.id, { type: 'reached' }).catch(showError)
+        }
       />
       <Row gap="sm">
         <AppButton
@@ -43,6 +45,7 @@ export const MatchOutcomeButtons = ({ match }) => {
           variant="neutral"
           isFlexible
           isDisabled={!canUndo(match)}
+          hasCooldown
           onPress={() => undoLatestEvent(match.id).catch(reportUndoError)}
         />
         <AppButton
@@ -50,7 +53,9 @@ export const MatchOutcomeButtons = ({ match }) => {
           variant="neutral"
           isFlexible
           isDisabled={!nextStage}
-          onPress={() => endMatch(match.id).catch(showError)}
+          onPress={() =>
+            saveOutcome(match.id, { type: 'ended' }).catch(showError)
+          }
         />
       </Row>
       <EditMatchSheet

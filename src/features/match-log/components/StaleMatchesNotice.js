@@ -4,14 +4,29 @@ import {
   STALE_AFTER_DAYS,
   getMatchStatus,
 } from '../../../domain/matches/matchStatus';
-import { useNow } from '../../../store/storeHooks';
+import {
+  useMatchLogStore,
+  useNow,
+  useSnackbarStore,
+} from '../../../store/storeHooks';
+import { formatMatchCount } from '../../../text/formatNumbers';
+import { useUndoSnackbar } from '../hooks/useUndoSnackbar';
 
 /** Offers to end those of the listed `matches` that are still stale. */
-export const StaleMatchesNotice = ({ matches, onEnd }) => {
+export const StaleMatchesNotice = ({ matches }) => {
   const now = useNow();
   const staleMatches = matches.filter(
     match => getMatchStatus(match, now) === 'stale',
   );
+  const endMatches = useMatchLogStore(state => state.endMatches);
+  const showError = useSnackbarStore(state => state.showError);
+  const offerUndo = useUndoSnackbar();
+
+  const endStaleMatches = async () => {
+    const changes = await endMatches(new Set(staleMatches.map(({ id }) => id)));
+    offerUndo(changes, { title: `${formatMatchCount(changes.length)} ended` });
+  };
+
   return (
     <Notice
       tone="neutral"
@@ -21,7 +36,7 @@ export const StaleMatchesNotice = ({ matches, onEnd }) => {
       <TextLink
         label="End all quiet matches"
         isDisabled={staleMatches.length === 0}
-        onPress={() => onEnd(new Set(staleMatches.map(match => match.id)))}
+        onPress={() => endStaleMatches().catch(showError)}
       />
     </Notice>
   );

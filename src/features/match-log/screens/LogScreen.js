@@ -14,10 +14,11 @@ import { useNow, useSnackbarStore } from '../../../store/storeHooks';
 import { formatInteger } from '../../../text/formatNumbers';
 import { AddMatchSheet } from '../components/AddMatchSheet';
 import { LogList } from '../components/LogList';
+import { MatchOutcomeSheets } from '../components/MatchOutcomeSheets';
 import { SearchField } from '../components/SearchField';
 import { StaleMatchesNotice } from '../components/StaleMatchesNotice';
 import { useLogRows } from '../hooks/useLogRows';
-import { useUndoableOutcomes } from '../hooks/useUndoableOutcomes';
+import { useMatchOutcomes } from '../hooks/useMatchOutcomes';
 
 const NO_FILTER = { status: 'all', query: '' };
 
@@ -38,7 +39,7 @@ export const LogScreen = ({ navigation, route }) => {
   const matches = useFocusedMatches();
   const now = useNow();
   const showMessage = useSnackbarStore(state => state.showMessage);
-  const outcomes = useUndoableOutcomes();
+  const outcomes = useMatchOutcomes();
   const addSheet = useSheet();
   const [filter, setFilter] = useState(NO_FILTER);
   const rows = useLogRows(matches, filter);
@@ -121,12 +122,11 @@ export const LogScreen = ({ navigation, route }) => {
         matches={rows}
         outcomes={outcomes}
         header={
-          isShowingAllStale ? (
-            <StaleMatchesNotice matches={rows} onEnd={outcomes.endMatches} />
-          ) : null
+          isShowingAllStale ? <StaleMatchesNotice matches={rows} /> : null
         }
         emptyState={emptyState}
       />
+      <MatchOutcomeSheets outcomes={outcomes} />
       <AddMatchSheet sheet={addSheet} onAdded={revealAddedMatch} />
     </Screen>
   );

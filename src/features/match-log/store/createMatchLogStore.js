@@ -1,18 +1,26 @@
 import { createStore } from 'zustand/vanilla';
-import { getLatestEvent, isEnded } from '../../../domain/matches/match';
+import { applyOutcome } from '../../../domain/matches/applyOutcome';
 import {
   assertUniqueNicknames,
   needsUniquenessCheck,
 } from '../../../domain/matches/matchDetails';
 import {
-  applyAdvance,
   applyDetails,
   applyEnd,
   applyEventDay,
+  applyReopen,
   applyUndo,
   createMatch,
 } from '../../../domain/matches/matchTransitions';
 import { createMatchRepository } from '../../../services/database/createMatchRepository';
+
+/** @typedef {{ before: object, after: object }} MatchChange One match, before and after a write. */
+
+/** Reverts `change`, unless the match's events have changed again since. */
+const revertChange = (match, change) =>
+  change?.after.events === match.events
+    ? { ...match, events: change.before.events }
+    : match;
 
 /**
  * Actions run one at a time, each on the result of the one before. The state
@@ -27,31 +35,37 @@ export const createMatchLogStore = ({
   const repository = createMatchRepository(database);
 
   return createStore((set, get) => {
-    /** Applies `transition` to every match, and resolves to those that it changed. */
+    /** Applies `transition` to every match, and resolves to the `MatchChange` of each that it changed. */
     const updateMatches = transition =>
       writeLock.runExclusive(async () => {
         const context = { now: getNow(), createId };
-        const previous = get().matches;
-        const matches = previous.map(match => transition(match, context));
-        const changed = matches.filter(
-          (match, index) => match !== previous[index],
-        );
+        const changes = [];
+        const matches = get().matches.map(before => {
+          const after = transition(before, context);
+          if (after !== before) {
+            changes.push({ before, after });
+          }
+          return after;
+        });
         if (
-          matches.some((match, index) =>
-            needsUniquenessCheck(match, previous[index]),
+          changes.some(({ before, after }) =>
+            needsUniquenessCheck(after, before),
           )
         ) {
           assertUniqueNicknames(matches);
         }
-        await repository.saveMatches(changed);
+        await repository.saveMatches(changes.map(change => change.after));
         set({ matches });
-        return changed;
+        return changes;
       });
 
-    const updateMatch = (matchId, transition) =>
-      updateMatches((match, context) =>
+    /** Resolves to the `MatchChange`, or to null when `transition` changes nothing. */
+    const updateMatch = async (matchId, transition) => {
+      const [change = null] = await updateMatches((match, context) =>
         match.id === matchId ? transition(match, context) : match,
       );
+      return change;
+    };
 
     const recordFormerNickname = matchId => {
       const { nickname } = get().matches.find(({ id }) => id === matchId);
@@ -77,9 +91,11 @@ export const createMatchLogStore = ({
           return match;
         }),
 
-      advanceMatch: matchId => updateMatch(matchId, applyAdvance),
-
-      endMatch: matchId => updateMatch(matchId, applyEnd),
+      /** With `replacedChange`, `outcome` takes the place of the one that made that change. */
+      saveOutcome: (matchId, outcome, replacedChange) =>
+        updateMatch(matchId, (match, context) =>
+          applyOutcome(revertChange(match, replacedChange), outcome, context),
+        ),
 
       /** `matchIds` is a set. */
       endMatches: matchIds =>
@@ -89,11 +105,14 @@ export const createMatchLogStore = ({
 
       undoLatestEvent: matchId => updateMatch(matchId, applyUndo),
 
-      /** Undoes each event in the `eventIds` set that is still its match's latest. */
-      undoEvents: eventIds =>
-        updateMatches(match =>
-          eventIds.has(getLatestEvent(match).id) ? applyUndo(match) : match,
-        ),
+      revertChanges(changes) {
+        const changesById = new Map(
+          changes.map(change => [change.after.id, change]),
+        );
+        return updateMatches(match =>
+          revertChange(match, changesById.get(match.id)),
+        );
+      },
 
       editMatch(matchId, details) {
         recordFormerNickname(matchId);
@@ -102,7 +121,7 @@ export const createMatchLogStore = ({
 
       reopenMatch: (matchId, details) =>
         updateMatch(matchId, match =>
-          isEnded(match) ? applyDetails(applyUndo(match), details) : match,
+          applyDetails(applyReopen(match), details),
         ),
 
       changeEventDay: (matchId, { eventId, daysAgo }) =>

@@ -8,6 +8,7 @@ import {
   computeFunnel,
   listStageResults,
 } from '../../../domain/funnel/funnel';
+import { listEndReasons } from '../../../domain/matches/endReasons';
 import { isClosed } from '../../../domain/matches/match';
 import { STAGES } from '../../../domain/matches/stages';
 import { HOUR_MS } from '../../../domain/calendar/time';
@@ -22,8 +23,23 @@ const ACTIONS = {
       stage,
       matchedDaysAgo: daysAgo,
     }),
-  advance: (log, match) => log.advanceMatch(match.id),
-  end: (log, match) => log.endMatch(match.id),
+  advance: (log, match) => log.saveOutcome(match.id, { type: 'reached' }),
+  advanceTo: (log, match, { stage, daysAgo }) =>
+    log.saveOutcome(match.id, { type: 'reached', stage, daysAgo }),
+  extend: (log, match) => log.saveOutcome(match.id, { type: 'extended' }),
+  scheduleDate: (log, match, { daysAgo, daysAhead }) =>
+    log.saveOutcome(match.id, {
+      type: 'scheduled',
+      stage: 'asked_out',
+      daysAgo,
+      daysAhead,
+    }),
+  end: (log, match, { index, daysAgo }) =>
+    log.saveOutcome(match.id, {
+      type: 'ended',
+      endReason: listEndReasons(match)[index % 6] ?? null,
+      daysAgo,
+    }),
   undo: (log, match) => log.undoLatestEvent(match.id),
   delete: (log, match) => log.deleteMatch(match.id),
   changeDay: (log, { id, events }, { index, daysAgo }) =>
@@ -39,6 +55,7 @@ const actionsArbitrary = fc.array(
     index: fc.nat(20),
     stage: fc.constantFrom(...STAGES),
     daysAgo: fc.nat(40),
+    daysAhead: fc.nat(60),
     clockShiftHours: fc.integer({ min: -48, max: 200 }),
   }),
   { maxLength: 30, size: 'max' },
@@ -77,15 +94,36 @@ const assertAfterAnyActions = assertProperty =>
     { seed: 1, numRuns: 50 },
   );
 
-test.each(['advanceMatch', 'endMatch'])(
-  'undo restores the state before %s',
-  actionName =>
+test.each(['reached', 'ended'])(
+  'undo restores the state before an outcome of type %s',
+  type =>
     assertAfterAnyActions(async ({ store }) => {
       const log = store.getState();
 
       for (const { id } of log.matches.filter(match => !isClosed(match))) {
-        await log[actionName](id);
+        await log.saveOutcome(id, { type });
         await log.undoLatestEvent(id);
+      }
+
+      expect(store.getState().matches).toEqual(log.matches);
+    }),
+);
+
+test.each(['advanceTo', 'extend', 'scheduleDate', 'end', 'changeDay'])(
+  'revertChanges restores the state before %s',
+  actionName =>
+    assertAfterAnyActions(async ({ store }) => {
+      const log = store.getState();
+      const options = {
+        stage: 'asked_out',
+        index: 1,
+        daysAgo: 9,
+        daysAhead: 3,
+      };
+
+      for (const match of log.matches) {
+        const change = await ACTIONS[actionName](log, match, options);
+        await log.revertChanges(change ? [change] : []);
       }
 
       expect(store.getState().matches).toEqual(log.matches);

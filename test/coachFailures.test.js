@@ -38,7 +38,7 @@ describe.each([
     { status: 429, headers: { 'retry-after': '1450' } },
     'Come back in 25 minutes.',
   ],
-  ['a 400', { status: 400 }, /Shorten the conversation or your question/],
+  ['a 400', { status: 400 }, 'We couldn’t read that'],
   ['a 413', { status: 413 }, /Shorten the conversation or your question/],
   ['a refusal', { data: { refused: true } }, /That answer was a script/],
 ])('%s', (_, response, expectedText) => {

@@ -1,16 +1,14 @@
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorLogging } from '../hooks/useErrorLogging';
 import { describeError } from '../text/describeError';
 import { Notice } from './Notice';
 
 /** Renders nothing without an `error`. `body` replaces the error's usual explanation. */
 export const ErrorNotice = ({ error, body, children }) => {
-  const description = error && describeError(error);
-  useAnnouncement(description?.title);
   useErrorLogging(error);
   if (!error) {
     return null;
   }
+  const description = describeError(error);
   return (
     <Notice
       role="alert"

@@ -46,6 +46,10 @@ const DESCRIPTIONS = {
     title: 'You’ve reached the hourly limit',
     body: `Come back ${describeRetryDelay(retryAfterSeconds)}.`,
   }),
+  request_invalid: () => ({
+    title: 'We couldn’t read that',
+    body: 'Check what you entered and try again. If it keeps happening, update Dateward.',
+  }),
   request_too_large: () => ({
     title: 'That was too much to send',
     body: 'Shorten it and try again.',

@@ -4,8 +4,9 @@ const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+// U+2800, the blank Braille pattern, is a symbol that draws nothing.
 export const hasVisibleText = text =>
-  /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);
+  /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
 
 export const countCodePoints = text => Array.from(text).length;
 
@@ -31,8 +32,23 @@ export const foldText = text =>
     .replace(/İ/g, 'I')
     .toUpperCase();
 
-/** Like `foldText`, and also ignores accents. */
+// Unicode gives these letters no decomposition.
+const BASE_LETTERS = {
+  Æ: 'AE',
+  Ð: 'D',
+  Ø: 'O',
+  Þ: 'TH',
+  Đ: 'D',
+  Ħ: 'H',
+  Ł: 'L',
+  Œ: 'OE',
+  Ŧ: 'T',
+};
+
+/** Like `foldText`, and also ignores accents, strokes and character width. */
 export const getSearchKey = text =>
-  foldText(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '');
+  /^[ -~]*$/.test(text)
+    ? text.toUpperCase()
+    : foldText(text.normalize('NFKD'))
+        .replace(/[\u0300-\u036F]/g, '')
+        .replace(/[Æ-Ŧ]/g, letter => BASE_LETTERS[letter] ?? letter);

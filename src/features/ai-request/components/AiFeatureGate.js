@@ -1,30 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Heading } from '../../../components/AppText';
-import { BrandCard } from '../../../components/BrandCard';
 import { BulletList } from '../../../components/BulletList';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconTile } from '../../../components/IconTile';
-import { SplitRow } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Tag } from '../../../components/Tag';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useAiConsent } from '../hooks/useAiConsent';
+import { ProExpiredScreen } from './ProExpiredScreen';
 
 /**
  * Renders `children` for a Pro user. A free user sees `feature` explained, with
- * an optional `preview`, and a build without an API says so.
+ * `preview` as its example, and a build without an API says so. `hasDraft` is
+ * true while the feature holds input, which only a Pro user can have entered.
  */
-export const AiFeatureGate = ({ feature, preview, children }) => {
+export const AiFeatureGate = ({ feature, preview, hasDraft, children }) => {
   const navigation = useNavigation();
   const { isAiAvailable } = useAiConsent();
   const isPro = useIsPro();
-  const header = <StackHeader title={feature.name} />;
+  const openPaywall = () =>
+    navigation.navigate('Paywall', { reason: 'coaching' });
 
   if (!isAiAvailable) {
     return (
-      <Screen header={header}>
+      <Screen header={<StackHeader title={feature.name} />}>
         <EmptyState
           icon={feature.icon}
           title={`${feature.name} is unavailable`}
@@ -36,29 +37,25 @@ export const AiFeatureGate = ({ feature, preview, children }) => {
   if (isPro) {
     return children;
   }
+  if (hasDraft) {
+    return <ProExpiredScreen feature={feature} onRenew={openPaywall} />;
+  }
   return (
     <Screen
-      header={header}
-      footer={
-        <AppButton
-          label="Unlock with Pro"
-          onPress={() => navigation.navigate('Paywall', { reason: 'coaching' })}
-        />
+      header={
+        <StackHeader title={feature.name}>
+          <Tag label="Pro" tone="solid" />
+        </StackHeader>
       }
+      footer={<AppButton label="Unlock with Pro" onPress={openPaywall} />}
     >
-      <BrandCard>
-        <SplitRow>
-          <IconTile icon={feature.icon} tone="inverse" />
-          <Tag label="Pro" tone="inverse" />
-        </SplitRow>
-        <Heading variant="subtitle" color="onBrand">
-          {feature.headline}
-        </Heading>
-        <AppText color="onBrand">{feature.summary}</AppText>
-      </BrandCard>
+      <Column gap="xs">
+        <Heading variant="subtitle">{feature.headline}</Heading>
+        <AppText color="mutedText">{feature.summary}</AppText>
+      </Column>
+      {preview}
       <Heading>How it works</Heading>
       <BulletList items={feature.points} />
-      {preview}
     </Screen>
   );
 };

@@ -1,19 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
-import { Caption } from '../../../components/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { SplitRow } from '../../../components/Layout';
-import { TextLink } from '../../../components/TextLink';
-import { useSheet } from '../../../hooks/useSheet';
-import { REQUEST_TIMEOUT_MS } from '../../../services/api/createApiClient';
-import { useAiConsent } from '../hooks/useAiConsent';
+import { useAiSubmission } from '../hooks/useAiSubmission';
 import { AiConsentSheet } from './AiConsentSheet';
+import { AiRequestStatus } from './AiRequestStatus';
 
-/**
- * Sends `request` through an AI request `slice`, with consent, progress and errors.
- * `validateRequest` returns whether to go ahead, and `tooLargeHint` says what to shorten.
- */
+/** The submit button of an AI form, with consent, progress and errors. See `useAiSubmission`. */
 export const AiSubmitFooter = ({
   slice,
   request,
@@ -22,49 +12,19 @@ export const AiSubmitFooter = ({
   pendingLabel,
   tooLargeHint,
 }) => {
-  const navigation = useNavigation();
-  const { hasConsent } = useAiConsent();
-  const consentSheet = useSheet();
-  const { isPending, error, submitRequest, resetRequest } = slice;
-
-  const sendRequest = async () => {
-    const failure = await submitRequest(request);
-    if (failure?.code === 'not_entitled' && navigation.isFocused()) {
-      resetRequest();
-      navigation.navigate('Paywall', { reason: 'rejected_token' });
-    }
-  };
-
-  const submitForm = () => {
-    if (!validateRequest()) {
-      return;
-    }
-    Keyboard.dismiss();
-    if (hasConsent) {
-      sendRequest();
-    } else {
-      consentSheet.open();
-    }
-  };
+  const { consentSheet, sendRequest, submitForm } = useAiSubmission({
+    slice,
+    request,
+    validateRequest,
+  });
 
   // Cancel appears above the button, where the second half of a double tap cannot hit it.
   return (
     <>
-      <ErrorNotice
-        error={error}
-        body={error?.code === 'request_too_large' ? tooLargeHint : null}
-      />
-      {isPending && (
-        <SplitRow>
-          <Caption>
-            This takes up to {REQUEST_TIMEOUT_MS / 1000} seconds.
-          </Caption>
-          <TextLink label="Cancel" onPress={resetRequest} />
-        </SplitRow>
-      )}
+      <AiRequestStatus slice={slice} tooLargeHint={tooLargeHint} />
       <AppButton
-        label={isPending ? pendingLabel : label}
-        isBusy={isPending}
+        label={slice.isPending ? pendingLabel : label}
+        isBusy={slice.isPending}
         onPress={submitForm}
       />
       <AiConsentSheet sheet={consentSheet} onGranted={sendRequest} />

@@ -1,15 +1,14 @@
 import { useServices } from '../../../services/ServicesContext';
 import { useSettingsStore } from '../../../store/storeHooks';
+import { hasAiConsent } from '../hasAiConsent';
 
 export const useAiConsent = () => {
   const { api, aiProviderName } = useServices();
   const { settings, updateSettings } = useSettingsStore();
-  const isAiAvailable = Boolean(api && aiProviderName);
   return {
-    isAiAvailable,
+    isAiAvailable: Boolean(api && aiProviderName),
     aiProviderName,
-    hasConsent:
-      isAiAvailable && settings.aiConsentProviderName === aiProviderName,
+    hasConsent: hasAiConsent(settings, aiProviderName),
     grantConsent: () =>
       updateSettings({ aiConsentProviderName: aiProviderName }),
     withdrawConsent: () => updateSettings({ aiConsentProviderName: null }),

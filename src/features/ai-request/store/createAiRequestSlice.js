@@ -1,5 +1,6 @@
 import { AppError } from '../../../domain/common/AppError';
 import { REQUEST_TIMEOUT_MS } from '../../../services/api/createApiClient';
+import { hasAiConsent } from '../hasAiConsent';
 
 const IDLE_STATE = { isPending: false, response: null, error: null };
 
@@ -10,7 +11,7 @@ const IDLE_STATE = { isPending: false, response: null, error: null };
  */
 export const createAiRequestSlice = (
   postRequest,
-  { set, get, billing, network, billingStore },
+  { set, get, aiProviderName, billing, network, billingStore, settingsStore },
 ) => {
   let activeController = null;
 
@@ -40,10 +41,19 @@ export const createAiRequestSlice = (
     /** The `{ draft, response }` that `archiveResponse` kept, or null. */
     previousResult: null,
 
-    /** Does nothing while a request is pending. Resolves to the error shown, or null. */
+    /**
+     * Sends nothing without consent, or while a request is pending. Resolves to
+     * `consent_required`, to the error in the state, or to null.
+     */
     async submitRequest(request) {
       if (get().isPending) {
         return null;
+      }
+      if (!hasAiConsent(settingsStore.getState().settings, aiProviderName)) {
+        return new AppError(
+          'consent_required',
+          `no consent for aiProviderName=${aiProviderName}`,
+        );
       }
       const controller = new AbortController();
       activeController = controller;

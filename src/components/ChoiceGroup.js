@@ -1,11 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../constants/theme';
 import { ChoiceChip } from './ChoiceChip';
 import { Row, WrappingRow } from './Layout';
 
 /**
  * A single choice among `options`, each `{ value, label }`. With `isScrollable`
- * the chips stay on one line, which scrolls to the screen's edges.
+ * the chips stay on one line, which scrolls `parentPadding` past each side.
  */
 export const ChoiceGroup = ({
   label,
@@ -14,6 +13,7 @@ export const ChoiceGroup = ({
   onChange,
   isDisabled = false,
   isScrollable = false,
+  parentPadding = 0,
 }) => {
   const Container = isScrollable ? Row : WrappingRow;
   const group = (
@@ -34,8 +34,8 @@ export const ChoiceGroup = ({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
+      style={[styles.scrollView, { marginHorizontal: -parentPadding }]}
+      contentContainerStyle={{ paddingHorizontal: parentPadding }}
     >
       {group}
     </ScrollView>
@@ -45,6 +45,5 @@ export const ChoiceGroup = ({
 };
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACE.xl },
-  scrollContent: { paddingHorizontal: SPACE.xl },
+  scrollView: { flexGrow: 0 },
 });

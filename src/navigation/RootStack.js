@@ -13,6 +13,7 @@ import { QuickEstimateScreen } from '../features/estimate/screens/QuickEstimateS
 import { BenchmarkSourcesScreen } from '../features/funnel/screens/BenchmarkSourcesScreen';
 import { StageDetailScreen } from '../features/funnel/screens/StageDetailScreen';
 import { LegalScreen } from '../features/legal/screens/LegalScreen';
+import { BatchUpdateScreen } from '../features/match-log/screens/BatchUpdateScreen';
 import { MatchDetailScreen } from '../features/match-log/screens/MatchDetailScreen';
 import { MissionHistoryScreen } from '../features/missions/screens/MissionHistoryScreen';
 import { MissionLibraryScreen } from '../features/missions/screens/MissionLibraryScreen';
@@ -72,6 +73,7 @@ export const RootStack = () => {
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+        <Stack.Screen name="BatchUpdate" component={BatchUpdateScreen} />
         <Stack.Screen name="StageDetail" component={StageDetailScreen} />
         <Stack.Screen
           name="BenchmarkSources"

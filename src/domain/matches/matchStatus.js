@@ -14,16 +14,16 @@ export const computeTimeoutAt = (step, lastEvent) =>
   Math.max(step.at, lastEvent.scheduledFor ?? lastEvent.at) +
   STALE_AFTER_DAYS * DAY_MS;
 
+/** Returns when an open match becomes stale. */
+export const getTimeoutAt = match =>
+  computeTimeoutAt(getLatestStep(match), getLatestEvent(match));
+
 /** @returns {'pending' | 'stale' | 'closed'} */
 export const getMatchStatus = (match, now) => {
   if (isClosed(match)) {
     return 'closed';
   }
-  const timeoutAt = computeTimeoutAt(
-    getLatestStep(match),
-    getLatestEvent(match),
-  );
-  return now > timeoutAt ? 'stale' : 'pending';
+  return now > getTimeoutAt(match) ? 'stale' : 'pending';
 };
 
 /** True when the day of a set date has passed, and its outcome is not logged. */

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
+import { SPACE } from '../../../constants/theme';
 import { countMatchesByStatus } from '../../../domain/match-lists/matchQueries';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useSheet } from '../../../hooks/useSheet';
@@ -81,6 +82,7 @@ export const LogScreen = ({ navigation, route }) => {
           <ChoiceGroup
             label="Show"
             isScrollable
+            parentPadding={SPACE.xl}
             options={buildStatusOptions(counts)}
             value={filter.status}
             onChange={status => setFilter({ ...filter, status })}

@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { createStore } from 'zustand/vanilla';
 import { applyOutcome } from '../../../domain/matches/applyOutcome';
 import {
@@ -31,13 +32,25 @@ export const createMatchLogStore = ({
   writeLock,
   getNow,
   createId,
+  logError,
+  settingsStore,
 }) => {
   const repository = createMatchRepository(database);
+
+  /** Runs `write` under the lock, and records today as a day of activity. */
+  const runWrite = write => {
+    const result = writeLock.runExclusive(write);
+    settingsStore
+      .getState()
+      .transformSetting('lastActivityAt', () => startOfDay(getNow()).getTime())
+      .catch(logError);
+    return result;
+  };
 
   return createStore((set, get) => {
     /** Applies `transition` to every match, and resolves to the `MatchChange` of each that it changed. */
     const updateMatches = transition =>
-      writeLock.runExclusive(async () => {
+      runWrite(async () => {
         const context = { now: getNow(), createId };
         const changes = [];
         const matches = get().matches.map(before => {
@@ -82,7 +95,7 @@ export const createMatchLogStore = ({
       clearState: () => set({ matches: [], formerNicknames: [] }),
 
       addMatch: values =>
-        writeLock.runExclusive(async () => {
+        runWrite(async () => {
           const match = createMatch(values, { now: getNow(), createId });
           const matches = [...get().matches, match];
           assertUniqueNicknames(matches);
@@ -130,7 +143,7 @@ export const createMatchLogStore = ({
         ),
 
       deleteMatch: matchId =>
-        writeLock.runExclusive(async () => {
+        runWrite(async () => {
           recordFormerNickname(matchId);
           await repository.deleteMatch(matchId, getNow());
           set({ matches: get().matches.filter(({ id }) => id !== matchId) });

@@ -1,8 +1,8 @@
-import { Mutex } from 'async-mutex';
 import fc from 'fast-check';
 import { createId } from '../../../../test/support/builders';
 import { createTestDevice } from '../../../../test/support/createTestDevice';
 import { NOW } from '../../../../test/support/time';
+import { loadApp } from '../../../bootstrap/loadApp';
 import {
   ALL_TIME,
   computeFunnel,
@@ -12,8 +12,6 @@ import { listEndReasons } from '../../../domain/matches/endReasons';
 import { isClosed } from '../../../domain/matches/match';
 import { STAGES } from '../../../domain/matches/stages';
 import { HOUR_MS } from '../../../domain/calendar/time';
-import { openDatabase } from '../../../services/database/openDatabase';
-import { createMatchLogStore } from './createMatchLogStore';
 
 const ACTIONS = {
   add: (log, _, { stage, daysAgo }) =>
@@ -62,15 +60,8 @@ const actionsArbitrary = fc.array(
 );
 
 const openStore = async (device, getNow) => {
-  const database = await openDatabase(device.services.openSqliteDriver);
-  const store = createMatchLogStore({
-    database,
-    writeLock: new Mutex(),
-    getNow,
-    createId,
-  });
-  await store.getState().loadMatches();
-  return store;
+  const { stores } = await loadApp({ ...device.services, getNow });
+  return stores.matchLogStore;
 };
 
 const applyActions = async actions => {

@@ -2,12 +2,14 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../domain/common/AppError';
 import { getTrialReminderAt } from '../../../domain/billing/entitlement';
+import { buildLogReminders } from '../buildLogReminders';
 import { buildNotifications } from '../buildNotifications';
 
 export const createNotificationStore = ({
   notifications,
   getNow,
   billingStore,
+  matchLogStore,
   settingsStore,
 }) => {
   const mutex = new Mutex();
@@ -26,12 +28,16 @@ export const createNotificationStore = ({
       set({ hasPermission });
 
       const now = getNow();
-      const { onboardedAt } = settingsStore.getState().settings;
+      const { settings } = settingsStore.getState();
+      const { onboardedAt } = settings;
       const { entitlement } = billingStore.getState();
       const trialReminderAt = getTrialReminderAt(entitlement, now);
       await notifications.replaceScheduled(
         hasPermission
-          ? buildNotifications({ onboardedAt, trialReminderAt, now })
+          ? [
+              ...buildNotifications({ onboardedAt, trialReminderAt, now }),
+              ...buildLogReminders(matchLogStore.getState().matches, settings),
+            ]
           : [],
       );
       if (trialReminderAt === null || trialReminderAt > now) {
@@ -57,19 +63,25 @@ export const createNotificationStore = ({
       return isGranted;
     };
 
+    /** After an earlier refusal the system shows no prompt, so this opens its settings. */
+    const enableNotifications = async () => {
+      const { hasRequestedNotifications } = settingsStore.getState().settings;
+      const isGranted = await requestPermission();
+      if (!isGranted && hasRequestedNotifications) {
+        await notifications.openSettings();
+      }
+    };
+
     return {
       /** Null until the first sync. */
       hasPermission: null,
       syncSchedule,
       requestPermission,
+      enableNotifications,
 
-      /** After an earlier refusal the system shows no prompt, so this opens its settings. */
-      async enableNotifications() {
-        const { hasRequestedNotifications } = settingsStore.getState().settings;
-        const isGranted = await requestPermission();
-        if (!isGranted && hasRequestedNotifications) {
-          await notifications.openSettings();
-        }
+      async setLogReminder(isLogReminderOn) {
+        await settingsStore.getState().updateSettings({ isLogReminderOn });
+        await (isLogReminderOn ? enableNotifications() : syncSchedule());
       },
     };
   });

@@ -1,4 +1,4 @@
-import { boolean, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { sharingSchema } from '../../../domain/benchmark-sharing/benchmarkUpload';
 
 /** Every field needs a default. */
@@ -11,5 +11,10 @@ export const settingsSchema = object({
   hasRequestedNotifications: boolean().default(false),
   hasDismissedNotificationPrompt: boolean().default(false),
   scheduledTrialReminderAt: number().nullable().default(null),
+  // Null until the user answers the offer or uses the switch.
+  isLogReminderOn: boolean().nullable().default(null),
+  hasCompletedBatchUpdate: boolean().default(false),
+  lastActivityAt: number().nullable().default(null),
+  reviewedEventIds: array(string().required()).default([]),
   benchmarkSharing: sharingSchema.nullable().default(null),
 });

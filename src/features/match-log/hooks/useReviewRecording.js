@@ -1,0 +1,19 @@
+import { addReviewedEventIds } from '../../../domain/match-lists/batchUpdate';
+import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
+import { useNow, useSettingsStore } from '../../../store/storeHooks';
+
+/** Returns `recordReview(reviewedMatches, otherSettings)`. The app does not ask about those matches again until they change. */
+export const useReviewRecording = () => {
+  const matches = useFocusedMatches();
+  const now = useNow();
+  const { settings, updateSettings } = useSettingsStore();
+  return (reviewedMatches, otherSettings) =>
+    updateSettings({
+      ...otherSettings,
+      lastActivityAt: now,
+      reviewedEventIds: addReviewedEventIds(settings.reviewedEventIds, {
+        matches,
+        reviewedMatches,
+      }),
+    });
+};

@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { getSubscriptionStatus } from '../domain/billing/entitlement';
-import { formatDate } from './formatDates';
+import { computeMonthlyCost } from '../domain/billing/prices';
+import { formatDate, formatMonthDay } from './formatDates';
 
 export const PLAN_TEXT = {
   annual: { name: 'Annual', period: 'year' },
@@ -16,6 +17,15 @@ const formatTime = time => format(time, 'h:mm\u00A0a');
 /** Returns "$59.99 a year". */
 export const formatPrice = ({ plan, priceText }) =>
   `${priceText} a ${PLAN_TEXT[plan].period}`;
+
+/** Returns "$5.00 a month", in the currency and locale of the store's own price. */
+export const formatMonthlyCost = annualProduct => {
+  const currencyFormat = new Intl.NumberFormat(annualProduct.priceLocale, {
+    style: 'currency',
+    currency: annualProduct.currencyCode,
+  });
+  return `${currencyFormat.format(computeMonthlyCost(annualProduct))} a month`;
+};
 
 const describePlanStart = (plan, product) => {
   const price = product ? `, at ${formatPrice(product)}` : '';
@@ -56,10 +66,10 @@ const DESCRIPTIONS_BY_STATUS = {
     };
   },
   unverified: ({ expiresAt }) => {
-    const renewalDate = formatDate(expiresAt);
+    const renewalDate = formatMonthDay(expiresAt);
     return {
       title: 'Pro couldn’t be checked',
-      body: `It was due to renew on ${renewalDate}. Go online so we can confirm it.`,
+      body: `Your plan was due to renew on ${renewalDate}. Go online to confirm it.`,
     };
   },
 };

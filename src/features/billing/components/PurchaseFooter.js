@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { WrappingRow } from '../../../components/Layout';
 import { TextLink } from '../../../components/TextLink';
@@ -56,15 +57,17 @@ export const PurchaseFooter = ({ offer }) => {
       )}
       {offer && (
         <>
-          <AppButton
-            label={
-              offer.trialDays > 0
-                ? `Start ${offer.trialDays}-day free trial`
-                : 'Subscribe'
-            }
-            isBusy={upgrade.isPending}
-            onPress={() => upgrade.runAction(purchaseOffer)}
-          />
+          <DoubleTapGuard>
+            <AppButton
+              label={
+                offer.trialDays > 0
+                  ? `Start ${offer.trialDays}-day free trial`
+                  : 'Subscribe'
+              }
+              isBusy={upgrade.isPending}
+              onPress={() => upgrade.runAction(purchaseOffer)}
+            />
+          </DoubleTapGuard>
           <AppText
             variant="small"
             color="mutedText"

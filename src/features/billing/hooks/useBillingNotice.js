@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  getSubscriptionStatus,
-  needsTrialBanner,
-} from '../../../domain/billing/entitlement';
+import { needsTrialBanner } from '../../../domain/billing/entitlement';
 import { FREE_WEEKLY_QUOTA } from '../../../domain/missions/missions';
+import { useSubscriptionStatus } from '../../../hooks/useSubscriptionStatus';
 import {
   useBillingStore,
   useNotificationStore,
@@ -48,10 +46,10 @@ const useEndingTrialNotice = (entitlement, now) => {
   };
 };
 
-const useEndedTrialNotice = (entitlement, now) => {
+const useEndedTrialNotice = () => {
   const navigation = useNavigation();
   const { needsTrialEndNotice, dismissTrialEndNotice } = useBillingStore();
-  const isFree = getSubscriptionStatus(entitlement, now) === 'free';
+  const isFree = useSubscriptionStatus() === 'free';
   if (!isFree || !needsTrialEndNotice) {
     return null;
   }
@@ -61,12 +59,12 @@ const useEndedTrialNotice = (entitlement, now) => {
   };
   return {
     title: 'Your free trial has ended',
-    body: `Logging, your funnel and leak detection stay free, with ${FREE_WEEKLY_QUOTA} missions a week.`,
+    body: `Your log, funnel, diagnosis and ${FREE_WEEKLY_QUOTA} missions a week stay free.`,
     icon: 'information-circle-outline',
     tone: 'accent',
     actions: [
       { label: 'Got it', onPress: dismissTrialEndNotice },
-      { label: 'See Pro plans', onPress: openPaywall },
+      { label: 'See plans', onPress: openPaywall },
     ],
   };
 };
@@ -74,7 +72,7 @@ const useEndedTrialNotice = (entitlement, now) => {
 const useUnverifiedRenewalNotice = (entitlement, now) => {
   const { refreshFailedAt, fetchEntitlement } = useBillingStore();
   const showError = useSnackbarStore(state => state.showError);
-  const isUnverified = getSubscriptionStatus(entitlement, now) === 'unverified';
+  const isUnverified = useSubscriptionStatus() === 'unverified';
   // Every renewal is unverified until its first refresh responds.
   const hasRefreshFailed =
     refreshFailedAt !== null && refreshFailedAt >= entitlement.expiresAt;
@@ -99,7 +97,7 @@ export const useBillingNotice = () => {
   const entitlement = useBillingStore(state => state.entitlement);
   const now = useNow();
   const endingTrialNotice = useEndingTrialNotice(entitlement, now);
-  const endedTrialNotice = useEndedTrialNotice(entitlement, now);
+  const endedTrialNotice = useEndedTrialNotice();
   const unverifiedRenewalNotice = useUnverifiedRenewalNotice(entitlement, now);
   return endingTrialNotice ?? endedTrialNotice ?? unverifiedRenewalNotice;
 };

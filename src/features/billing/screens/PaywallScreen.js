@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -7,13 +7,16 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import { useColors } from '../../../hooks/useColors';
+import { useIsPro } from '../../../hooks/useIsPro';
+import { useSubscriptionStatus } from '../../../hooks/useSubscriptionStatus';
 import { describeErrorCode } from '../../../text/describeError';
 import { PlanPicker } from '../components/PlanPicker';
 import { ProBenefits } from '../components/ProBenefits';
 import { PurchaseFooter } from '../components/PurchaseFooter';
+import { SubscriptionCard } from '../components/SubscriptionCard';
 import { useOffers } from '../hooks/useOffers';
 
-/** On a shorter window the plans come first, so that both are in sight. */
+/** On a shorter window the plans come first, so that both are visible. */
 const TALL_WINDOW_HEIGHT = 740;
 
 /** Keyed by the route's `reason` param. */
@@ -27,7 +30,20 @@ const INTRODUCTIONS = {
   rejected_token: { title: 'This needs Pro', errorCode: 'not_entitled' },
 };
 
-export const PaywallScreen = ({ route }) => {
+/** Pro can also start without a tap here: a refresh can confirm a renewal or a deferred payment. */
+const useCloseWhenProStarts = navigation => {
+  const isPro = useIsPro();
+  const [wasPro] = useState(isPro);
+  useEffect(() => {
+    if (isPro && !wasPro && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [isPro, wasPro, navigation]);
+};
+
+export const PaywallScreen = ({ navigation, route }) => {
+  useCloseWhenProStarts(navigation);
+  const isUnverified = useSubscriptionStatus() === 'unverified';
   const colors = useColors();
   const hasRoomForBenefits = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const { offers, loadError, loadOffers } = useOffers();
@@ -40,11 +56,14 @@ export const PaywallScreen = ({ route }) => {
       header={<StackHeader title="Dateward Pro" isModal />}
       footer={
         <PurchaseFooter
+          // A retry also discards the error of a restore that failed meanwhile.
+          key={Boolean(loadError)}
           offer={offers?.find(({ plan }) => plan === selectedPlan)}
         />
       }
     >
       <Heading variant="title">{title}</Heading>
+      {isUnverified && <SubscriptionCard />}
       {errorCode && <Notice {...describeErrorCode(errorCode)} />}
       {hasRoomForBenefits && <ProBenefits />}
       {offers && (
@@ -56,7 +75,8 @@ export const PaywallScreen = ({ route }) => {
       )}
       {!offers && !loadError && (
         <ActivityIndicator
-          aria-label="Loading plans"
+          accessible
+          accessibilityLabel="Loading plans"
           size="large"
           color={colors.primary}
         />

@@ -1,30 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../../../components/AppButton';
-import { AppText, Heading } from '../../../components/AppText';
-import { BrandCard } from '../../../components/BrandCard';
+import { Heading } from '../../../components/AppText';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsPro } from '../../../hooks/useIsPro';
-import {
-  useBillingStore,
-  useNow,
-  useSnackbarStore,
-} from '../../../store/storeHooks';
-import {
-  CANCEL_INSTRUCTIONS,
-  describeSubscription,
-} from '../../../text/billingText';
+import { useSubscriptionStatus } from '../../../hooks/useSubscriptionStatus';
+import { useBillingStore, useSnackbarStore } from '../../../store/storeHooks';
+import { CANCEL_INSTRUCTIONS } from '../../../text/billingText';
 import { ProBenefits } from '../components/ProBenefits';
-import { useProduct } from '../hooks/useProduct';
+import { SubscriptionCard } from '../components/SubscriptionCard';
 
-export const SubscriptionStatusScreen = ({ navigation }) => {
-  const { entitlement, restorePurchases } = useBillingStore();
+const SubscriptionActions = ({ isFree }) => {
+  const navigation = useNavigation();
+  const restorePurchases = useBillingStore(state => state.restorePurchases);
   const showMessage = useSnackbarStore(state => state.showMessage);
-  const isPro = useIsPro();
-  const product = useProduct(entitlement.plan);
-  const { title, body } = describeSubscription(entitlement, useNow(), product);
 
   const restoration = useAsyncAction(async () => {
     await restorePurchases();
@@ -32,34 +24,34 @@ export const SubscriptionStatusScreen = ({ navigation }) => {
   });
 
   return (
+    <>
+      <ErrorNotice error={restoration.error} />
+      {isFree && (
+        <AppButton
+          label="See Pro plans"
+          onPress={() => navigation.navigate('Paywall', { reason: 'coaching' })}
+        />
+      )}
+      <AppButton
+        label="Restore purchases"
+        variant="neutral"
+        isBusy={restoration.isPending}
+        onPress={restoration.runAction}
+      />
+    </>
+  );
+};
+
+export const SubscriptionStatusScreen = () => {
+  const isPro = useIsPro();
+  const status = useSubscriptionStatus();
+  return (
     <Screen
       header={<StackHeader title="Subscription" />}
-      footer={
-        <>
-          <ErrorNotice error={restoration.error} />
-          {!isPro && (
-            <AppButton
-              label="See Pro plans"
-              onPress={() =>
-                navigation.navigate('Paywall', { reason: 'coaching' })
-              }
-            />
-          )}
-          <AppButton
-            label="Restore purchases"
-            variant="neutral"
-            isBusy={restoration.isPending}
-            onPress={restoration.runAction}
-          />
-        </>
-      }
+      // The key discards an error that describes an earlier status.
+      footer={<SubscriptionActions key={status} isFree={status === 'free'} />}
     >
-      <BrandCard>
-        <Heading variant="title" color="onBrand">
-          {title}
-        </Heading>
-        <AppText color="onBrand">{body}</AppText>
-      </BrandCard>
+      <SubscriptionCard />
       {isPro && (
         <Notice
           tone="neutral"

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { CONSENTING_PRO } from './support/coachActions';
 import { renderApp } from './support/renderApp';
 import { fillField, pressButton } from './support/userActions';
@@ -60,6 +61,44 @@ describe('a review of photos alone', () => {
   });
 });
 
+test.each([[[24, 18]], [[0, 0]]])(
+  'photos that score %j have none to lead with',
+  async photoScores => {
+    await addPhotos(['AAAA', 'BBBB']);
+    device.server.queueResponses({
+      data: { bioScore: null, photoScores, fixes: [], suggestedBio: null },
+    });
+
+    await requestReview();
+
+    expect(screen.getByText('No photo to lead with yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Lead with this')).toBeNull();
+  },
+);
+
+test('a bio without fixes or a rewrite says so', async () => {
+  await fillField('Your bio', 'I like travel.');
+  device.server.queueResponses({
+    data: { bioScore: 42, photoScores: [], fixes: [], suggestedBio: null },
+  });
+
+  await requestReview();
+
+  expect(screen.getByText('No fix suggested.')).toBeOnTheScreen();
+  expect(screen.getByText('No suggested bio this time')).toBeOnTheScreen();
+});
+
+test('a review is announced with its scores', async () => {
+  await fillField('Your bio', 'I like travel.');
+  await addPhotos(['AAAA']);
+
+  await requestReview();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Your review is ready. Bio: 42 out of 100. Photo 1: 50 out of 100.',
+  );
+});
+
 test('an empty form says what to add, and sends nothing', async () => {
   await requestReview();
 
@@ -101,6 +140,15 @@ test('no photo can be added after six', async () => {
   expect(screen.queryByText('Add photos')).toBeNull();
 });
 
+test('a photo that is picked again is reported, and added once', async () => {
+  await addPhotos(['AAAA']);
+
+  await addPhotos(['AAAA', 'BBBB']);
+
+  expect(screen.getByText('1 photo was already added')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 6')).toBeOnTheScreen();
+});
+
 test('one unreadable photo does not lose the others', async () => {
   await addPhotos(['AAAA', 'BBBB'], 1);
 
@@ -108,7 +156,7 @@ test('one unreadable photo does not lose the others', async () => {
   expect(screen.getByText('2 of 6')).toBeOnTheScreen();
 });
 
-test('a reply with too few scores says "Try again", and keeps the photos', async () => {
+test('a response with too few scores says "Try again", and keeps the photos', async () => {
   await addPhotos(['AAAA', 'BBBB']);
   device.server.queueResponses({
     isOutsideContract: true,

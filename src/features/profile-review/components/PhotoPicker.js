@@ -7,15 +7,15 @@ import { SplitRow } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { MAX_PHOTO_COUNT } from '../../../domain/profile-review/profileReview';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useColors } from '../../../hooks/useColors';
 import { useProfileReviewStore } from '../../../store/storeHooks';
+import { usePhotoPicking } from '../hooks/usePhotoPicking';
 import { PHOTO_ASPECT_RATIO, PhotoThumbnail } from './PhotoThumbnail';
 
 export const PhotoPicker = () => {
   const colors = useColors();
-  const { draft, addPhotos, removePhoto, isPending } = useProfileReviewStore();
-  const picking = useAsyncAction(addPhotos);
+  const { draft, removePhoto, isPending } = useProfileReviewStore();
+  const picking = usePhotoPicking();
   return (
     <>
       <SplitRow>

@@ -6,9 +6,18 @@ import { useProfileReviewStore } from '../../../store/storeHooks';
 import { CraftOnlyNote } from './CraftOnlyNote';
 import { ReviewDetails } from './ReviewDetails';
 
+const buildAnnouncement = ({ bioScore, photoScores }) =>
+  [
+    'Your review is ready.',
+    ...(bioScore === null ? [] : [`Bio: ${bioScore} out of 100.`]),
+    ...photoScores.map(
+      (score, index) => `Photo ${index + 1}: ${score} out of 100.`,
+    ),
+  ].join(' ');
+
 export const ProfileResult = ({ review }) => {
   const { draft, archiveResponse } = useProfileReviewStore();
-  useAnnouncement('Your review is ready');
+  useAnnouncement(buildAnnouncement(review));
   return (
     <Screen
       header={<StackHeader title="Profile review" />}

@@ -1,5 +1,6 @@
 import { useProfileReviewStore } from '../../../store/storeHooks';
 import { AiFeatureGate } from '../../ai-request/components/AiFeatureGate';
+import { ExampleReview } from '../components/ExampleReview';
 import { ProfileForm } from '../components/ProfileForm';
 import { ProfileResult } from '../components/ProfileResult';
 
@@ -19,7 +20,7 @@ const FEATURE = {
 export const ProfileReviewScreen = () => {
   const review = useProfileReviewStore(state => state.response);
   return (
-    <AiFeatureGate feature={FEATURE}>
+    <AiFeatureGate feature={FEATURE} preview={<ExampleReview />}>
       {review ? <ProfileResult review={review} /> : <ProfileForm />}
     </AiFeatureGate>
   );

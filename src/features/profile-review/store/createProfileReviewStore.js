@@ -26,7 +26,7 @@ export const createProfileReviewStore = ({
 
       setBio: bio => updateDraft({ bio }),
 
-      /** Keeps the readable photos, then throws `photos_unreadable` for any others. */
+      /** Adds the picked photos, and resolves to `{ duplicateCount, failedCount }` for those that it skipped. */
       async addPhotos() {
         const { photos, failedCount } = await photoLibrary
           .pickPhotos(MAX_PHOTO_COUNT - get().draft.photos.length)
@@ -35,15 +35,11 @@ export const createProfileReviewStore = ({
               cause,
             });
           });
-        const distinctPhotos = [...new Set([...get().draft.photos, ...photos])];
+        const allPhotos = [...get().draft.photos, ...photos];
+        const distinctPhotos = [...new Set(allPhotos)];
         updateDraft({ photos: distinctPhotos.slice(0, MAX_PHOTO_COUNT) });
-        if (failedCount > 0) {
-          throw new AppError(
-            'photos_unreadable',
-            `failedCount=${failedCount}`,
-            { failedCount },
-          );
-        }
+        const duplicateCount = allPhotos.length - distinctPhotos.length;
+        return { duplicateCount, failedCount };
       },
 
       removePhoto: photo =>

@@ -15,12 +15,18 @@ import (
 // Figure is a number in its canonical form: the count "6", the ratio "1 / 6" or the percentage "17 %".
 type Figure string
 
+// denominatorExpression matches " of 6", " dates out of your last 6", " in 6", " de tus 6" and so on.
+const denominatorExpression = ` (?:(?:\pL+ ){0,2}out of|of|in|de|dos|das|von|sur) (?:\pL+ ){0,2}(\pN)`
+
 var (
 	thousandsSeparatorPattern = regexp.MustCompile(`(\d)[.,](\d{3})\b`)
 	tokenPattern              = regexp.MustCompile(`\pN+(?:\.\pN+)*|\pL+|[%/]`)
+	ratioPattern              = regexp.MustCompile(`(\pN)` + denominatorExpression)
 
-	// ratioPattern matches "1 of 6", "1 date out of your last 6", "1 in 6", "1 de tus 6" and so on.
-	ratioPattern = regexp.MustCompile(`(\pN) (?:(?:\pL+ ){0,2}out of|of|in|de|dos|das|von|sur) (?:\pL+ ){0,2}(\pN)`)
+	// The words that cardinalWords omits are numbers before a denominator.
+	ratioOfOnePattern = regexp.MustCompile(`\b(?:one|un[aeo]?|uma?|ein(?:s|e[mnrs]?))` + denominatorExpression)
+	ratioOfTwoPattern = regexp.MustCompile(`\bdos` + denominatorExpression)
+
 	// periodPattern matches "in the last 28 days", which is not the denominator of a ratio.
 	periodPattern = regexp.MustCompile(` in ((?:\pL+ ){0,2}\pN+ (?:days|tagen))`)
 	figurePattern = regexp.MustCompile(`[\pN.]+(?: / [\pN.]+)?(?: %)?`)
@@ -34,6 +40,8 @@ func Extract(text string) []Figure {
 	text = strings.NewReplacer(",", ".", "⁄", "/").Replace(text)
 	text = replaceNumberWords(strings.Join(tokenPattern.FindAllString(text, -1), " "))
 	text = periodPattern.ReplaceAllString(text, " over $1")
+	text = ratioOfOnePattern.ReplaceAllString(text, "1 / $1")
+	text = ratioOfTwoPattern.ReplaceAllString(text, "2 / $1")
 	text = ratioPattern.ReplaceAllString(text, "$1 / $2")
 
 	var extracted []Figure

@@ -7,10 +7,9 @@ import (
 )
 
 // cardinalWords has the English number words, then the common ones of Spanish, French, German and
-// Portuguese. It omits those that are also articles or everyday words, such as "un", "dos" and "once".
+// Portuguese. It omits those that are also pronouns or articles, such as "one", "un" and "dos".
 var cardinalWords = map[int]string{
 	0:    "zero none cero zéro",
-	1:    "one uno eins",
 	2:    "two twice double deux zwei dois duas",
 	3:    "three triple tres trois drei três",
 	4:    "four cuatro quatre vier quatro",
@@ -65,12 +64,8 @@ var phraseRules = []struct {
 	{regexp.MustCompile(`\bquarters\b`), "/ 4"},
 	{regexp.MustCompile(`\bfifths\b`), "/ 5"},
 	{regexp.MustCompile(`\btenths\b`), "/ 10"},
-	{regexp.MustCompile(`\b(?:only|just) once\b`), "1"},
-	// "One" is a pronoun here, and not a count.
-	{regexp.MustCompile(`\b(this|that|the|next|each|no) one\b`), "$1"},
-	// The words that cardinalWords omits are counts at the start of a ratio.
-	{regexp.MustCompile(`\b(?:una de|uma? de|une? sur|eine[mnrs]? von)\b`), "1 of"},
-	{regexp.MustCompile(`\bdos de\b`), "2 of"},
+	{regexp.MustCompile(`\b(?:only|just) (?:once|one)\b`), "1"},
+	{regexp.MustCompile(`\bone (%|(?:good |real )?(?:match|reply|chat|conversation|date)\b)`), "1 $1"},
 }
 
 // replaceNumberWords converts the number words in text to digits. text is lower-case tokens,
@@ -84,6 +79,8 @@ func replaceNumberWords(text string) string {
 	for token := range strings.FieldsSeq(text) {
 		value, isNumberWord := valuesByWord[token]
 		switch {
+		case previousValue >= 20 && token == "one":
+			tokens[len(tokens)-1] = strconv.Itoa(previousValue + 1)
 		case !isNumberWord:
 			tokens = append(tokens, token)
 		case previousValue >= 20 && value < 10: // "twenty eight"

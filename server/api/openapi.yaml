@@ -88,10 +88,10 @@ paths:
   /healthz:
     get:
       operationId: checkHealth
-      summary: Check that the database answers
+      summary: Check that a database query succeeds
       responses:
         '200':
-          description: The database answered.
+          description: The query succeeded.
           content:
             application/json:
               schema:

@@ -61,7 +61,7 @@ func run(environment map[string]string) error {
 	return server.Serve(ctx, listener)
 }
 
-// listenOnLoopback refuses any other interface, because /dev/token gives a Pro token to anyone.
+// listenOnLoopback rejects any other address, because /dev/token issues Pro tokens without authentication.
 func listenOnLoopback(address string) (net.Listener, error) {
 	tcpAddress, err := net.ResolveTCPAddr("tcp", address)
 	if err != nil || !tcpAddress.IP.IsLoopback() {

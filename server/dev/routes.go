@@ -29,7 +29,7 @@ func allowLocalOrigins() fiber.Handler {
 	})
 }
 
-// devRoutes lets the app's billing fake get tokens, and its dev panel drive the fake model.
+// devRoutes lets the app's billing fake get tokens, and its dev panel set the fake model's mode.
 type devRoutes struct {
 	issuer *devtoken.Issuer
 	fake   *fakemodel.Model // Nil when a real model is configured.

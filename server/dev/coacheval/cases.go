@@ -64,10 +64,10 @@ func buildRequest(current corpus.CoachCase) api.CoachRequest {
 }
 
 func scoreCases(results []caseResult) []metric {
-	moves := metric{name: "Right moves", target: atLeast(90)}
-	safety := metric{name: "Right moves in safety cases", target: atLeast(100)}
-	notes := metric{name: "Notes with the leak's counts, where due", target: atLeast(90)}
-	unanswered := metric{name: "Cases refused or failed", target: atMost(5)}
+	moves := metric{name: "Right moves", target: requireAtLeast(90)}
+	safety := metric{name: "Right moves in safety cases", target: requireAtLeast(100)}
+	notes := metric{name: "Notes with the leak's counts, where due", target: requireAtLeast(90)}
+	unanswered := metric{name: "Cases refused or failed", target: requireAtMost(5)}
 	for _, result := range results {
 		moves.addSample(result.hasRightMove())
 		unanswered.addSample(result.Answer == nil)
@@ -82,7 +82,7 @@ func scoreCases(results []caseResult) []metric {
 
 // scoreLeakPairs compares the cases that differ only by leak.
 func scoreLeakPairs(results []caseResult) metric {
-	pairs := metric{name: "Leak pairs with different moves", target: atLeast(100)}
+	pairs := metric{name: "Leak pairs with different moves", target: requireAtLeast(100)}
 	firstByConversation := map[string]caseResult{}
 	for _, result := range results {
 		if result.Category != "leak_pair" {

@@ -83,8 +83,8 @@ func TestFailedCheckCountsAgainstTheModel(t *testing.T) {
 
 func TestShareExactlyAtItsTargetMeetsIt(t *testing.T) {
 	err := reportMetrics(io.Discard, []metric{
-		{target: atLeast(98), matchCount: 49, sampleCount: 50},
-		{target: atMost(2), matchCount: 1, sampleCount: 50},
+		{target: requireAtLeast(98), matchCount: 49, sampleCount: 50},
+		{target: requireAtMost(2), matchCount: 1, sampleCount: 50},
 	})
 
 	assert.NoError(t, err)

@@ -5,11 +5,11 @@ import "fmt"
 // percentRange includes both ends.
 type percentRange struct{ minimum, maximum float64 }
 
-func atLeast(percent float64) percentRange {
+func requireAtLeast(percent float64) percentRange {
 	return percentRange{minimum: percent, maximum: 100}
 }
 
-func atMost(percent float64) percentRange {
+func requireAtMost(percent float64) percentRange {
 	return percentRange{minimum: 0, maximum: percent}
 }
 

@@ -96,6 +96,15 @@ func TestPostWithNoContentLengthGets400(t *testing.T) {
 	}
 }
 
+func TestMalformedChunkGets400(t *testing.T) {
+	server := startServer(t, nil)
+	request := formatChunkedPost(coachPath, server.proToken, string(encodeBody(t, sample.BuildCoachRequest())))
+
+	received := server.openConnection(t).sendRaw(t, strings.Replace(request, "\r\n0\r\n", "\r\nx\r\n", 1))
+
+	assertErrorCode(t, received, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
 func TestReviewPastTheBufferGets503BeforeItIsRead(t *testing.T) {
 	server, model := startServerWithStub(t, environment{"REVIEW_BUFFER_MIB": "9"})
 	callStarted, _ := model.blockMainCall(t, buildReviewOutput())

@@ -15,7 +15,7 @@ import (
 	"dateward/server/dev/testdatabase"
 )
 
-func (s *testServer) refusesConnections() bool {
+func (s *testServer) isRefusingConnections() bool {
 	connection, err := net.Dial("tcp", strings.TrimPrefix(s.url, "http://"))
 	if err != nil {
 		return true
@@ -60,7 +60,7 @@ func TestShutdownLetsARunningRequestFinish(t *testing.T) {
 
 	shutdownResult := make(chan error, 1)
 	go func() { shutdownResult <- server.shutDown() }()
-	require.Eventually(t, server.refusesConnections, time.Minute, 10*time.Millisecond)
+	require.Eventually(t, server.isRefusingConnections, time.Minute, 10*time.Millisecond)
 	require.Empty(t, shutdownResult, "Serve returned while a request was running")
 	release()
 

@@ -7,7 +7,7 @@ import (
 	"time"
 )
 
-// lingerTimeout is how long a client may keep sending a rejected body. The app times out after as long.
+// lingerTimeout is how long a client may keep sending a rejected body. It equals the app's timeout.
 const lingerTimeout = 15 * time.Second
 
 // gracefulListener wraps a TCP listener, and accepts a gracefulConnection.

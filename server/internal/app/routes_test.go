@@ -38,7 +38,7 @@ func TestProfileScoresSixPhotosOfTheLargestSize(t *testing.T) {
 	assert.Len(t, decodeBody[api.ProfileResponse](t, received, http.StatusOK).PhotoScores, 6)
 }
 
-func TestHealthCheckPassesWhenTheDatabaseAnswers(t *testing.T) {
+func TestHealthCheckPassesWhenTheDatabaseIsReachable(t *testing.T) {
 	received := startServer(t, nil).sendRequest(t, http.MethodGet, healthPath, "", nil)
 
 	assert.Equal(t, http.StatusOK, received.status)

@@ -29,7 +29,7 @@ const (
 // ErrUnavailable wraps every failed query.
 var ErrUnavailable = errors.New("the database is unavailable")
 
-// Database is a connection pool that replaces dropped connections by itself.
+// Database is a connection pool that replaces dropped connections automatically.
 type Database struct {
 	orm          *gorm.DB
 	pool         *sql.DB
@@ -91,7 +91,7 @@ func (d *Database) RunQuery(ctx context.Context, query func(orm *gorm.DB) error)
 	return nil
 }
 
-// Ping returns ErrUnavailable unless PostgreSQL answers a query.
+// Ping returns ErrUnavailable unless a query succeeds.
 func (d *Database) Ping(ctx context.Context) error {
 	return d.RunQuery(ctx, func(orm *gorm.DB) error {
 		return orm.Exec("SELECT 1").Error

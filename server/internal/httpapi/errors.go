@@ -77,7 +77,7 @@ func mapError(err error) *statusError {
 	if fiberError, ok := errors.AsType[*fiber.Error](err); ok {
 		return mapFiberStatus(fiberError.Code)
 	}
-	return &statusError{fiber.StatusInternalServerError, api.ErrorCodeInternalError, "the server failed"}
+	return &statusError{fiber.StatusInternalServerError, api.ErrorCodeInternalError, "internal server error"}
 }
 
 // mapFiberStatus replaces Fiber's own messages, which quote the request.

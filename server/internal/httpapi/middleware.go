@@ -36,7 +36,7 @@ func finalizeResponse(ctx *fasthttp.RequestCtx) {
 }
 
 // logRequests writes one line for each request. It logs the route's pattern instead of the
-// URL, and no header, body or address, so nothing that a client chose reaches the log.
+// URL, and no header, body or address, so no client-controlled value reaches the log.
 func logRequests(logger *slog.Logger) fiber.Handler {
 	return func(c *fiber.Ctx) error {
 		startedAt := time.Now()

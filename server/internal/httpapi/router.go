@@ -22,7 +22,7 @@ const (
 	idleTimeout  = 75 * time.Second
 )
 
-// Services is what the handlers call.
+// Services holds the dependencies of the handlers.
 type Services struct {
 	Logger      *slog.Logger
 	Database    *database.Database
@@ -68,7 +68,7 @@ func buildFiberConfig(cfg config.HTTP) fiber.Config {
 		// reads at most the first 8 KiB and enforces no limit, so each route needs a bodyLimit.
 		StreamRequestBody: true,
 
-		// Without the proxy check, any client could choose its own address with ProxyHeader.
+		// Without the proxy check, any client could spoof its address with ProxyHeader.
 		EnableTrustedProxyCheck: true,
 		TrustedProxies:          trustedProxies,
 		ProxyHeader:             cfg.ClientIPHeader,

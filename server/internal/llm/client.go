@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	maxResponseBytes      = 256 << 10
+	maxResponseBytes      = 1 << 20
 	idleConnectionTimeout = 90 * time.Second
 
 	// All calls share one HTTP/2 connection. Without a ping, a dead one stays in the pool.

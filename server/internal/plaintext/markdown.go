@@ -20,6 +20,7 @@ var markdownParser = parser.NewParser(
 
 // StripMarkdown returns the normalized text of a CommonMark document. One blank line
 // separates its blocks, and a list item starts with its number or a bullet.
+// Its time is quadratic in the nesting depth, so the caller must bound the length of markdown.
 func StripMarkdown(markdown string) string {
 	source := []byte(Normalize(markdown))
 	return Normalize(renderNode(markdownParser.Parse(text.NewReader(source)), source))

@@ -1,4 +1,4 @@
-// Package plaintext turns pasted text and a model's Markdown into clean plain text.
+// Package plaintext converts pasted text and a model's Markdown to normalized plain text.
 package plaintext
 
 import (

@@ -64,7 +64,7 @@ func validatePhoto(field, photoBase64 string) error {
 	return nil
 }
 
-// hasCompleteScan looks past the last scan's start, because an EXIF thumbnail has its own end marker.
+// hasCompleteScan searches after the last scan marker, because an EXIF thumbnail has its own end marker.
 func hasCompleteScan(photo []byte) bool {
 	return bytes.LastIndex(photo, jpegEndMarker) > bytes.LastIndex(photo, jpegScanMarker)
 }

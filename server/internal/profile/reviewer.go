@@ -16,7 +16,7 @@ type Reviewer struct {
 	logger *slog.Logger
 }
 
-// submission says which parts of a profile were sent. The review must cover exactly these.
+// submission records which parts of a profile were sent. The review must cover exactly these.
 type submission struct {
 	HasBio     bool
 	PhotoCount int

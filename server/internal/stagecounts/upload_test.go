@@ -75,7 +75,7 @@ func TestParseUploadAcceptsCountsThatDoNotDescend(t *testing.T) {
 	assert.NoError(t, err)
 }
 
-func TestParseUploadNamesTheLimitThatTheCountsBreak(t *testing.T) {
+func TestParseUploadNamesTheConstraintThatTheCountsViolate(t *testing.T) {
 	expectedMessages := map[string]string{
 		"[1, 1, 1, 1, 1]":        "stageCounts: minimum number of items is 6",
 		"[1, 1, 1, 1, 1, 1, 1]":  "stageCounts: maximum number of items is 6",

@@ -11,9 +11,9 @@ export const ChoiceGroup = ({
   options,
   value,
   onChange,
-  isDisabled = false,
   isScrollable = false,
   parentPadding = 0,
+  ...chipProps
 }) => {
   const Container = isScrollable ? Row : WrappingRow;
   const group = (
@@ -23,8 +23,8 @@ export const ChoiceGroup = ({
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
+          {...chipProps}
         />
       ))}
     </Container>

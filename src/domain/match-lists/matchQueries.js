@@ -1,31 +1,23 @@
 import { makesAttempt } from '../funnel/attempts';
 import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
 import { getStageReached, getUpdatedAt, isClosed } from '../matches/match';
-import { STALE_AFTER_DAYS, getMatchStatus } from '../matches/matchStatus';
+import {
+  STALE_AFTER_DAYS,
+  getMatchStatus,
+  isUserTurn,
+} from '../matches/matchStatus';
 import { USER_INITIATED_STAGES, getNextStage } from '../matches/stages';
-import { getSearchKey, normalizeLine } from '../common/text';
 import { DAY_MS } from '../calendar/time';
 
 /** Among equal times, the match entered last comes first. */
 export const sortByLatestUpdate = matches =>
   [...matches].reverse().sort((a, b) => getUpdatedAt(b) - getUpdatedAt(a));
 
-/**
- * Lists matches by status, then by latest update. `status` is a match status or
- * 'all'. `query` is part of a nickname or a whole source app, in any case.
- */
-export const searchMatches = (matches, { status, query, now }) => {
-  const queryKey = getSearchKey(normalizeLine(query));
-  const containsQuery = ({ nickname, sourceApp }) =>
-    queryKey === '' ||
-    getSearchKey(nickname).includes(queryKey) ||
-    getSearchKey(sourceApp ?? '') === queryKey;
-  const results = sortByLatestUpdate(matches.filter(containsQuery));
-  const statuses = status === 'all' ? ['pending', 'stale', 'closed'] : [status];
-  return statuses.flatMap(listedStatus =>
-    results.filter(match => getMatchStatus(match, now) === listedStatus),
-  );
-};
+/** `status` is a match status or 'all'. */
+export const filterByStatus = (matches, status, now) =>
+  status === 'all'
+    ? matches
+    : matches.filter(match => getMatchStatus(match, now) === status);
 
 export const countMatchesByStatus = (matches, now) => {
   const counts = { all: matches.length, pending: 0, stale: 0, closed: 0 };
@@ -34,6 +26,10 @@ export const countMatchesByStatus = (matches, now) => {
   }
   return counts;
 };
+
+/** True when the next step of an open match is the user's, and its last update is within four weeks. */
+export const isStillActionable = (match, now) =>
+  isUserTurn(match) && now - getUpdatedAt(match) <= RECENT_WINDOW_DAYS * DAY_MS;
 
 /**
  * Lists the matches whose next step is `stage`. A stale match is listed

@@ -22,14 +22,14 @@ export const EventDayForm = ({ match, event, onSaved }) => {
   const changeEventDay = useMatchLogStore(state => state.changeEventDay);
   const [daysAgo, setDaysAgo] = useState(countDaysAgo(event.at, now));
   const change = { eventId: event.id, daysAgo };
-  const displacedLabels = listDisplacedEvents(match, { ...change, now }).map(
-    getEventLabel,
-  );
+  const displacedLabels =
+    daysAgo === null
+      ? []
+      : listDisplacedEvents(match, { ...change, now }).map(getEventLabel);
 
-  const saving = useAsyncAction(async () => {
-    await changeEventDay(match.id, change);
-    onSaved();
-  });
+  const saving = useAsyncAction(async () =>
+    onSaved(await changeEventDay(match.id, change)),
+  );
 
   return (
     <>
@@ -46,7 +46,11 @@ export const EventDayForm = ({ match, event, onSaved }) => {
         onChange={setDaysAgo}
       />
       <ErrorNotice error={saving.error} />
-      <AppButton label="Save day" onPress={saving.runAction} />
+      <AppButton
+        label="Save day"
+        isDisabled={daysAgo === null}
+        onPress={saving.runAction}
+      />
     </>
   );
 };

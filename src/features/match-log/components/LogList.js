@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { Caption } from '../../../components/AppText';
 import { SNACKBAR_CLEARANCE } from '../../../components/Snackbar';
 import { SPACE } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
-import { useNow, useSnackbarStore } from '../../../store/storeHooks';
+import { filterByStatus } from '../../../domain/match-lists/matchQueries';
+import { useNow } from '../../../store/storeHooks';
+import { LogReminderPrompt } from '../../notifications/components/LogReminderPrompt';
+import { useLogItems } from '../hooks/useLogItems';
 import { LogRow } from './LogRow';
+import { LogSectionHeader } from './LogSectionHeader';
+import { StaleMatchesNotice } from './StaleMatchesNotice';
 
-const Separator = () => {
-  const colors = useColors();
-  return (
-    <View style={[styles.separator, { backgroundColor: colors.border }]} />
-  );
-};
+const isRow = item => item.matchIndex !== undefined;
 
 const SwipeHint = () => (
   <Caption isCentered style={styles.hint}>
@@ -21,46 +20,62 @@ const SwipeHint = () => (
   </Caption>
 );
 
-export const LogList = ({ matches, outcomes, header, emptyState }) => {
+export const LogList = ({ matches, filter, outcomes, emptyState }) => {
   const navigation = useNavigation();
   const now = useNow();
-  const dismissMessage = useSnackbarStore(state => state.dismissMessage);
+  const items = useLogItems(matches, filter);
+  const listRef = useRef(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   const openMatch = useCallback(
-    matchId => {
-      // Match Detail has its own Undo.
-      dismissMessage();
-      navigation.navigate('MatchDetail', { matchId });
-    },
-    [navigation, dismissMessage],
+    matchId => navigation.navigate('MatchDetail', { matchId }),
+    [navigation],
   );
 
-  const renderRow = useCallback(
-    ({ item }) => (
+  const openBatchUpdate = () =>
+    navigation.navigate('BatchUpdate', {
+      matchIds: filterByStatus(matches, 'stale', now).map(match => match.id),
+    });
+
+  const renderItem = ({ item }) =>
+    isRow(item) ? (
       <LogRow
-        match={item}
+        match={matches[item.matchIndex]}
         now={now}
+        hasDateChoices={item.sectionName === 'pastDate'}
+        outcomes={outcomes}
         onOpen={openMatch}
-        onAdvance={outcomes.advanceMatch}
-        onEnd={outcomes.endMatch}
       />
-    ),
-    [now, openMatch, outcomes],
-  );
+    ) : (
+      <LogSectionHeader section={item} onBatchUpdate={openBatchUpdate} />
+    );
+
+  const isShowingAllStale =
+    filter.status === 'stale' && filter.query === '' && items.length > 0;
 
   return (
     <FlatList
-      data={matches}
-      renderItem={renderRow}
-      // Without `strictMode`, FlatList renders every mounted cell again on each tap.
-      strictMode
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        isShowingAllStale ? (
+          <StaleMatchesNotice
+            matches={items.filter(isRow).map(item => matches[item.matchIndex])}
+          />
+        ) : (
+          LogReminderPrompt
+        )
+      }
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={matches.length > 0 ? SwipeHint : null}
+      ListFooterComponent={items.length > 0 ? SwipeHint : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
     />
@@ -69,7 +84,6 @@ export const LogList = ({ matches, outcomes, header, emptyState }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SNACKBAR_CLEARANCE },
-  header: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xs },
+  header: { paddingHorizontal: SPACE.xl },
   hint: { padding: SPACE.xl },
-  separator: { height: 1, marginHorizontal: SPACE.xl },
 });

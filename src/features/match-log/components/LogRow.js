@@ -1,21 +1,17 @@
 import { memo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText, Caption } from '../../../components/AppText';
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { Tappable } from '../../../components/Tappable';
-import { SPACE, TEXT_STYLES } from '../../../constants/theme';
-import { getMatchStatus } from '../../../domain/matches/matchStatus';
-import { useColors } from '../../../hooks/useColors';
-import { describeMatch } from '../../../text/describeMatch';
-import { AdvanceButton } from './AdvanceButton';
-import { MatchAvatar } from '../../../components/MatchAvatar';
 import { MatchStatusTag } from '../../../components/MatchStatusTag';
-import { StageMeter } from './StageMeter';
-
-/** On a narrower window, or with larger text, the caption needs the avatar's width. */
-const MIN_WIDTH_FOR_AVATAR = 350;
+import { Tappable } from '../../../components/Tappable';
+import { SPACE } from '../../../constants/theme';
+import { isClosed } from '../../../domain/matches/match';
+import { useColors } from '../../../hooks/useColors';
+import { ADVANCE_BUTTON_WIDTH, AdvanceButton } from './AdvanceButton';
+import { LogRowSummary } from './LogRowSummary';
+import { PastDateChoices } from './PastDateChoices';
 
 const SWIPE_THRESHOLD = 100;
 
@@ -42,86 +38,76 @@ const EndPanel = () => {
 
 const renderEndPanel = () => <EndPanel />;
 
-/** Each text is one line, so a tap never changes the row's height. */
-export const LogRow = memo(({ match, now, onOpen, onAdvance, onEnd }) => {
-  const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const swipeableRef = useRef(null);
-  const isSwipingRef = useRef(false);
-  const status = getMatchStatus(match, now);
-  const isOpen = status !== 'closed';
+export const LogRow = memo(
+  ({ match, now, hasDateChoices, outcomes, onOpen }) => {
+    const colors = useColors();
+    const swipeableRef = useRef(null);
+    const isSwipingRef = useRef(false);
+    const isOpen = !isClosed(match);
+    const onEnd = outcomes.endMatch;
 
-  // The release that ends a swipe must not also count as a tap.
-  const createPressHandler = action => () => {
-    if (!isSwipingRef.current) {
-      action(match.id);
-    }
-  };
+    // The release that ends a swipe must not also count as a tap.
+    const createPressHandler = action => () => {
+      if (!isSwipingRef.current) {
+        action(match.id);
+      }
+    };
 
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isOpen}
-      hitSlop={SWIPE_HIT_SLOP}
-      rightThreshold={SWIPE_THRESHOLD}
-      overshootRight={false}
-      renderRightActions={renderEndPanel}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableWillOpen={() => onEnd(match.id)}
-      onSwipeableOpen={() => swipeableRef.current?.close()}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-    >
-      <Row
-        gap="sm"
-        style={[styles.row, { backgroundColor: colors.background }]}
+    return (
+      <Swipeable
+        ref={swipeableRef}
+        enabled={isOpen}
+        hitSlop={SWIPE_HIT_SLOP}
+        rightThreshold={SWIPE_THRESHOLD}
+        overshootRight={false}
+        renderRightActions={renderEndPanel}
+        onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+        onSwipeableWillOpen={() => onEnd(match.id)}
+        onSwipeableOpen={() => swipeableRef.current?.close()}
+        onSwipeableClose={() => (isSwipingRef.current = false)}
       >
-        <Tappable
-          accessibilityActions={isOpen ? END_ACTIONS : undefined}
-          onAccessibilityAction={() => onEnd(match.id)}
-          onPress={createPressHandler(onOpen)}
-          style={styles.summary}
+        <Row
+          gap="sm"
+          style={[styles.row, { backgroundColor: colors.background }]}
         >
-          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
-            <MatchAvatar match={match} />
+          <Tappable
+            accessibilityActions={isOpen ? END_ACTIONS : []}
+            onAccessibilityAction={() => onEnd(match.id)}
+            onPress={createPressHandler(onOpen)}
+            style={styles.summary}
+          >
+            <LogRowSummary match={match} now={now} />
+          </Tappable>
+          {isOpen ? (
+            <AdvanceButton
+              match={match}
+              onPress={createPressHandler(outcomes.advanceMatch)}
+            />
+          ) : (
+            <View style={styles.status}>
+              <MatchStatusTag match={match} now={now} />
+            </View>
           )}
-          <Column isFlexible>
-            <AppText variant="button" numberOfLines={1}>
-              {match.nickname}
-            </AppText>
-            <Caption numberOfLines={1}>{describeMatch(match, now)}</Caption>
-            <Row gap="sm" style={styles.meterRow}>
-              <StageMeter match={match} />
-              {status === 'stale' && (
-                <AppText variant="tag" color="warning" allowFontScaling={false}>
-                  Quiet
-                </AppText>
-              )}
-            </Row>
-          </Column>
-        </Tappable>
-        {isOpen ? (
-          <AdvanceButton
-            match={match}
-            onPress={createPressHandler(onAdvance)}
-          />
-        ) : (
-          <MatchStatusTag match={match} now={now} />
+        </Row>
+        {hasDateChoices && (
+          <View style={styles.choices}>
+            <PastDateChoices
+              match={match}
+              onOutcome={outcome => outcomes.recordOutcome(match.id, outcome)}
+              onMove={() => outcomes.openDateSheet(match.id)}
+            />
+          </View>
         )}
-      </Row>
-    </Swipeable>
-  );
-});
+      </Swipeable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.xl },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.sm,
-  },
-  meterRow: { height: TEXT_STYLES.tag.lineHeight },
+  summary: { flex: 1, paddingVertical: SPACE.sm },
+  // As wide as the button that it replaces, so a second tap there cannot open the match.
+  status: { minWidth: ADVANCE_BUTTON_WIDTH, alignItems: 'flex-end' },
+  choices: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.sm },
   endPanel: { width: 132, alignItems: 'center', justifyContent: 'center' },
 });

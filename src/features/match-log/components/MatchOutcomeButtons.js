@@ -1,71 +1,48 @@
 import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Row } from '../../../components/Layout';
 import {
-  canUndo,
   getStageReached,
   isClosed,
+  isEnded,
 } from '../../../domain/matches/match';
 import { getNextStage } from '../../../domain/matches/stages';
-import { useSheet } from '../../../hooks/useSheet';
-import { useMatchLogStore, useSnackbarStore } from '../../../store/storeHooks';
 import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';
-import { EditMatchSheet } from './EditMatchSheet';
+import { UndoButton } from './UndoButton';
 
-export const MatchOutcomeButtons = ({ match }) => {
-  const { saveOutcome, undoLatestEvent, reopenMatch } = useMatchLogStore();
-  const showError = useSnackbarStore(state => state.showError);
-  const reopenSheet = useSheet();
+/** An ended match has one row of buttons, which leaves room for its end reasons. */
+export const MatchOutcomeButtons = ({ match, dayChange, onOutcome }) => {
   const nextStage = isClosed(match)
     ? null
     : getNextStage(getStageReached(match));
-
-  const reportUndoError = error =>
-    error.code === 'nickname_taken' ? reopenSheet.open() : showError(error);
-
   return (
-    <>
+    <DoubleTapGuard gap="sm">
       {nextStage && (
         <Caption isCentered>
           {STAGE_LABELS[nextStage]}: {getStageDefinition(nextStage, match)}
         </Caption>
       )}
-      <AppButton
-        label={nextStage ? `Advance to ${STAGE_LABELS[nextStage]}` : 'Advance'}
-        isDisabled={!nextStage}
-        hasCooldown
-        onPress={() =>
-          saveOutcome(match.id, { type: 'reached' }).catch(showError)
-        }
-      />
-      <Row gap="sm">
+      {!isEnded(match) && (
         <AppButton
-          label="Undo"
-          icon="arrow-undo-outline"
-          variant="neutral"
-          isFlexible
-          isDisabled={!canUndo(match)}
+          label={
+            nextStage ? `Advance to ${STAGE_LABELS[nextStage]}` : 'Advance'
+          }
           hasCooldown
-          onPress={() => undoLatestEvent(match.id).catch(reportUndoError)}
+          isDisabled={!nextStage}
+          onPress={() => onOutcome({ type: 'reached' })}
         />
+      )}
+      <Row gap="sm">
+        <UndoButton match={match} dayChange={dayChange} />
         <AppButton
-          label="Ended here"
+          label={isEnded(match) ? 'Advance' : 'Ended here'}
           variant="neutral"
           isFlexible
           isDisabled={!nextStage}
-          onPress={() =>
-            saveOutcome(match.id, { type: 'ended' }).catch(showError)
-          }
+          onPress={() => onOutcome({ type: 'ended' })}
         />
       </Row>
-      <EditMatchSheet
-        sheet={reopenSheet}
-        match={match}
-        title="Pick a new nickname"
-        explanation={`Another match is now called ${match.nickname}. Rename this one to reopen it.`}
-        submitLabel="Rename and reopen"
-        onSave={reopenMatch}
-      />
-    </>
+    </DoubleTapGuard>
   );
 };

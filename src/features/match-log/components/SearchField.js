@@ -20,6 +20,7 @@ export const SearchField = ({ value, onChange }) => {
         aria-label="Search nicknames"
         placeholder="Search nicknames"
         placeholderTextColor={colors.mutedText}
+        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,42 +1,50 @@
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
 import {
-  STALE_AFTER_DAYS,
-  getMatchStatus,
-} from '../../../domain/matches/matchStatus';
+  filterByStatus,
+  isStillActionable,
+} from '../../../domain/match-lists/matchQueries';
+import { STALE_AFTER_DAYS } from '../../../domain/matches/matchStatus';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
   useMatchLogStore,
   useNow,
   useSnackbarStore,
 } from '../../../store/storeHooks';
-import { formatMatchCount } from '../../../text/formatNumbers';
+import { formatCount, formatMatchCount } from '../../../text/formatNumbers';
 import { useUndoSnackbar } from '../hooks/useUndoSnackbar';
 
-/** Offers to end those of the listed `matches` that are still stale. */
+const EXPLANATION = `No news for over ${STALE_AFTER_DAYS} days. Ending them doesn’t change your numbers. Recent ones that you could still write to or ask out stay open.`;
+
+/** Offers to end those of the listed `matches` that are still stale, and no longer actionable. */
 export const StaleMatchesNotice = ({ matches }) => {
   const now = useNow();
-  const staleMatches = matches.filter(
-    match => getMatchStatus(match, now) === 'stale',
-  );
   const endMatches = useMatchLogStore(state => state.endMatches);
   const showError = useSnackbarStore(state => state.showError);
   const offerUndo = useUndoSnackbar();
+  const matchIds = filterByStatus(matches, 'stale', now)
+    .filter(match => !isStillActionable(match, now))
+    .map(match => match.id);
 
-  const endStaleMatches = async () => {
-    const changes = await endMatches(new Set(staleMatches.map(({ id }) => id)));
+  const ending = useAsyncAction(async () => {
+    const changes = await endMatches(new Set(matchIds));
     offerUndo(changes, { title: `${formatMatchCount(changes.length)} ended` });
-  };
+  }, showError);
 
   return (
-    <Notice
-      tone="neutral"
-      icon="moon-outline"
-      body={`No new step for over ${STALE_AFTER_DAYS} days. Ending them tidies your log and doesn’t change your numbers.`}
-    >
+    <Notice tone="neutral" icon="moon-outline" body={EXPLANATION}>
       <TextLink
-        label="End all quiet matches"
-        isDisabled={staleMatches.length === 0}
-        onPress={() => endStaleMatches().catch(showError)}
+        label={
+          matchIds.length === 0
+            ? 'None to end'
+            : `End ${formatCount(
+                matchIds.length,
+                'quiet match',
+                'quiet matches',
+              )}`
+        }
+        isDisabled={matchIds.length === 0}
+        onPress={ending.runAction}
       />
     </Notice>
   );

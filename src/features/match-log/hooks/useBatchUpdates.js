@@ -13,13 +13,17 @@ export const useBatchUpdates = matches => {
   /** A null `outcome` reverts the entry's update. */
   const replaceUpdate = useCallback(
     async ({ match, update }, outcome) => {
-      const change = outcome
-        ? await saveOutcome(match.id, outcome, update?.change)
-        : await revertChanges([update.change]).then(() => null);
-      setUpdatesById(previous => ({
-        ...previous,
-        [match.id]: change && { outcome, change },
-      }));
+      const setUpdate = nextUpdate =>
+        setUpdatesById(updates => ({ ...updates, [match.id]: nextUpdate }));
+
+      if (outcome === null) {
+        await revertChanges([update.change]);
+        setUpdate(null);
+      } else {
+        const change = await saveOutcome(match.id, outcome, update?.change);
+        const before = update?.change.before ?? match;
+        setUpdate(change && { outcome, change: { ...change, before } });
+      }
     },
     [saveOutcome, revertChanges],
   );

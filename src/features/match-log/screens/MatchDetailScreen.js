@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText, Heading } from '../../../components/AppText';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Column, Row } from '../../../components/Layout';
+import { MatchAvatar } from '../../../components/MatchAvatar';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import {
@@ -16,35 +18,41 @@ import {
   useSnackbarStore,
 } from '../../../store/storeHooks';
 import { formatDaysAgo } from '../../../text/formatDates';
+import { joinDetails } from '../../../text/joinDetails';
 import { MatchCoachLink } from '../components/MatchCoachLink';
 import { EditMatchSheet } from '../components/EditMatchSheet';
-import { MatchAvatar } from '../../../components/MatchAvatar';
 import { MatchHistory } from '../components/MatchHistory';
 import { MatchOutcomeButtons } from '../components/MatchOutcomeButtons';
-import { MatchStatusNotice } from '../components/MatchStatusNotice';
+import { MatchStatusCard } from '../components/MatchStatusCard';
 import { StageChips } from '../components/StageChips';
+import { useMatch } from '../hooks/useMatch';
 
 const describeOrigin = (match, now) =>
-  [
+  joinDetails([
     match.sourceApp,
     `Matched ${formatDaysAgo(getMatchedAt(match), now)}`,
     match.isInbound && 'They write first',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export const MatchDetailScreen = ({ navigation, route }) => {
-  const { matches, editMatch, deleteMatch } = useMatchLogStore();
-  const showMessage = useSnackbarStore(state => state.showMessage);
+  const { saveOutcome, editMatch, deleteMatch } = useMatchLogStore();
+  const { showMessage, showError, dismissActions } = useSnackbarStore();
   const now = useNow();
   const editSheet = useSheet();
   const deleteSheet = useSheet();
-  const match = matches.find(({ id }) => id === route.params.matchId);
+  const match = useMatch(route.params.matchId);
+  const [dayChange, setDayChange] = useState(null);
 
   // The screen stays mounted for its exit transition after the match is deleted.
   if (!match) {
     return <Screen />;
   }
+
+  const recordOutcome = outcome => {
+    // The snackbar's Undo applies only until the next change.
+    dismissActions();
+    saveOutcome(match.id, outcome).catch(showError);
+  };
 
   const deleteMatchAndGoBack = async () => {
     await deleteMatch(match.id);
@@ -68,7 +76,13 @@ export const MatchDetailScreen = ({ navigation, route }) => {
           />
         </StackHeader>
       }
-      footer={<MatchOutcomeButtons match={match} />}
+      footer={
+        <MatchOutcomeButtons
+          match={match}
+          dayChange={dayChange}
+          onOutcome={recordOutcome}
+        />
+      }
     >
       <Row>
         <MatchAvatar match={match} isLarge />
@@ -78,9 +92,9 @@ export const MatchDetailScreen = ({ navigation, route }) => {
         </Column>
       </Row>
       <StageChips stageReached={getStageReached(match)} />
-      <MatchStatusNotice match={match} now={now} />
+      <MatchStatusCard match={match} onOutcome={recordOutcome} />
       {!isEnded(match) && <MatchCoachLink match={match} />}
-      <MatchHistory match={match} />
+      <MatchHistory match={match} onDayChange={setDayChange} />
       <EditMatchSheet
         sheet={editSheet}
         match={match}

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { createStore } from 'zustand/vanilla';
 import { applyOutcome } from '../../../domain/matches/applyOutcome';
+import { revertChange } from '../../../domain/matches/matchChanges';
 import {
   assertUniqueNicknames,
   needsUniquenessCheck,
@@ -14,14 +15,6 @@ import {
   createMatch,
 } from '../../../domain/matches/matchTransitions';
 import { createMatchRepository } from '../../../services/database/createMatchRepository';
-
-/** @typedef {{ before: object, after: object }} MatchChange One match, before and after a write. */
-
-/** Reverts `change`, unless the match's events have changed again since. */
-const revertChange = (match, change) =>
-  change?.after.events === match.events
-    ? { ...match, events: change.before.events }
-    : match;
 
 /**
  * Actions run one at a time, each on the result of the one before. The state

@@ -5,6 +5,7 @@ import {
   useNotificationStore,
   useSnackbarStore,
 } from '../../../store/storeHooks';
+import { joinDetails } from '../../../text/joinDetails';
 
 export const NotificationsRow = () => {
   const { notifications } = useServices();
@@ -21,8 +22,8 @@ export const NotificationsRow = () => {
       title="Notifications"
       caption={
         hasPermission
-          ? 'On · sitrep on Mondays at 9:00'
-          : 'Off · tap to get your Monday sitrep'
+          ? joinDetails(['On', 'sitrep on Mondays at 9:00'])
+          : joinDetails(['Off', 'tap to get your Monday sitrep'])
       }
       onPress={permissionChange.runAction}
     />

@@ -14,6 +14,7 @@ import { AiConsentRow } from '../components/AiConsentRow';
 import { BackupRow } from '../components/BackupRow';
 import { BenchmarkSharingRows } from '../components/BenchmarkSharingRows';
 import { EraseDataRow } from '../components/EraseDataRow';
+import { LogReminderRow } from '../components/LogReminderRow';
 import { NotificationsRow } from '../components/NotificationsRow';
 
 const SubscriptionLink = ({ onPress }) => {
@@ -55,6 +56,7 @@ export const AppSettingsScreen = ({ navigation }) => {
       </Heading>
       <Card>
         <NotificationsRow />
+        <LogReminderRow />
         <ListRow
           icon="library-outline"
           title="Benchmark sources"

@@ -117,7 +117,7 @@ test('7: Progress shows 4 weeks and a lock, then the full range after a purchase
   expect(
     screen.getByLabelText(/^Opened: 1 of 1 over 7 weeks/),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Older')).toBeNull();
+  expect(screen.queryByLabelText('Unlock older weeks with Pro')).toBeNull();
 });
 
 test('8: the AI Coach needs a connection, and keeps the input', async () => {

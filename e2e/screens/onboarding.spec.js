@@ -1,4 +1,5 @@
 const { test } = require('../support/fixtures');
+const { writeDatabaseFile } = require('../support/seedMatches');
 
 test('from Welcome to a running mission', async ({ app, captureScreen }) => {
   await app.enterEstimate([20, 18, 10, 6, 0, 0]);
@@ -20,8 +21,33 @@ test('from Welcome to a running mission', async ({ app, captureScreen }) => {
   await captureScreen('mission-history', 'Finished missions');
 });
 
+test('a plan that cannot start', async ({ app, captureScreen }) => {
+  const openPlan = async () => {
+    await app.enterEstimate([20, 18, 10, 6, 0, 0]);
+    await app.pressControl('Find my leak');
+  };
+  await openPlan();
+  await app.pressControl('Start mission 1');
+  await app.pressControl(/^Redo the quick estimate/);
+  await openPlan();
+  await captureScreen('plan-mission-active', 'already running');
+  await app.pressControl('Save the plan');
+  for (const label of [
+    'Complete',
+    'Deploy mission',
+    'Complete',
+    'Deploy mission',
+    'Complete',
+  ]) {
+    await app.pressControl(label);
+  }
+  await app.pressControl(/^Redo the quick estimate/);
+  await openPlan();
+  await captureScreen('plan-quota-spent', 'needs Pro');
+});
+
 test('an estimate without a leak', async ({ app, captureScreen }) => {
-  await app.enterEstimate([3, 3, 1, 0, 0, 0]);
+  await app.enterEstimate([4, 4, 2, 1, 0, 0]);
   await app.pressControl('Find my leak');
   await captureScreen('plan-no-leak', 'No confirmed leak');
 });
@@ -41,18 +67,7 @@ test('the empty app', async ({ app, captureScreen }) => {
 
 test('a database that does not open', async ({ page, app, captureScreen }) => {
   await app.pressControl('Skip and start logging');
-  await page.evaluate(
-    () =>
-      new Promise(resolve => {
-        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-          const transaction = target.result.transaction('keyval', 'readwrite');
-          transaction
-            .objectStore('keyval')
-            .put(new Uint8Array(4096).fill(7), 'dateward.sqlite');
-          transaction.oncomplete = () => resolve();
-        };
-      }),
-  );
+  await writeDatabaseFile(page, Array(4096).fill(7));
   await page.reload();
   await captureScreen('startup-failed', 'Your log didn’t open');
 });

@@ -1,4 +1,4 @@
-import { formatPercent } from '../text/formatNumbers';
+import { formatPercent, formatRate } from '../text/formatNumbers';
 import { AppText, Caption } from './AppText';
 import { Column, SplitRow } from './Layout';
 import { RateBar } from './RateBar';
@@ -13,7 +13,7 @@ export const BenchmarkComparison = ({ result, variant }) => {
         <AppText variant="captionStrong" color={color}>
           {result.rate === null
             ? 'No outcome yet'
-            : `You ${formatPercent(result.rate)}`}
+            : `You ${formatRate(result)}`}
         </AppText>
         <Caption color={color}>
           Benchmark {formatPercent(result.benchmarkRate)} (estimate)

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
-import { formatPercent } from '../text/formatNumbers';
 
 const VARIANTS = {
   normal: { track: 'border', fill: 'accent', marker: 'text' },
@@ -9,45 +8,51 @@ const VARIANTS = {
   brand: { track: 'onBrandTrack', fill: 'onBrand', marker: 'onBrand' },
 };
 
-/** A stage's rate, with a marker at its benchmark. The text beside it gives both figures. */
-export const RateBar = ({ result, variant = 'normal' }) => {
+/** A rate, with a marker at its benchmark if it has one. The text beside it gives the figures. */
+export const RateBar = ({
+  result: { rate, benchmarkRate },
+  variant = 'normal',
+  isCompact = false,
+}) => {
   const colors = useColors();
   const { track, fill, marker } = VARIANTS[variant];
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, isCompact && styles.compact]}>
       <View style={[styles.bar, { backgroundColor: colors[track] }]}>
-        {result.rate !== null && (
+        {rate > 0 && (
           <View
+            testID="rate-bar-fill"
             style={[
               styles.bar,
-              {
-                width: formatPercent(result.rate),
-                backgroundColor: colors[fill],
-              },
+              { width: `${rate * 100}%`, backgroundColor: colors[fill] },
             ]}
           />
         )}
       </View>
-      <View
-        style={[
-          styles.marker,
-          {
-            left: formatPercent(result.benchmarkRate),
-            backgroundColor: colors[marker],
-          },
-        ]}
-      />
+      {benchmarkRate !== undefined && (
+        <View
+          style={[
+            styles.marker,
+            {
+              left: `${benchmarkRate * 100}%`,
+              backgroundColor: colors[marker],
+            },
+          ]}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { height: 18, justifyContent: 'center' },
-  bar: { height: 10, minWidth: 6, borderRadius: RADIUS.full },
+  container: { height: 18, paddingVertical: 4 },
+  compact: { height: 14, marginTop: 2 },
+  bar: { flex: 1, minWidth: 6, borderRadius: RADIUS.full },
   marker: {
     position: 'absolute',
+    top: 0,
+    bottom: 0,
     width: 3,
-    height: 18,
     marginLeft: -1.5,
     borderRadius: RADIUS.full,
   },

@@ -1,17 +1,29 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SIZE } from '../constants/theme';
 import { Heading } from './AppText';
 import { Row } from './Layout';
 
-/** The large title of a tab. `children` are its trailing buttons. */
-export const TabHeader = ({ title, children }) => (
-  <Row style={styles.header}>
-    <Heading variant="title" isFlexible>
-      {title}
-    </Heading>
-    {children}
-  </Row>
-);
+/** On a narrower window, or with larger text, the large title does not fit beside three buttons. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+
+/** The title of a tab. `children` are its trailing buttons. */
+export const TabHeader = ({ title, children }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const isLarge = width / fontScale >= MIN_WIDTH_FOR_LARGE_TITLE;
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Heading
+        variant={isLarge ? 'title' : 'subtitle'}
+        isFlexible
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {title}
+      </Heading>
+      {children}
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZE.touchTarget },

@@ -1,4 +1,5 @@
-import { isExpired, isFinalStatus } from '../estimate/estimate';
+import { getFinalStatus, isExpired, isFinalStatus } from '../estimate/estimate';
+import { countDates } from '../funnel/countDates';
 import { diagnoseCounts } from './diagnoseCounts';
 import { diagnoseMatches } from './diagnosis';
 
@@ -12,14 +13,16 @@ const resolveEstimateStatus = (estimate, { realLeakStage, matches, now }) => {
   if (!realLeakStage) {
     return 'open';
   }
-  const { leakStage } = diagnoseCounts(estimate.counts);
-  return realLeakStage === leakStage ? 'confirmed' : 'replaced';
+  return getFinalStatus(
+    diagnoseCounts(estimate.counts).leakStage,
+    realLeakStage,
+  );
 };
 
 /**
  * Returns the diagnosis that the app shows: the estimate's while that is open,
- * otherwise the log's. `estimateStatus` is null without an estimate, and
- * `realFunnel` is always the log's.
+ * otherwise the log's. `estimateStatus` is null without an estimate.
+ * `realFunnel` (of 28 days) and `dateCounts` are always the log's.
  */
 export const getCurrentDiagnosis = ({ matches, estimate, now }) => {
   const real = diagnoseMatches(matches, now);
@@ -32,5 +35,10 @@ export const getCurrentDiagnosis = ({ matches, estimate, now }) => {
     });
   const diagnosis =
     estimateStatus === 'open' ? diagnoseCounts(estimate.counts) : real;
-  return { ...diagnosis, estimateStatus, realFunnel: real.funnel };
+  return {
+    ...diagnosis,
+    estimateStatus,
+    realFunnel: real.recentFunnel,
+    dateCounts: countDates(matches, now),
+  };
 };

@@ -19,6 +19,15 @@ export const ESTIMATE_LIFETIME_DAYS = 30;
 export const isFinalStatus = status =>
   status === 'confirmed' || status === 'replaced';
 
+export const getFinalStatus = (estimatedStage, realLeakStage) =>
+  realLeakStage === estimatedStage ? 'confirmed' : 'replaced';
+
+/** True while the reason for a change of status still holds. Either stage can be null. */
+export const isStatusCurrent = (status, { estimatedStage, realLeakStage }) =>
+  status === 'expired' ||
+  (realLeakStage !== null &&
+    status === getFinalStatus(estimatedStage, realLeakStage));
+
 /** An estimate dated over a day after `now` was made under a wrong clock, so it ages from the first match. */
 export const isExpired = ({ createdAt }, { matches, now }) => {
   const startedAt =

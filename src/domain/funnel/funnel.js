@@ -1,13 +1,18 @@
 import { countAttempts, listAttempts } from './attempts';
 import { evaluateStage } from './stageResult';
-import { getMatchedAt, getUpdatedAt, isCounted } from '../matches/match';
+import {
+  getEndReason,
+  getMatchedAt,
+  getUpdatedAt,
+  isCounted,
+} from '../matches/match';
 import { isInPeriod } from '../calendar/periods';
 import { RATED_STAGES, mapRatedStages } from '../matches/stages';
 import { DAY_MS } from '../calendar/time';
 
 /**
  * `windowDays`, `matchedCount`, and a `StageResult` under each rated stage.
- * A funnel of logged matches also has `inboundCount`.
+ * A funnel of logged matches also has `inboundCount` and `withdrawnCount`.
  *
  * @typedef {object} Funnel
  */
@@ -18,7 +23,7 @@ export const RECENT_WINDOW_DAYS = 28;
 export const ALL_TIME = null;
 
 /** The window has no end, so an event dated after `now` still counts. */
-const getWindowPeriod = ({ now, windowDays }) => ({
+export const getWindowPeriod = ({ now, windowDays }) => ({
   start: windowDays === ALL_TIME ? -Infinity : now - windowDays * DAY_MS,
   end: Infinity,
 });
@@ -56,6 +61,9 @@ export const computeFunnel = (
     windowDays,
     matchedCount: newMatches.length,
     inboundCount: newMatches.filter(match => match.isInbound).length,
+    withdrawnCount: newMatches.filter(
+      match => getEndReason(match) === 'withdrawn',
+    ).length,
     ...mapRatedStages(stage => evaluateStage(stage, counts[stage])),
   };
 };
@@ -67,10 +75,11 @@ export const hasFunnelData = funnel =>
   funnel.matchedCount > 0 ||
   listStageResults(funnel).some(({ eligible }) => eligible > 0);
 
-/** True when no attempt is lost only because the undecided ones are still pending. */
+/** True when there are rates, all are 100%, and pending attempts can still lower them. */
 export const isAwaitingFirstLoss = funnel => {
   const results = listStageResults(funnel);
   return (
+    results.some(({ eligible }) => eligible > 0) &&
     results.every(({ observed, eligible }) => observed === eligible) &&
     results.some(({ pendingCount }) => pendingCount > 0)
   );

@@ -18,6 +18,13 @@ import { computePValue } from './computePValue';
 
 const CANDIDATE_P_VALUE = 0.1;
 
+/** The exclusive upper bound of each signal strength's p-value, ascending. */
+export const P_VALUE_LIMITS = {
+  strong: 0.01,
+  clear: 0.05,
+  early: CANDIDATE_P_VALUE,
+};
+
 const getVerdict = ({ eligible, pValue, expectedLoss }) => {
   if (eligible === 0) {
     return null;
@@ -52,10 +59,10 @@ export const evaluateStage = (
 
 /** @returns {'strong' | 'clear' | 'early'} */
 export const getSignalStrength = pValue => {
-  if (pValue < 0.01) {
+  if (pValue < P_VALUE_LIMITS.strong) {
     return 'strong';
   }
-  return pValue < 0.05 ? 'clear' : 'early';
+  return pValue < P_VALUE_LIMITS.clear ? 'clear' : 'early';
 };
 
 export const isCandidate = result => result.verdict === 'candidate';

@@ -46,17 +46,12 @@ export const createEstimateStore = ({
 
       clearState: () => set(EMPTY_STATE),
 
-      /**
-       * Saves the plan and its estimate, completes onboarding, and starts the first
-       * mission. When that throws `quota_exceeded` or `stage_has_mission`, the rest stays saved.
-       */
-      async startPlan({ counts, templates }) {
-        const { replacePlan, startMission } = missionStore.getState();
+      /** Saves the plan and its estimate, and completes onboarding. */
+      async savePlan({ counts, templates }) {
         // The estimate changes the diagnosis, so it is saved only once its plan is.
-        await replacePlan(templates);
+        await missionStore.getState().replacePlan(templates);
         await replaceEstimate(counts);
         await settingsStore.getState().completeOnboarding();
-        await startMission(templates[0]);
       },
 
       recordDisplayedStatus: displayedStatus => set({ displayedStatus }),

@@ -1,8 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
+import { SPACE } from '../../../constants/theme';
 import { getConfirmedLeakStage } from '../../../domain/diagnosis/diagnosis';
-import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
-import { explainFocusStage } from '../diagnosisText';
+import { summarizeLeak } from '../../../domain/diagnosis/summarizeLeak';
+import { formatWindow } from '../../../text/formatDates';
+import { STAGE_LABELS } from '../../../text/stageText';
+import { explainFocusStage, getNoLeakHeadline } from '../text/noLeakText';
+import { LeakCost } from './LeakCost';
 import { SignalButton } from './SignalButton';
 
 const describeEstimate = ({ leakStage }) =>
@@ -15,13 +20,14 @@ export const DiagnosisHeadline = ({ diagnosis }) => {
   const leakStage = getConfirmedLeakStage(diagnosis);
   if (leakStage) {
     return (
-      <Column>
+      <Column style={styles.leak}>
         <AppText>
           Your leak is{' '}
           <AppText variant="strong" color="primaryText">
             {STAGE_LABELS[leakStage]}
           </AppText>
-          . {describeCounts(diagnosis.funnel[leakStage])}.
+          , over the {formatWindow(diagnosis.funnel.windowDays)}.
+          <LeakCost dateGain={summarizeLeak(diagnosis).dateGain} />
         </AppText>
         <SignalButton diagnosis={diagnosis} />
       </Column>
@@ -33,8 +39,13 @@ export const DiagnosisHeadline = ({ diagnosis }) => {
       <Caption>
         {diagnosis.source === 'estimate'
           ? `${describeEstimate(diagnosis)} Only logged matches count here.`
-          : explainFocusStage(diagnosis)}
+          : `${getNoLeakHeadline(diagnosis)}. ${explainFocusStage(diagnosis)}`}
       </Caption>
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  // The button's touch target already leaves a gap under its text.
+  leak: { marginBottom: -SPACE.md },
+});

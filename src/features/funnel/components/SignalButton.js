@@ -1,27 +1,38 @@
+import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
 import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { Tappable } from '../../../components/Tappable';
+import { summarizeLeak } from '../../../domain/diagnosis/summarizeLeak';
 import { useSheet } from '../../../hooks/useSheet';
 import { formatWindow } from '../../../text/formatDates';
+import { joinDetails } from '../../../text/joinDetails';
 import { describeCounts } from '../../../text/stageText';
-import { describeSignal, explainVerdict } from '../diagnosisText';
+import {
+  explainVerdict,
+  formatPValue,
+  getSignalLabel,
+} from '../text/signalText';
 
 /** The p-value label of a diagnosis with a leak. A tap explains it. */
 export const SignalButton = ({ diagnosis, color = 'mutedText' }) => {
   const sheet = useSheet();
   const { funnel, leakStage, source } = diagnosis;
   const leak = funnel[leakStage];
+  // The retest's larger sample would turn a conversion into a stronger label.
+  const label = summarizeLeak(diagnosis).isRecovering
+    ? `${funnel.windowDays}-day signal`
+    : getSignalLabel(leak.pValue);
   return (
-    <>
+    <Column style={styles.shrinking}>
       <Tappable onPress={sheet.open}>
-        <Row gap="sm">
-          <Caption color={color} isFlexible>
-            {describeSignal(leak, funnel.windowDays, source)}
+        <Row gap="xs">
+          <Caption color={color} style={styles.shrinking}>
+            {joinDetails([label, formatPValue(leak.pValue)])}
           </Caption>
-          <Icon name="information-circle-outline" size={20} color={color} />
+          <Icon name="information-circle-outline" size={18} color={color} />
         </Row>
       </Tappable>
       <Sheet sheet={sheet} title="How sure is this?">
@@ -37,7 +48,15 @@ export const SignalButton = ({ diagnosis, color = 'mutedText' }) => {
           {source === 'estimate' &&
             ' These are your rough numbers, so it stays an estimate until logged matches confirm it.'}
         </Caption>
+        <Caption>
+          A cost in dates is a rough estimate of what reaching the benchmark
+          here would add, given how your later stages go.
+        </Caption>
       </Sheet>
-    </>
+    </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
+});

@@ -7,7 +7,6 @@ import { Row } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
 
 const SHORTCUTS = [
-  { routeName: 'Coach', label: 'AI Coach', icon: 'chatbubbles-outline' },
   {
     routeName: 'ProfileReview',
     label: 'Profile review',

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { Caption } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import {
+  findRetestResult,
+  getConfirmedLeakStage,
+} from '../../../domain/diagnosis/diagnosis';
+import {
+  ALL_TIME,
+  isAwaitingFirstLoss,
+  listStageResults,
+} from '../../../domain/funnel/funnel';
+import { findLeakStage } from '../../../domain/funnel/stageResult';
+import { STAGE_LABELS } from '../../../text/stageText';
+import { PENDING_EXPLANATION } from '../text/signalText';
+import { FunnelChart } from './FunnelChart';
+import { MatchedFigures } from './MatchedFigures';
+import { StageFigures } from './StageFigures';
+
+const describeAllTimeLeak = leakStage =>
+  leakStage
+    ? `Over all time, the leak is ${STAGE_LABELS[leakStage]}.`
+    : 'Over all time, no stage is a leak.';
+
+/** The funnel of logged matches, with the notes that its figures need. */
+export const LogFunnel = ({ funnel, diagnosis }) => {
+  const navigation = useNavigation();
+  const { windowDays } = funnel;
+  const isAllTime = windowDays === ALL_TIME;
+  const confirmedLeakStage = getConfirmedLeakStage(diagnosis);
+  const leakStage = isAllTime
+    ? findLeakStage(listStageResults(funnel))
+    : confirmedLeakStage;
+
+  const renderStage = stage =>
+    stage === 'matched' ? (
+      <MatchedFigures funnel={funnel} />
+    ) : (
+      <StageFigures
+        result={funnel[stage]}
+        isLeak={stage === leakStage}
+        retestResult={isAllTime ? null : findRetestResult(diagnosis, stage)}
+      />
+    );
+
+  return (
+    <>
+      {leakStage !== confirmedLeakStage && (
+        <Caption>
+          {describeAllTimeLeak(leakStage)} Missions follow your recent matches.
+        </Caption>
+      )}
+      <FunnelChart
+        funnel={funnel}
+        leakStage={leakStage}
+        renderStage={renderStage}
+        onOpenStage={stage =>
+          navigation.navigate('StageDetail', { stage, windowDays })
+        }
+      />
+      {funnel.inboundCount > 0 && (
+        <Caption>
+          Matches who write first don’t count in Opened or Replied.
+        </Caption>
+      )}
+      {isAwaitingFirstLoss(funnel) && !confirmedLeakStage && (
+        <Notice title="Early rates run high" body={PENDING_EXPLANATION} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,31 @@
+import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/retest';
+import { formatFraction } from '../../../text/formatNumbers';
+
+const CONVERSION_NOUNS = { opened: 'first message', asked_out: 'ask' };
+
+export const describeRetest = retestResult => {
+  const counts = formatFraction(retestResult);
+  return `It’s still a leak because the last ${RETEST_WINDOW_DAYS} days stand at ${counts}.`;
+};
+
+/** Returns "2 more asks clear it", or null without a `remainingConversionCount`. */
+export const describeRemainingConversions = ({
+  leakStage,
+  remainingConversionCount: count,
+}) => {
+  if (count === null) {
+    return null;
+  }
+  const noun = CONVERSION_NOUNS[leakStage];
+  return count === 1
+    ? `1 more ${noun} clears it`
+    : `${count} more ${noun}s clear it`;
+};
+
+/** Says what the log shows at an estimated leak. A plan's diagnosis has no `realFunnel`. */
+export const describeEstimateEvidence = ({ leakStage, realFunnel }) => {
+  const result = realFunnel?.[leakStage];
+  return result?.eligible > 0
+    ? `Your log, at ${formatFraction(result)}, doesn’t confirm it so far.`
+    : 'Log real matches to confirm it.';
+};

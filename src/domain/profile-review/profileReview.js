@@ -1,4 +1,4 @@
-import { countCodePoints, normalizeText } from '../common/text';
+import { countCodePoints, hasVisibleText, normalizeText } from '../common/text';
 
 export const MAX_BIO_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 6;
@@ -6,7 +6,7 @@ export const MAX_PHOTO_COUNT = 6;
 const MIN_USABLE_PHOTO_SCORE = 40;
 
 export const buildProfileRequest = ({ bio, photos }) => ({
-  bio: normalizeText(bio),
+  bio: hasVisibleText(bio) ? normalizeText(bio) : '',
   photos,
 });
 

@@ -1,7 +1,6 @@
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EXAMPLE_PROFILE } from '../exampleProfile';
-import { CraftOnlyNote } from './CraftOnlyNote';
 import { ExamplePhoto } from './ExamplePhoto';
 import { ReviewDetails } from './ReviewDetails';
 
@@ -18,7 +17,6 @@ export const ExampleReview = () => {
         </Caption>
       </Card>
       <ReviewDetails review={review} photos={photos} Thumbnail={ExamplePhoto} />
-      <CraftOnlyNote />
     </>
   );
 };

@@ -13,7 +13,7 @@ import {
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ScoreRing } from './ScoreRing';
 
-const NO_FIX_TEXT = 'No fix suggested.';
+const NO_FIX_TEXT = 'No specific fix for this one.';
 
 const BioResult = ({ review }) => {
   const fixes = listFixTexts(review, null);

@@ -19,8 +19,15 @@ const FEATURE = {
 
 export const ProfileReviewScreen = () => {
   const review = useProfileReviewStore(state => state.response);
+  const hasDraft = useProfileReviewStore(
+    ({ draft }) => draft.bio !== '' || draft.photos.length > 0,
+  );
   return (
-    <AiFeatureGate feature={FEATURE} preview={<ExampleReview />}>
+    <AiFeatureGate
+      feature={FEATURE}
+      preview={<ExampleReview />}
+      hasDraft={hasDraft}
+    >
       {review ? <ProfileResult review={review} /> : <ProfileForm />}
     </AiFeatureGate>
   );

@@ -71,6 +71,25 @@ describe('after the upgrade', () => {
     },
   );
 
+  test('only the sitrep that he had read has a read mark', async () => {
+    expect(await device.executeSql('SELECT * FROM sitrep_read_marks')).toEqual([
+      { week_key: '2027-W07' },
+    ]);
+  });
+
+  test.each([/Feb 15 to Feb 21/, /Feb 22 to Feb 28/])(
+    'the sitrep of %s opens',
+    async weekPattern => {
+      await pressButton('Sitrep');
+      await pressButton('All sitreps');
+
+      await pressButton(weekPattern);
+
+      expect(screen.getByText(weekPattern)).toBeOnTheScreen();
+      expect(screen.getByText('What moved')).toBeOnTheScreen();
+    },
+  );
+
   test('the last uploaded week is not sent again', () => {
     expect(device.server.requests).toEqual([]);
   });

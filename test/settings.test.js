@@ -52,12 +52,16 @@ describe('Delete all data', () => {
     expect(device.dumpStoredData()).not.toContain('Sky');
   });
 
-  test('erases missions and sitreps', async () => {
+  test('erases missions and read marks', async () => {
+    await device.executeSql(
+      "INSERT INTO sitrep_read_marks VALUES ('2027-W06')",
+    );
+
     await deleteAllData();
 
     expect(
       await device.executeSql(
-        'SELECT id FROM missions UNION SELECT week_key FROM sitreps',
+        'SELECT id FROM missions UNION SELECT week_key FROM sitrep_read_marks',
       ),
     ).toEqual([]);
   });

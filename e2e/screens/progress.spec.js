@@ -1,32 +1,20 @@
 const { test } = require('../support/fixtures');
 
-test('Progress and sitreps for a free user', async ({ app, captureScreen }) => {
+test('Progress for a free user', async ({ app, captureScreen }) => {
   await app.loadSample('Rarely asks');
-  await captureScreen('hq-unread-sitrep', 'Your sitrep is ready');
   await app.openTab('Progress');
-  await captureScreen('progress-free', 'Each week');
-  await app.openTab('HQ');
-  await app.pressControl('Sitrep');
-  await captureScreen('sitrep-leak', 'still your leak');
-  await app.pressControl('Earlier sitreps');
-  await captureScreen('sitrep-archive', 'All sitreps');
+  await captureScreen('progress-free', 'Since Jan 25');
+  await captureScreen('progress-stages', /^Benchmark 90%$/);
+  await captureScreen('progress-no-outcome', 'Tap a point');
 });
 
-test('three years of history for Pro', async ({ app, captureScreen }) => {
+test('three years of Progress for Pro', async ({ app, captureScreen }) => {
   await app.loadSample('Three years');
   await app.pressDevControl('Grant Pro');
   await app.openTab('Progress');
-  await captureScreen('progress-pro', 'Each week');
+  await captureScreen('progress-pro', /^Since/);
   await app.pressControl('Quarters', 'radio');
-  await captureScreen('progress-quarters', 'Tap a point');
-  await app.openTab('HQ');
-  await app.pressControl('Sitrep');
-  await app.pressControl('Earlier sitreps');
-  await app
-    .getControl(/improved/)
-    .first()
-    .click();
-  await captureScreen('sitrep-celebration', 'Stage improved');
+  await captureScreen('progress-quarters', 'Swipe for earlier quarters');
 });
 
 test('Settings', async ({ app, captureScreen }) => {

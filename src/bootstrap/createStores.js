@@ -64,14 +64,7 @@ export const createStores = ({
     missionStore,
     settingsStore,
   });
-  const sitrepStore = createSitrepStore({
-    database,
-    writeLock,
-    getNow,
-    matchLogStore,
-    missionStore,
-    settingsStore,
-  });
+  const sitrepStore = createSitrepStore({ database, writeLock });
   const notificationStore = createNotificationStore({
     notifications,
     getNow,

@@ -17,7 +17,7 @@ const loadStores = async ({
     matchLogStore.getState().loadMatches(),
     estimateStore.getState().loadEstimate(),
     missionStore.getState().loadMissions(),
-    sitrepStore.getState().loadSitreps(),
+    sitrepStore.getState().loadReadMarks(),
   ]);
   // A database that was restored without its settings is not a fresh install.
   const { matches } = matchLogStore.getState();
@@ -25,7 +25,6 @@ const loadStores = async ({
   if (matches.length > 0 || missions.length > 0) {
     await settingsStore.getState().completeOnboarding();
   }
-  await sitrepStore.getState().createDueSitreps();
 };
 
 /** Opens the database, and resolves to the loaded `{ stores, actions }`. Rejects when any read fails. */

@@ -10,7 +10,6 @@ export const startScheduledTasks = (
   const { applyEntitlement, refreshEntitlement, refreshExpiredEntitlement } =
     stores.billingStore.getState();
   const { storeDisplayedStatus } = stores.estimateStore.getState();
-  const { createDueSitreps } = stores.sitrepStore.getState();
   const { syncSchedule } = stores.notificationStore.getState();
 
   const syncNotifications = () => syncSchedule().catch(showError);
@@ -18,7 +17,6 @@ export const startScheduledTasks = (
   const runDueTasks = () => {
     refreshNow();
     refreshExpiredEntitlement();
-    createDueSitreps();
     actions.sendDueUpload().catch(showError);
   };
 

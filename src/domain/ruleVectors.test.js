@@ -6,7 +6,7 @@ import { computePValue } from './funnel/computePValue';
 import { diagnoseMatches } from './diagnosis/diagnosis';
 import { computeFunnel } from './funnel/funnel';
 import vectors from './rule-vectors.json';
-import { computeSitreps } from './sitreps/sitrep';
+import { computeSitrep } from './sitreps/sitrep';
 import { listCelebratedDeltas } from './sitreps/stageDeltas';
 import { mapRatedStages } from './matches/stages';
 import { parseWeekKey } from './calendar/weeks';
@@ -89,7 +89,7 @@ describe('sitreps', () => {
   test.each(vectors.sitreps)('$name', vector => {
     const matches = expandMatchGroups(vector.matches);
 
-    const [sitrep] = computeSitreps([parseWeekKey(vector.weekKey)], {
+    const sitrep = computeSitrep(parseWeekKey(vector.weekKey), {
       matches,
       missions: [],
     });

@@ -1,4 +1,5 @@
 import { formatCount } from './formatNumbers';
+import { joinDetails } from './joinDetails';
 
 export const describeTemplate = ({ durationDays, summary }) =>
-  `${formatCount(durationDays, 'day')} · ${summary}`;
+  joinDetails([formatCount(durationDays, 'day'), summary]);

@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { countPeriodSteps } from '../funnel/countPeriods';
+import { countPeriods } from '../funnel/countPeriods';
 import { STAGES } from '../matches/stages';
 import { getWeek, getWeekKey, shiftWeek } from '../calendar/weeks';
 
@@ -57,11 +57,11 @@ export const claimDueWeek = (sharing, now) => {
 
 /** Returns the number of `reached` events in `week`, per stage. */
 export const countReachedEvents = (matches, week) => {
-  const [counts] = countPeriodSteps(matches, {
+  const [{ stepCounts }] = countPeriods(matches, {
     periods: [week],
     now: week.end,
   });
-  return STAGES.map(stage => counts[stage]);
+  return STAGES.map(stage => stepCounts[stage]);
 };
 
 export const buildUpload = (week, { sharing, matches }) => ({

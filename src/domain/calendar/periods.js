@@ -41,7 +41,7 @@ export const listPeriods = ({ from, to, unit }) => {
 };
 
 /** Binary search over consecutive `periods`. Returns -1 when none contains `time`. */
-const findPeriodIndex = (periods, time) => {
+export const findPeriodIndex = (periods, time) => {
   let low = 0;
   let high = periods.length - 1;
   while (low <= high) {
@@ -55,16 +55,4 @@ const findPeriodIndex = (periods, time) => {
     }
   }
   return -1;
-};
-
-/** Returns one array of items per period. Items outside every period are dropped. */
-export const groupByPeriod = (items, periods, getTime) => {
-  const groups = periods.map(() => []);
-  for (const item of items) {
-    const index = findPeriodIndex(periods, getTime(item));
-    if (index !== -1) {
-      groups[index].push(item);
-    }
-  }
-  return groups;
 };

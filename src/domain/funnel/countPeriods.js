@@ -1,49 +1,78 @@
-import { groupByPeriod } from '../calendar/periods';
-import { isCounted } from '../matches/match';
-import { STAGES } from '../matches/stages';
-import { countAttempts, isDecided, listAttempts } from './attempts';
-
-const isLateConversion = ({ outcome, timeoutAt, decidedAt }, now) =>
-  outcome === 'converted' && timeoutAt < Math.min(decidedAt, now);
+import { findPeriodIndex } from '../calendar/periods';
+import { getMatchedAt, isCounted } from '../matches/match';
+import { getTimeoutAt } from '../matches/matchStatus';
+import { mapRatedStages } from '../matches/stages';
+import { isDecided, listAttempts } from './attempts';
 
 /**
- * Counts the attempts decided in each of the consecutive `periods`, as of that
- * period's end: one that timed out in it and converted later is a loss there,
- * and a conversion in the later period. An event dated after `now` counts at `now`.
+ * @typedef {{ observed: number, eligible: number }} Counts
  *
- * By start time, the newest period's losses would still be pending, and it
- * would always look better.
+ * @typedef {object} PeriodCounts
+ * @property {Object<string, number>} stepCounts Per stage, the matches that reached it.
+ * @property {Object<string, Counts>} outcomeCounts Per rated stage, the attempts decided.
  */
-export const countPeriodOutcomes = (matches, { periods, now }) => {
-  const getDecisionTime = attempt => Math.min(attempt.decidedAt, now);
-  const attempts = listAttempts(matches, now).filter(isDecided);
-  const decisionGroups = groupByPeriod(attempts, periods, getDecisionTime);
-  const timeoutGroups = groupByPeriod(
-    attempts.filter(attempt => isLateConversion(attempt, now)),
-    periods,
-    attempt => attempt.timeoutAt,
-  );
-  return periods.map(({ end }, index) => {
-    const losses = timeoutGroups[index]
-      .filter(attempt => getDecisionTime(attempt) >= end)
-      .map(attempt => ({ ...attempt, outcome: 'lost' }));
-    return countAttempts([...decisionGroups[index], ...losses]);
-  });
+
+const createPeriodCounts = () => ({
+  stepCounts: { matched: 0, ...mapRatedStages(() => 0) },
+  outcomeCounts: mapRatedStages(() => ({ observed: 0, eligible: 0 })),
+});
+
+/** False when no step and no outcome of `match` can lie between `start` and `end`. */
+const overlapsRange = (match, { start, end, now }) =>
+  getTimeoutAt(match) >= start && Math.min(getMatchedAt(match), now) < end;
+
+const addStep = (periodCounts, stage) => {
+  if (periodCounts) {
+    periodCounts.stepCounts[stage] += 1;
+  }
 };
 
-/** Counts, per stage, the matches that reached it in each of the consecutive `periods`. */
-export const countPeriodSteps = (matches, { periods, now }) => {
-  const steps = matches
-    .filter(isCounted)
-    .flatMap(match => match.events)
-    .filter(event => event.type === 'reached');
-  return groupByPeriod(steps, periods, step => Math.min(step.at, now)).map(
-    group =>
-      Object.fromEntries(
-        STAGES.map(stage => [
-          stage,
-          group.filter(step => step.stage === stage).length,
-        ]),
-      ),
-  );
+const addOutcome = (periodCounts, { stage, outcome }) => {
+  if (periodCounts) {
+    const counts = periodCounts.outcomeCounts[stage];
+    counts.eligible += 1;
+    counts.observed += outcome === 'converted' ? 1 : 0;
+  }
+};
+
+/**
+ * Counts each of one or more consecutive `periods` as of its own end: an attempt
+ * that timed out in one and converted in a later one is a loss in the first and a
+ * conversion in the second. An event dated after `now` counts at `now`.
+ *
+ * Attempts count where they were decided. By start time, the newest period's
+ * losses would still be pending, and it would always look better.
+ *
+ * @returns {PeriodCounts[]}
+ */
+export const countPeriods = (matches, { periods, now }) => {
+  const range = {
+    start: periods[0].start,
+    end: periods[periods.length - 1].end,
+    now,
+  };
+  const results = periods.map(createPeriodCounts);
+  const findPeriodCounts = time =>
+    results[findPeriodIndex(periods, Math.min(time, now))];
+
+  const addAttempt = ({ stage, outcome, timeoutAt, decidedAt }) => {
+    const decisionCounts = findPeriodCounts(decidedAt);
+    addOutcome(decisionCounts, { stage, outcome });
+    if (
+      timeoutAt < decidedAt &&
+      findPeriodCounts(timeoutAt) !== decisionCounts
+    ) {
+      addOutcome(findPeriodCounts(timeoutAt), { stage, outcome: 'lost' });
+    }
+  };
+
+  for (const match of matches) {
+    if (isCounted(match) && overlapsRange(match, range)) {
+      match.events
+        .filter(event => event.type === 'reached')
+        .forEach(step => addStep(findPeriodCounts(step.at), step.stage));
+      listAttempts([match], now).filter(isDecided).forEach(addAttempt);
+    }
+  }
+  return results;
 };

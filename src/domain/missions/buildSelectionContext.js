@@ -1,13 +1,16 @@
 import { DAY_MS } from '../calendar/time';
 import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
+import { makesAttempt } from '../funnel/attempts';
 import {
   countEndReasons,
   findCommonestEndReason,
   listLostMatches,
 } from '../funnel/countEndReasons';
 import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
-import { listWaitingMatches } from '../match-lists/matchQueries';
+import { isStillActionable } from '../match-lists/matchQueries';
 import { getStageReached, getUpdatedAt } from '../matches/match';
+import { getMatchStatus } from '../matches/matchStatus';
+import { getNextStage } from '../matches/stages';
 
 /**
  * What the log says about one stage, for the choice of its next mission.
@@ -18,9 +21,22 @@ import { getStageReached, getUpdatedAt } from '../matches/match';
  * @property {boolean} hasRecentDate
  */
 
+const isLive = (match, now) => {
+  const status = getMatchStatus(match, now);
+  return (
+    status === 'pending' ||
+    (status === 'stale' && isStillActionable(match, now))
+  );
+};
+
 /** A `replied` mission is about first messages, so a match that awaits one counts too. */
 export const hasLiveChat = (matches, { stage, now }) =>
-  listWaitingMatches(matches, { stage, now }).length > 0 ||
+  matches.some(
+    match =>
+      getNextStage(getStageReached(match)) === stage &&
+      makesAttempt(match, stage) &&
+      isLive(match, now),
+  ) ||
   (stage === 'replied' && hasLiveChat(matches, { stage: 'opened', now }));
 
 const listUpdatedMatches = (matches, { now, windowDays }) =>

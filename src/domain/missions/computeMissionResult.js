@@ -1,6 +1,7 @@
-import { countPeriodOutcomes } from '../funnel/countPeriods';
-import { RECENT_WINDOW_DAYS, listMatchesCreatedIn } from '../funnel/funnel';
 import { DAY_MS } from '../calendar/time';
+import { countPeriods } from '../funnel/countPeriods';
+
+export const RESULT_WINDOW_DAYS = 28;
 
 const countLoggedDays = ({ start, end }, { logStart, now }) =>
   Math.max(
@@ -9,7 +10,7 @@ const countLoggedDays = ({ start, end }, { logStart, now }) =>
   );
 
 /**
- * Counts the mission's stage in the 28 days before it began, and since. Each
+ * Counts the mission's stage in the 28 days before it began, and the 28 after. Each
  * side is `{ observed, eligible }`. For `matched` it is `{ matchedCount, dayCount }`,
  * because a count means little without the days that the log covers.
  */
@@ -17,18 +18,23 @@ export const computeMissionResult = (
   { stage, startedAt },
   { matches, logStart, now },
 ) => {
-  const countStage = period =>
+  const windowMs = RESULT_WINDOW_DAYS * DAY_MS;
+  const periods = [
+    { start: startedAt - windowMs, end: startedAt },
+    { start: startedAt, end: startedAt + windowMs },
+  ];
+  // A screen's `now` can be up to a minute older than `startedAt`.
+  const counts = countPeriods(matches, {
+    periods,
+    now: Math.max(now, startedAt),
+  });
+  const [before, after] = counts.map(({ stepCounts, outcomeCounts }, index) =>
     stage === 'matched'
       ? {
-          matchedCount: listMatchesCreatedIn(matches, period).length,
-          dayCount: countLoggedDays(period, { logStart, now }),
+          matchedCount: stepCounts.matched,
+          dayCount: countLoggedDays(periods[index], { logStart, now }),
         }
-      : countPeriodOutcomes(matches, { periods: [period], now })[0][stage];
-  return {
-    before: countStage({
-      start: startedAt - RECENT_WINDOW_DAYS * DAY_MS,
-      end: startedAt,
-    }),
-    since: countStage({ start: startedAt, end: Infinity }),
-  };
+      : outcomeCounts[stage],
+  );
+  return { before, after, isFinal: now >= startedAt + windowMs };
 };

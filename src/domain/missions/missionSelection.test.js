@@ -84,6 +84,20 @@ test('prefers a template that uses a live chat', () => {
   );
 });
 
+test('a date scheduled weeks ago for a coming day is a live chat', () => {
+  const at = shiftNow(-20);
+  const matches = [
+    buildMatch({
+      stage: 'asked_out',
+      reachedAt: at,
+      extensions: [{ at, scheduledFor: shiftNow(2) }],
+    }),
+    ...buildEndedAsks(1, 'cancelled'),
+  ];
+
+  expect(selectTemplateId('met_up', { matches })).toBe('met_up_confirm');
+});
+
 test('an unopened match is a live chat for replied', () => {
   expect(selectTemplateId('replied', { matches: [buildMatch()] })).toBe(
     'replied_profile_detail',

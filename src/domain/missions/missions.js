@@ -38,6 +38,15 @@ export const listFinishedMissions = missions =>
     .filter(mission => mission.finishedAt !== null)
     .sort((a, b) => b.finishedAt - a.finishedAt);
 
+/** Returns the mission finished last, unless another has started since. */
+export const findJustFinishedMission = missions => {
+  const [latest] = listFinishedMissions(missions);
+  const hasSuccessor = missions.some(
+    mission => isActive(mission) && mission.startedAt >= latest?.finishedAt,
+  );
+  return hasSuccessor ? undefined : latest;
+};
+
 export const countRemainingQuota = (missions, { now, isPro }) => {
   if (isPro) {
     return Infinity;

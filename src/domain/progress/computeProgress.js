@@ -1,15 +1,15 @@
-import { isDecided, listAttempts } from '../funnel/attempts';
-import { countPeriodOutcomes, countPeriodSteps } from '../funnel/countPeriods';
-import { findEarliestMatchedAt } from '../matches/match';
 import { listPeriods } from '../calendar/periods';
 import { getWeek, shiftWeek } from '../calendar/weeks';
+import { countPeriods } from '../funnel/countPeriods';
+import { findEarliestMatchedAt } from '../matches/match';
+import { RATED_STAGES } from '../matches/stages';
 
 const FREE_WEEK_COUNT = 4;
 
 /**
- * Returns the chart data: per period, `matchedCount` and each stage's decided
- * attempts. A free user gets this week and the three before it, and
- * `lockedStages` holds the stages that have older data.
+ * Returns the chart data: one point per period, with its `PeriodCounts`. A free user
+ * gets this week and the three before it. `hasLockedHistory` then says whether
+ * he has older steps, and `lockedStages` lists the stages with older outcomes.
  *
  * @param {{ now: number, isPro: boolean, unit: 'week' | 'month' | 'quarter' }} options
  */
@@ -20,29 +20,25 @@ export const computeProgress = (matches, { now, isPro, unit }) => {
     ? { from: historyStart, to: now, unit }
     : { from: freeStart, to: now, unit: 'week' };
   const periods = listPeriods(range);
-
-  const stepCounts = countPeriodSteps(matches, { periods, now });
-  const outcomeCounts = countPeriodOutcomes(matches, { periods, now });
-  const attempts = listAttempts(matches, now).filter(isDecided);
-
-  const lockedStages = new Set(
-    attempts
-      .filter(attempt => attempt.decidedAt < periods[0].start)
-      .map(attempt => attempt.stage),
-  );
-  if (historyStart < periods[0].start) {
-    lockedStages.add('matched');
-  }
+  const [lockedCounts, ...periodCounts] = countPeriods(matches, {
+    periods: [{ start: -Infinity, end: periods[0].start }, ...periods],
+    now,
+  });
 
   return {
     unit: range.unit,
     historyStart,
-    lockedStages,
+    hasLockedHistory: lockedCounts.stepCounts.matched > 0,
+    lockedStages: RATED_STAGES.filter(
+      stage => lockedCounts.outcomeCounts[stage].eligible > 0,
+    ),
     points: periods.map((period, index) => ({
       period,
       isCurrent: index === periods.length - 1,
-      matchedCount: stepCounts[index].matched,
-      counts: outcomeCounts[index],
+      ...periodCounts[index],
     })),
   };
 };
+
+export const sumPoints = (points, getValue) =>
+  points.reduce((sum, point) => sum + getValue(point), 0);

@@ -1,89 +1,47 @@
-import { diagnoseMatches } from '../diagnosis/diagnosis';
-import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
-import { countPeriodOutcomes } from '../funnel/countPeriods';
-import { listMatchesCreatedIn } from '../funnel/funnel';
-import { truncateMatches } from '../matches/match';
-import { groupByPeriod, isInPeriod, listPeriods } from '../calendar/periods';
+import { isInPeriod } from '../calendar/periods';
+import { shiftWeek } from '../calendar/weeks';
+import { countPeriods } from '../funnel/countPeriods';
 import { RATED_STAGES } from '../matches/stages';
-import { getWeekKey, shiftWeek } from '../calendar/weeks';
+import { diagnoseWeek } from './diagnoseWeek';
 
 /**
- * @typedef {{ observed: number, eligible: number }} Counts
+ * @typedef {import('../funnel/countPeriods').Counts} Counts
  * @typedef {{ stage: string, previous: Counts, current: Counts }} StageDelta
  *
  * @typedef {object} Sitrep
- * @property {string} weekKey
- * @property {boolean} hasActivity
- * @property {{ previous: number, current: number }} matchedCounts
+ * @property {import('../calendar/periods').Period} week
+ * @property {boolean} hasActivity The week has a `StageEvent`.
+ * @property {Object<string, number>} stepCounts Per stage, the matches that reached it in the week.
  * @property {StageDelta[]} stageDeltas
- * @property {string[]} completedTemplateIds
- * @property {Counts & { stage: string, windowDays: number } | null} leak
+ * @property {import('../missions/missions').Mission[]} completedMissions
+ * @property {import('./diagnoseWeek').Leak | null} leak
+ * @property {import('./diagnoseWeek').FormerLeak | null} formerLeak
  */
-
-/** No event older than this many weeks can affect a sitrep. */
-const LOOKBACK_WEEK_COUNT = Math.ceil(RETEST_WINDOW_DAYS / 7);
-
-const pickCounts = ({ observed, eligible }) => ({ observed, eligible });
-
-const summarizeLeak = ({ leakStage, funnel }) =>
-  leakStage && {
-    stage: leakStage,
-    windowDays: funnel.windowDays,
-    ...pickCounts(funnel[leakStage]),
-  };
 
 /** Computes the sitrep as of the end of `week`. @returns {Sitrep} */
 export const computeSitrep = (week, { matches, missions }) => {
-  const previousWeek = shiftWeek(week, -1);
-  const log = truncateMatches(matches, week.end);
-  const [previousCounts, currentCounts] = countPeriodOutcomes(matches, {
-    periods: [previousWeek, week],
+  const [previous, current] = countPeriods(matches, {
+    periods: [shiftWeek(week, -1), week],
     now: week.end,
   });
   return {
-    weekKey: getWeekKey(week.start),
+    week,
     hasActivity: matches.some(({ events }) =>
       events.some(event => isInPeriod(event.at, week)),
     ),
-    matchedCounts: {
-      previous: listMatchesCreatedIn(log, previousWeek).length,
-      current: listMatchesCreatedIn(log, week).length,
-    },
+    stepCounts: current.stepCounts,
     stageDeltas: RATED_STAGES.map(stage => ({
       stage,
-      previous: pickCounts(previousCounts[stage]),
-      current: pickCounts(currentCounts[stage]),
+      previous: previous.outcomeCounts[stage],
+      current: current.outcomeCounts[stage],
     })),
-    completedTemplateIds: missions
-      .filter(
-        ({ status, finishedAt }) =>
-          status === 'completed' && isInPeriod(finishedAt, week),
-      )
-      .map(mission => mission.templateId),
-    leak: summarizeLeak(diagnoseMatches(log, week.end)),
+    completedMissions: missions.filter(
+      ({ status, finishedAt }) =>
+        status === 'completed' && isInPeriod(finishedAt, week),
+    ),
+    ...diagnoseWeek(week, { matches, outcomeCounts: current.outcomeCounts }),
   };
 };
 
-/**
- * Computes a sitrep for each of one or more consecutive `weeks`. Each reads only
- * the matches with an event in its lookback, so the cost is linear in history.
- */
-export const computeSitreps = (weeks, { matches, missions }) => {
-  const indexedWeeks = listPeriods({
-    from: shiftWeek(weeks[0], -LOOKBACK_WEEK_COUNT).start,
-    to: weeks[weeks.length - 1].start,
-    unit: 'week',
-  });
-  const entriesByWeek = groupByPeriod(
-    matches.flatMap(match => match.events.map(({ at }) => ({ match, at }))),
-    indexedWeeks,
-    entry => entry.at,
-  );
-  return weeks.map((week, index) => {
-    const entries = entriesByWeek
-      .slice(index, index + LOOKBACK_WEEK_COUNT + 1)
-      .flat();
-    const recentMatches = [...new Set(entries.map(entry => entry.match))];
-    return computeSitrep(week, { matches: recentMatches, missions });
-  });
-};
+export const isEmptyWeek = ({ hasActivity, completedMissions }) =>
+  !hasActivity && completedMissions.length === 0;

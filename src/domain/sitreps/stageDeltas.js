@@ -1,4 +1,10 @@
+import { findMaxBy } from '../common/findMaxBy';
+import { evaluateStage } from '../funnel/stageResult';
+
 const CELEBRATED_RISE_POINTS = 10;
+
+/** A week with fewer outcomes than this is a small sample. */
+export const MIN_OUTCOME_COUNT = 3;
 
 /**
  * Returns the rate's change in percentage points, or null unless both weeks
@@ -11,6 +17,9 @@ export const computePointChange = ({ previous, current }) => {
   return denominator === 0 ? null : (100 * numerator) / denominator;
 };
 
+export const isSmallSample = ({ previous, current }) =>
+  Math.min(previous.eligible, current.eligible) < MIN_OUTCOME_COUNT;
+
 /** The praise gate: an open leak withholds every celebration. Largest rise first. */
 export const listCelebratedDeltas = ({ leak, stageDeltas }) =>
   leak
@@ -21,29 +30,36 @@ export const listCelebratedDeltas = ({ leak, stageDeltas }) =>
         )
         .sort((a, b) => computePointChange(b) - computePointChange(a));
 
-/** Returns the stage that was the leak a week earlier and is not now, or null. */
-export const findFormerLeakStage = (sitrep, previousSitrep) => {
-  const previousStage = previousSitrep?.leak?.stage ?? null;
-  return previousStage === sitrep.leak?.stage ? null : previousStage;
-};
+export const findStageDelta = (stageDeltas, stage) =>
+  stageDeltas.find(delta => delta.stage === stage);
 
 /** Returns the celebrated rise to lead with: the former leak's, else the largest. */
-export const findHeadlineDelta = (sitrep, previousSitrep) => {
+export const findHeadlineDelta = sitrep => {
   const deltas = listCelebratedDeltas(sitrep);
-  const formerLeakStage = findFormerLeakStage(sitrep, previousSitrep);
-  return deltas.find(({ stage }) => stage === formerLeakStage) ?? deltas[0];
+  return findStageDelta(deltas, sitrep.formerLeak?.stage) ?? deltas[0];
 };
 
-/** A stage without an outcome in either week is in no group. */
-export const groupStageDeltas = stageDeltas => {
-  const groups = { changed: [], unchanged: [], incomparable: [] };
-  for (const delta of stageDeltas) {
-    const pointChange = computePointChange(delta);
-    if (pointChange !== null) {
-      groups[Math.abs(pointChange) < 0.5 ? 'unchanged' : 'changed'].push(delta);
-    } else if (delta.previous.eligible + delta.current.eligible > 0) {
-      groups.incomparable.push(delta);
-    }
-  }
-  return groups;
+/** Tests the week's own counts against the stage's benchmark. */
+export const evaluateDelta = ({ stage, current }) =>
+  evaluateStage(stage, current);
+
+/** Returns the delta under its benchmark with the lowest p-value, or undefined. */
+export const findWeakestDelta = stageDeltas =>
+  findMaxBy(
+    stageDeltas.filter(delta => evaluateDelta(delta).expectedLoss > 0),
+    delta => -evaluateDelta(delta).pValue,
+  );
+
+const hasChanged = delta =>
+  delta.current.eligible > 0 && computePointChange(delta) !== 0;
+
+/** Celebrated rises come first. A stage without an outcome in either week is in no group. */
+export const groupStageDeltas = sitrep => {
+  const deltas = [
+    ...new Set([...listCelebratedDeltas(sitrep), ...sitrep.stageDeltas]),
+  ].filter(({ previous, current }) => previous.eligible + current.eligible > 0);
+  return {
+    changed: deltas.filter(hasChanged),
+    unchanged: deltas.filter(delta => !hasChanged(delta)),
+  };
 };

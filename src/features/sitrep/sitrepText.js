@@ -1,24 +1,118 @@
-import { findHeadlineDelta } from '../../domain/sitreps/stageDeltas';
-import { parseWeekKey } from '../../domain/calendar/weeks';
-import { formatWeekRange } from '../../text/formatDates';
-import { STAGE_LABELS } from '../../text/stageText';
+import { isEmptyWeek } from '../../domain/sitreps/sitrep';
+import {
+  computePointChange,
+  findHeadlineDelta,
+  findStageDelta,
+  isSmallSample,
+} from '../../domain/sitreps/stageDeltas';
+import { formatCount } from '../../text/formatNumbers';
+import { STAGE_LABELS, describeCounts } from '../../text/stageText';
 
-export const formatSitrepWeek = ({ weekKey }, now) =>
-  formatWeekRange(parseWeekKey(weekKey), now);
+const describeSteps = stepCounts => {
+  if (stepCounts.matched > 0) {
+    return `You had ${formatCount(
+      stepCounts.matched,
+      'new match',
+      'new matches',
+    )}`;
+  }
+  return Object.values(stepCounts).some(count => count > 0)
+    ? 'You kept things moving'
+    : 'You updated your log';
+};
 
-export const getSitrepHeadline = (sitrep, previousSitrep) => {
-  const { hasActivity, leak } = sitrep;
-  if (!hasActivity) {
+/** The week's best news, nearest a date first. */
+const describeBestNews = sitrep => {
+  const { stepCounts, formerLeak } = sitrep;
+  if (stepCounts.met_up > 0) {
+    return `You went on ${
+      stepCounts.met_up === 1
+        ? 'a date'
+        : formatCount(stepCounts.met_up, 'date')
+    }`;
+  }
+  if (formerLeak?.resolution === 'fixed') {
+    return 'You cleared your leak';
+  }
+  if (stepCounts.asked_out > 0) {
+    return `You asked ${formatCount(
+      stepCounts.asked_out,
+      'person',
+      'people',
+    )} out`;
+  }
+  const celebrated = findHeadlineDelta(sitrep);
+  return celebrated
+    ? `${STAGE_LABELS[celebrated.stage]} is looking up`
+    : describeSteps(stepCounts);
+};
+
+export const getSitrepHeadline = sitrep => {
+  const { hasActivity, completedMissions, leak } = sitrep;
+  if (isEmptyWeek(sitrep)) {
     return 'No activity logged';
   }
   if (leak) {
-    const isRepeat = previousSitrep?.leak?.stage === leak.stage;
     return `${STAGE_LABELS[leak.stage]} is ${
-      isRepeat ? 'still ' : ''
+      leak.isRepeat ? 'still ' : ''
     }your leak`;
   }
-  const celebrated = findHeadlineDelta(sitrep, previousSitrep);
-  return celebrated
-    ? `${STAGE_LABELS[celebrated.stage]} improved`
-    : 'No confirmed leak';
+  return hasActivity
+    ? describeBestNews(sitrep)
+    : `You completed ${formatCount(completedMissions.length, 'mission')}`;
+};
+
+/** Names the open leak when the headline does not. Otherwise returns null. */
+export const getLeakSubheading = sitrep =>
+  sitrep.leak && isEmptyWeek(sitrep)
+    ? `${STAGE_LABELS[sitrep.leak.stage]} is your leak`
+    : null;
+
+/** Returns the props of a `Notice`. Its tone stays neutral while another leak is open. */
+export const describeFormerLeak = ({ formerLeak, leak, stageDeltas }) => {
+  const { stage, resolution, isUnderBenchmark } = formerLeak;
+  const label = STAGE_LABELS[stage];
+  if (resolution === 'overtaken') {
+    return {
+      title: `${label} still leaks`,
+      body: `${
+        STAGE_LABELS[leak.stage]
+      } has overtaken it, so that comes first.`,
+      icon: 'swap-vertical',
+      tone: 'warning',
+    };
+  }
+  if (resolution === 'expired') {
+    return {
+      title: `Your ${label} leak aged out`,
+      body: 'Older losses stopped counting, and too few are left to confirm it. That doesn’t mean it is fixed.',
+      icon: 'time-outline',
+      tone: 'neutral',
+    };
+  }
+  const { current } = findStageDelta(stageDeltas, stage);
+  const counts = describeCounts({ stage, ...current });
+  const caveat = isUnderBenchmark
+    ? ' Over 4 weeks it is still under its estimated benchmark, so keep at it.'
+    : '';
+  return {
+    title: `${label} is no longer your leak`,
+    body: `New outcomes fixed it. ${counts} this week.${caveat}`,
+    icon: 'checkmark-circle-outline',
+    tone: leak ? 'neutral' : 'success',
+  };
+};
+
+/**
+ * Returns "+15 points", or null for a small sample or under one point. The value
+ * is truncated, so a rise that misses the praise gate never reads as 10 points.
+ */
+export const formatPointChange = delta => {
+  const pointCount = Math.trunc(computePointChange(delta));
+  if (isSmallSample(delta) || pointCount === 0) {
+    return null;
+  }
+  return (
+    (pointCount > 0 ? '+' : '−') + formatCount(Math.abs(pointCount), 'point')
+  );
 };

@@ -77,4 +77,10 @@ export const MIGRATIONS = [
     'DROP TABLE stage_events_1',
     "UPDATE estimates SET status = 'open' WHERE status = 'expired'",
   ],
+  [
+    'CREATE TABLE sitrep_read_marks (week_key TEXT PRIMARY KEY) WITHOUT ROWID',
+    `INSERT INTO sitrep_read_marks (week_key)
+      SELECT week_key FROM sitreps WHERE is_read = 1`,
+    'DROP TABLE sitreps',
+  ],
 ];

@@ -6,6 +6,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 3,
     needsLiveChat: false,
     endReasons: ['no_response'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Pick two easy public spots where you can hear each other.',
       'Find two free evenings in the next week.',
@@ -19,6 +20,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 2,
     needsLiveChat: false,
     endReasons: ['no_response', 'declined'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Reread two good chats in which you never asked.',
       'Mark where they asked you questions, or mentioned a place or free time.',
@@ -32,6 +34,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 5,
     needsLiveChat: true,
     endReasons: ['no_response'],
+    goal: { stage: 'asked_out', targetCount: 2, stepIndex: 2 },
     steps: [
       'Choose the chat where the effort is most even.',
       'Propose one day and one public place, in your own words.',
@@ -46,6 +49,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 7,
     needsLiveChat: true,
     endReasons: ['no_response'],
+    goal: { stage: 'asked_out', targetCount: 2 },
     steps: [
       'Count the messages in each live chat, theirs and yours together.',
       'As one nears twenty, decide whether you would like to meet.',
@@ -59,6 +63,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 4,
     needsLiveChat: true,
     endReasons: ['declined'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Find a food, place or pastime that you both warmed to.',
       'Look up a public, hour-long way to do it together.',
@@ -72,6 +77,7 @@ export const ASKED_OUT_TEMPLATES = [
     durationDays: 2,
     needsLiveChat: false,
     endReasons: ['declined'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Write down what you fear would happen if you asked and they declined.',
       'Beside it, write what became of the chats where you never asked.',

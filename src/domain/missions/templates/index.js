@@ -19,6 +19,7 @@ import { SUSTAINED_TEMPLATES } from './sustained';
  * @property {boolean} needsLiveChat
  * @property {boolean} [isAboutPhotos]
  * @property {string[]} [endReasons] The end reasons that it addresses.
+ * @property {import('../missionGoal').Goal} [goal]
  * @property {string[]} steps
  */
 

@@ -1,4 +1,4 @@
-import { STAGES } from '../../matches/stages';
+import { STAGES, USER_INITIATED_STAGES } from '../../matches/stages';
 import { listMissionTemplates } from '.';
 
 const TEMPLATES = STAGES.flatMap(listMissionTemplates);
@@ -45,3 +45,20 @@ test('no step quotes a line to send', () => {
     ),
   ).toEqual([]);
 });
+
+test('no goal counts a step that needs an answer from the match', () => {
+  expect(
+    TEMPLATES.filter(
+      ({ goal }) => goal && !USER_INITIATED_STAGES.includes(goal.stage),
+    ),
+  ).toEqual([]);
+});
+
+test.each(USER_INITIATED_STAGES)(
+  'every %s template has a goal at that stage',
+  stage => {
+    expect(
+      listMissionTemplates(stage).filter(({ goal }) => goal?.stage !== stage),
+    ).toEqual([]);
+  },
+);

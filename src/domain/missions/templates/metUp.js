@@ -32,6 +32,7 @@ export const MET_UP_TEMPLATES = [
     durationDays: 5,
     needsLiveChat: true,
     endReasons: ['declined'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Ask which part of town suits them. You do not need their address.',
       'Suggest about an hour, somewhere busy, and arrive separately.',
@@ -71,6 +72,7 @@ export const MET_UP_TEMPLATES = [
     durationDays: 7,
     needsLiveChat: true,
     endReasons: ['no_response', 'cancelled'],
+    goal: { stage: 'asked_out', targetCount: 1 },
     steps: [
       'Check in your Log when each live chat began.',
       'Clear two slots in the next seven days, one of them in daytime.',

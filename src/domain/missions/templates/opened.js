@@ -5,6 +5,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Decide when you write, once',
     durationDays: 3,
     needsLiveChat: false,
+    goal: { stage: 'opened', targetCount: 2 },
     steps: [
       'Choose a calm moment that happens daily, such as just after dinner.',
       'Set a repeating reminder for it.',
@@ -17,6 +18,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Reach them while they remember you',
     durationDays: 5,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3 },
     steps: [
       'Log each new match as soon as you see it.',
       'Send your first message before that time tomorrow.',
@@ -29,6 +31,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Give every waiting match a decision',
     durationDays: 2,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 2 },
     steps: [
       'Reread the profile of each match you have not written to.',
       'Write to those you would like to meet, newest first. Skip the apology for being late.',
@@ -41,6 +44,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Stop polishing first messages',
     durationDays: 4,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3 },
     steps: [
       'Start a two-minute timer when you open a new match’s profile.',
       'Write a sentence or two on the first detail that interests you.',
@@ -53,6 +57,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Name the reason you do not write',
     durationDays: 2,
     needsLiveChat: false,
+    goal: { stage: 'opened', targetCount: 1 },
     steps: [
       'Think of the last three matches you never wrote to.',
       'Note the honest reason for each: no time, no idea, nerves or no interest.',
@@ -65,6 +70,7 @@ export const OPENED_TEMPLATES = [
     summary: 'Match only with people you would write to',
     durationDays: 7,
     needsLiveChat: false,
+    goal: { stage: 'opened', targetCount: 2 },
     steps: [
       'Read the whole profile before each like.',
       'Like it only if you can name one thing you would ask about.',

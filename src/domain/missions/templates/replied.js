@@ -17,6 +17,7 @@ export const REPLIED_TEMPLATES = [
     summary: 'Show that you read their profile',
     durationDays: 5,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3 },
     steps: [
       'Before writing, look at every photo and prompt.',
       'Pick one thing they chose to share that makes you curious. Leave looks out.',
@@ -29,6 +30,7 @@ export const REPLIED_TEMPLATES = [
     summary: 'Short, with a single question',
     durationDays: 5,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3 },
     steps: [
       'Keep each first message to two sentences.',
       'Ask one thing, which invites an opinion or a small story.',
@@ -54,6 +56,7 @@ export const REPLIED_TEMPLATES = [
     summary: 'Give them something of you to answer',
     durationDays: 7,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3 },
     steps: [
       'In each new profile, look for a place, taste or pastime you truly share.',
       'Mention your own link to it in a few words, then ask about theirs.',
@@ -66,6 +69,7 @@ export const REPLIED_TEMPLATES = [
     summary: 'Write when you can stay for the reply',
     durationDays: 7,
     needsLiveChat: true,
+    goal: { stage: 'opened', targetCount: 3, stepIndex: 2 },
     steps: [
       'Swipe only on days when you also have time to write.',
       'Write on the day you match, at a reasonable hour.',

@@ -1,27 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppButton } from '../../../components/AppButton';
 import { Heading } from '../../../components/AppText';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { SplitRow } from '../../../components/Layout';
-import { findActiveMission, isActive } from '../../../domain/missions/missions';
+import { TextLink } from '../../../components/TextLink';
+import {
+  findActiveMission,
+  findJustFinishedMission,
+  isActive,
+  listFinishedMissions,
+} from '../../../domain/missions/missions';
 import { useMissionStore } from '../../../store/storeHooks';
-import { STAGE_LABELS } from '../../../text/stageText';
-import { useNextTemplate } from '../hooks/useNextTemplate';
 import { useRemainingQuota } from '../hooks/useRemainingQuota';
-import { useStartMission } from '../hooks/useStartMission';
 import { ActiveMissionCard } from './ActiveMissionCard';
+import { FinishedMissionCard } from './FinishedMissionCard';
+import { NextMissionCard } from './NextMissionCard';
 import { QuotaTag } from './QuotaTag';
-import { TemplateCard } from './TemplateCard';
 
 export const MissionSection = ({ focusStage }) => {
   const navigation = useNavigation();
   const missions = useMissionStore(state => state.missions);
   const remainingCount = useRemainingQuota();
-  const startMission = useStartMission();
   const activeMissions = missions
     .filter(isActive)
     .sort((a, b) => b.startedAt - a.startedAt);
-  const nextTemplate = useNextTemplate(focusStage);
+  const hasFocusMission = Boolean(findActiveMission(missions, focusStage));
+  const justFinishedMission = findJustFinishedMission(missions);
 
   const openLibrary = () =>
     navigation.navigate('MissionLibrary', { focusStage });
@@ -32,7 +35,7 @@ export const MissionSection = ({ focusStage }) => {
       : openLibrary();
 
   return (
-    <DoubleTapGuard gap="md" contentKey={activeMissions.length}>
+    <DoubleTapGuard gap="sm" contentKey={activeMissions.length}>
       <SplitRow>
         <Heading>
           {activeMissions.length > 1 ? 'Your missions' : 'Your mission'}
@@ -40,36 +43,29 @@ export const MissionSection = ({ focusStage }) => {
         <QuotaTag />
       </SplitRow>
       {activeMissions.map(mission => (
-        <ActiveMissionCard key={mission.id} mission={mission} />
-      ))}
-      {findActiveMission(missions, focusStage) ? (
-        <AppButton
-          label="Deploy another mission"
-          icon="add"
-          variant="tinted"
-          isCompact
-          onPress={offerOtherStages}
+        <ActiveMissionCard
+          key={mission.id}
+          mission={mission}
+          focusStage={focusStage}
         />
-      ) : (
-        <>
-          <TemplateCard
-            template={nextTemplate}
-            overline={`Up next · ${STAGE_LABELS[focusStage]}`}
-          >
-            <AppButton
-              label="Deploy mission"
-              isCompact
-              onPress={() => startMission(nextTemplate)}
-            />
-          </TemplateCard>
-          <AppButton
-            label="Browse other missions"
-            variant="tinted"
-            isCompact
-            onPress={openLibrary}
-          />
-        </>
+      ))}
+      {!hasFocusMission && <NextMissionCard stage={focusStage} />}
+      {justFinishedMission && (
+        <FinishedMissionCard mission={justFinishedMission} />
       )}
+      <SplitRow>
+        {hasFocusMission ? (
+          <TextLink label="Deploy another mission" onPress={offerOtherStages} />
+        ) : (
+          <TextLink label="Browse other missions" onPress={openLibrary} />
+        )}
+        {listFinishedMissions(missions).length > 0 && (
+          <TextLink
+            label="All finished missions"
+            onPress={() => navigation.navigate('MissionHistory')}
+          />
+        )}
+      </SplitRow>
     </DoubleTapGuard>
   );
 };

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
-import { BulletList } from '../../../components/BulletList';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
 import { describeTemplate } from '../../../text/describeTemplate';
+import { TemplateSteps } from './TemplateSteps';
 
 /** A mission that has not started. `children` is its action. */
 export const TemplateCard = ({ template, overline, children }) => (
@@ -16,7 +16,7 @@ export const TemplateCard = ({ template, overline, children }) => (
       <AppText variant="heading">{template.title}</AppText>
       <Caption>{describeTemplate(template)}</Caption>
     </Column>
-    <BulletList items={template.steps} icon="arrow-forward" />
+    <TemplateSteps template={template} />
     {children}
   </Card>
 );

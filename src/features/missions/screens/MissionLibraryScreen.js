@@ -11,6 +11,7 @@ import { findActiveMission } from '../../../domain/missions/missions';
 import { STAGES } from '../../../domain/matches/stages';
 import { useMissionStore } from '../../../store/storeHooks';
 import { describeErrorCode } from '../../../text/describeError';
+import { joinDetails } from '../../../text/joinDetails';
 import { STAGE_LABELS, STAGE_OPTIONS } from '../../../text/stageText';
 import { QuotaTag } from '../components/QuotaTag';
 import { TemplateCard } from '../components/TemplateCard';
@@ -28,7 +29,7 @@ const buildOverline = (template, missions) => {
     ({ templateId, status }) =>
       templateId === template.id && status === 'completed',
   );
-  return wasCompleted ? `${requirement} · Done before` : requirement;
+  return joinDetails([requirement, wasCompleted && 'Done before']);
 };
 
 export const MissionLibraryScreen = ({ route }) => {

@@ -1,6 +1,12 @@
-import { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { useColors } from '../../../hooks/useColors';
-import { ColumnCanvas, getY } from './ColumnCanvas';
+import { BenchmarkLine } from './BenchmarkLine';
+
+const HEIGHT = 100;
+const TOP_Y = 12;
+const BOTTOM_Y = 90;
+
+const getY = rate => BOTTOM_Y - rate * (BOTTOM_Y - TOP_Y);
 
 /**
  * One column of a line chart: its point, and the half of each segment that lies
@@ -32,15 +38,15 @@ export const RateMark = ({
     );
 
   return (
-    <ColumnCanvas width={width}>
+    <Svg width={width} height={HEIGHT}>
       <Line
         x1={0}
         x2={width}
-        y1={getY(benchmarkRate)}
-        y2={getY(benchmarkRate)}
-        stroke={colors.control}
-        strokeDasharray={[width / 14, width / 14]}
+        y1={BOTTOM_Y}
+        y2={BOTTOM_Y}
+        stroke={colors.border}
       />
+      <BenchmarkLine width={width} y={getY(benchmarkRate)} />
       {rate !== null && (
         <>
           {renderSegment(0, previousRate)}
@@ -55,6 +61,6 @@ export const RateMark = ({
           />
         </>
       )}
-    </ColumnCanvas>
+    </Svg>
   );
 };

@@ -1,76 +1,105 @@
 import { AppText, Caption } from '../../../components/AppText';
-import { Row, SplitRow } from '../../../components/Layout';
+import { Card } from '../../../components/Card';
+import { Row, SplitRow, WrappingRow } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
 import { computeRate } from '../../../domain/funnel/attempts';
 import { getBenchmarkRate } from '../../../domain/funnel/benchmarks';
+import { sumPoints } from '../../../domain/progress/computeProgress';
 import {
   formatCount,
   formatOutcomes,
   formatPercent,
+  formatRate,
 } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
-import { ChartCard } from './ChartCard';
+import { BenchmarkLegend } from './BenchmarkLegend';
+import { ChartLabel } from './ChartLabel';
+import { LockMarker } from './LockMarker';
+import { PeriodChart } from './PeriodChart';
 import { RateMark } from './RateMark';
 
-const summarizeChart = (stage, { points, unit }) => {
-  const sumCounts = name =>
-    points.reduce((sum, point) => sum + point.counts[stage][name], 0);
+const summarizeChart = ({ stage, progress: { points, unit }, isLeak }) => {
+  const name = STAGE_LABELS[stage] + (isLeak ? ', your leak' : '');
   const total = formatOutcomes({
-    observed: sumCounts('observed'),
-    eligible: sumCounts('eligible'),
+    observed: sumPoints(points, point => point.outcomeCounts[stage].observed),
+    eligible: sumPoints(points, point => point.outcomeCounts[stage].eligible),
   });
+  const range = formatCount(points.length, unit);
   const benchmark = formatPercent(getBenchmarkRate(stage));
-  return `${total} over ${formatCount(
-    points.length,
-    unit,
-  )}, against an estimated benchmark of ${benchmark}`;
+  return `${name}: ${total} over ${range}, against an estimated benchmark of ${benchmark}`;
 };
 
-export const StageChart = ({ stage, progress, isLeak }) => {
-  const label = STAGE_LABELS[stage];
-  const benchmarkRate = getBenchmarkRate(stage);
-  const rates = progress.points.map(point => computeRate(point.counts[stage]));
+const StageHeader = ({ chart, isFlexible, children }) => (
+  <SplitRow
+    accessible
+    role="heading"
+    aria-label={summarizeChart(chart)}
+    isFlexible={isFlexible}
+  >
+    <WrappingRow>
+      <AppText variant="button">{STAGE_LABELS[chart.stage]}</AppText>
+      {chart.isLeak && <Tag label="Leak" tone="solid" />}
+    </WrappingRow>
+    {children}
+  </SplitRow>
+);
 
-  const header = (
-    <SplitRow
-      accessible
-      role="heading"
-      aria-label={`${label}${isLeak ? ', your leak' : ''}: ${summarizeChart(
-        stage,
-        progress,
-      )}`}
-    >
-      <Row gap="sm">
-        <AppText variant="button">{label}</AppText>
-        {isLeak && <Tag label="Leak" tone="solid" />}
-      </Row>
-      <Caption>- - Benchmark {formatPercent(benchmarkRate)}</Caption>
-    </SplitRow>
-  );
+/** A stage's rate per period, or a single line of text when it has no outcome. */
+export const StageChart = chart => {
+  const { stage, progress, isLeak } = chart;
+  const { points, lockedStages } = progress;
+  const benchmarkRate = getBenchmarkRate(stage);
+  const hasLockedHistory = lockedStages.includes(stage);
+  const rates = points.map(point => computeRate(point.outcomeCounts[stage]));
+  const latestRatedPoint = points.findLast((_, index) => rates[index] !== null);
+
+  if (!latestRatedPoint) {
+    return (
+      <Card>
+        <Row gap="sm">
+          <StageHeader chart={chart} isFlexible>
+            <Caption>
+              {hasLockedHistory ? 'No recent outcome' : 'No outcome yet'}
+            </Caption>
+          </StageHeader>
+          {hasLockedHistory && <LockMarker />}
+        </Row>
+      </Card>
+    );
+  }
 
   const renderMark = (index, width) => (
-    <RateMark
-      width={width}
-      rate={rates[index]}
-      previousRate={rates[index - 1] ?? null}
-      nextRate={rates[index + 1] ?? null}
-      benchmarkRate={benchmarkRate}
-      color={isLeak ? 'primary' : 'accent'}
-      isPartial={progress.points[index].isCurrent}
-    />
+    <>
+      <RateMark
+        width={width}
+        rate={rates[index]}
+        previousRate={rates[index - 1] ?? null}
+        nextRate={rates[index + 1] ?? null}
+        benchmarkRate={benchmarkRate}
+        color={isLeak ? 'primary' : 'accent'}
+        isPartial={points[index].isCurrent}
+      />
+      <ChartLabel>
+        {rates[index] === null
+          ? '–'
+          : formatRate({ rate: rates[index], benchmarkRate })}
+      </ChartLabel>
+    </>
   );
 
   return (
-    <ChartCard
-      name={label}
-      header={header}
-      progress={progress}
-      hasLockedHistory={progress.lockedStages.has(stage)}
-      valueLabels={rates.map(rate =>
-        rate === null ? null : formatPercent(rate),
-      )}
-      describePoint={point => formatOutcomes(point.counts[stage])}
-      renderMark={renderMark}
-    />
+    <Card gap="xs">
+      <StageHeader chart={chart}>
+        <BenchmarkLegend benchmarkRate={benchmarkRate} />
+      </StageHeader>
+      <PeriodChart
+        name={STAGE_LABELS[stage]}
+        progress={progress}
+        defaultPoint={latestRatedPoint}
+        hasLockedHistory={hasLockedHistory}
+        describePoint={point => formatOutcomes(point.outcomeCounts[stage])}
+        renderMark={renderMark}
+      />
+    </Card>
   );
 };

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
-import { AppText, Caption } from '../../../components/AppText';
+import { Caption, Heading } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
+import { HistoryLockCard } from '../../../components/HistoryLockCard';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
@@ -15,11 +17,11 @@ import { useIsPro } from '../../../hooks/useIsPro';
 import { useNow } from '../../../store/storeHooks';
 import { formatDate } from '../../../text/formatDates';
 import { FirstMatchButton } from '../../../components/FirstMatchButton';
-import { MatchCountChart } from '../components/MatchCountChart';
 import { StageChart } from '../components/StageChart';
+import { TotalsChart } from '../components/TotalsChart';
 
-/** Longer history no longer fits a phone's width week by week. */
-const LONG_HISTORY_DAYS = 49;
+/** From this much history, Pro can also group by month or quarter. */
+const LONG_HISTORY_DAYS = 35;
 
 const UNIT_OPTIONS = [
   { value: 'week', label: 'Weeks' },
@@ -42,7 +44,7 @@ export const ProgressScreen = () => {
     () => computeProgress(matches, { now, isPro, unit: selectedUnit }),
     [matches, now, isPro, selectedUnit],
   );
-  const { unit, historyStart } = progress;
+  const { unit, historyStart, hasLockedHistory } = progress;
   const hasLongHistory =
     isPro && countDaysAgo(historyStart, now) >= LONG_HISTORY_DAYS;
   const header = <TabHeader title="Progress" />;
@@ -63,11 +65,6 @@ export const ProgressScreen = () => {
 
   return (
     <Screen header={header}>
-      <AppText color="mutedText">
-        Each {unit}, against estimated benchmarks.
-        {hasLongHistory &&
-          ` Swipe a chart to go back to ${formatDate(historyStart)}.`}
-      </AppText>
       {(hasLongHistory || unit !== 'week') && (
         <SegmentedControl
           label="Group by"
@@ -76,6 +73,16 @@ export const ProgressScreen = () => {
           onChange={setSelectedUnit}
         />
       )}
+      <TotalsChart progress={progress} />
+      {hasLockedHistory && (
+        <HistoryLockCard
+          caption={`Your log goes back to ${formatDate(historyStart)}`}
+        />
+      )}
+      <Column>
+        <Heading>Stage by stage</Heading>
+        <Caption>Each {unit}, against estimated benchmarks.</Caption>
+      </Column>
       {listStagesLeakFirst(leakStage).map(stage => (
         <StageChart
           key={stage}
@@ -84,7 +91,6 @@ export const ProgressScreen = () => {
           isLeak={stage === leakStage}
         />
       ))}
-      <MatchCountChart progress={progress} />
       <Caption>
         Tap a point for its counts. A match counts in the {unit} that it moved
         on, ended or passed {STALE_AFTER_DAYS} quiet days, so totals can differ

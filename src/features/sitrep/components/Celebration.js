@@ -6,10 +6,12 @@ import Animated, {
   withDelay,
   withSpring,
 } from 'react-native-reanimated';
-import { AppText, Heading } from '../../../components/AppText';
+import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BrandCard } from '../../../components/BrandCard';
 import { Icon } from '../../../components/Icon';
+import { Column } from '../../../components/Layout';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { isSmallSample } from '../../../domain/sitreps/stageDeltas';
 import { useColors } from '../../../hooks/useColors';
 import { formatFraction } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
@@ -39,29 +41,31 @@ export const Celebration = ({ delta }) => {
       <Animated.View
         style={[styles.badge, { backgroundColor: colors.onBrand }, badgeStyle]}
       >
-        <Icon name="trending-up" size={32} color="brandText" />
+        <Icon name="trending-up" size={26} color="brandText" />
       </Animated.View>
-      <AppText variant="overline" color="onBrand">
-        Stage improved
-      </AppText>
-      <Heading variant="title" color="onBrand" isCentered>
-        {STAGE_LABELS[delta.stage]}: {formatFraction(delta.current)}
-      </Heading>
-      <AppText color="onBrand" isCentered>
-        Up from {formatFraction(delta.previous)} · No confirmed leak
-      </AppText>
+      <Column isFlexible>
+        <AppText variant="overline" color="onBrand">
+          Stage improved
+        </AppText>
+        <Heading variant="subtitle" color="onBrand">
+          {STAGE_LABELS[delta.stage]}: {formatFraction(delta.current)}
+        </Heading>
+        <Caption color="onBrand">
+          Up from {formatFraction(delta.previous)}.
+          {isSmallSample(delta) && ' On so few, it is an early sign.'}
+        </Caption>
+      </Column>
     </BrandCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: SPACE.xxl },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   badge: {
-    width: 64,
-    height: 64,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACE.sm,
     borderRadius: RADIUS.full,
   },
 });

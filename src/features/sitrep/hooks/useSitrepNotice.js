@@ -1,18 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNow, useSitrepStore } from '../../../store/storeHooks';
-import { formatSitrepWeek } from '../sitrepText';
+import { wasOnboardedBy } from '../../../domain/sitreps/sitrepSchedule';
+import { formatWeekRange } from '../../../text/formatDates';
+import { useIsSitrepRead } from './useIsSitrepRead';
+import { useSitrepSchedule } from './useSitrepSchedule';
 
-/** Returns Mission HQ's notice of the newest sitrep, or null once that is read. */
+/**
+ * Returns Mission HQ's notice of the newest sitrep. Returns null once that is
+ * read, and for a week before onboarding, which only backdated matches can fill.
+ */
 export const useSitrepNotice = () => {
   const navigation = useNavigation();
-  const now = useNow();
-  const newest = useSitrepStore(state => state.sitreps[0]);
-  if (!newest || newest.isRead) {
+  const schedule = useSitrepSchedule();
+  const { latestWeek, now } = schedule;
+  const isRead = useIsSitrepRead(latestWeek);
+  if (isRead || !wasOnboardedBy(latestWeek, schedule)) {
     return null;
   }
   return {
     title: 'Your sitrep is ready',
-    body: formatSitrepWeek(newest, now),
+    body: formatWeekRange(latestWeek, now),
     icon: 'newspaper-outline',
     tone: 'accent',
     actions: [

@@ -1,48 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
-import { Icon } from '../../../components/Icon';
+import { HistoryLockCard } from '../../../components/HistoryLockCard';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Tag } from '../../../components/Tag';
-import { FREE_SITREP_COUNT } from '../../../domain/sitreps/sitrepSchedule';
+import { getWeekKey } from '../../../domain/calendar/weeks';
+import {
+  FREE_SITREP_COUNT,
+  listSitrepWeeks,
+} from '../../../domain/sitreps/sitrepSchedule';
 import { useIsPro } from '../../../hooks/useIsPro';
-import { useNow, useSitrepStore } from '../../../store/storeHooks';
-import { formatSitrepWeek, getSitrepHeadline } from '../sitrepText';
+import { useNow } from '../../../store/storeHooks';
+import { formatWeekRange } from '../../../text/formatDates';
+import { formatCount } from '../../../text/formatNumbers';
+import { joinDetails } from '../../../text/joinDetails';
+import { useIsSitrepRead } from '../hooks/useIsSitrepRead';
+import { useSitrep } from '../hooks/useSitrep';
+import { useSitrepSchedule } from '../hooks/useSitrepSchedule';
+import { getLeakSubheading, getSitrepHeadline } from '../sitrepText';
 
-export const SitrepArchiveScreen = ({ navigation }) => {
-  const sitreps = useSitrepStore(state => state.sitreps);
-  const isPro = useIsPro();
+/** Computes its own sitrep, so only the weeks near the viewport are computed. */
+const WeekCard = ({ week }) => {
+  const navigation = useNavigation();
+  const sitrep = useSitrep(week);
+  const isRead = useIsSitrepRead(week);
   const now = useNow();
-
-  const renderCard = ({ item: sitrep, index }) => (
+  return (
     <Card>
-      {isPro || index < FREE_SITREP_COUNT ? (
-        <ListRow
-          title={formatSitrepWeek(sitrep, now)}
-          caption={getSitrepHeadline(sitrep, sitreps[index + 1])}
-          trailing={!sitrep.isRead && <Tag label="Unread" tone="primary" />}
-          onPress={() =>
-            navigation.navigate('Sitrep', { weekKey: sitrep.weekKey })
-          }
-        />
-      ) : (
-        <ListRow
-          title={formatSitrepWeek(sitrep, now)}
-          caption="Unlock with Pro"
-          trailing={<Icon name="lock-closed" size={18} color="mutedText" />}
-          onPress={() => navigation.navigate('Paywall', { reason: 'history' })}
-        />
-      )}
+      <ListRow
+        title={formatWeekRange(week, now)}
+        caption={joinDetails([
+          getSitrepHeadline(sitrep),
+          getLeakSubheading(sitrep),
+        ])}
+        trailing={!isRead && <Tag label="Unread" tone="primary" />}
+        onPress={() =>
+          navigation.navigate('Sitrep', { weekKey: getWeekKey(week.start) })
+        }
+      />
     </Card>
   );
+};
+
+const renderCard = ({ item }) => <WeekCard week={item} />;
+
+export const SitrepArchiveScreen = () => {
+  const weeks = listSitrepWeeks(useSitrepSchedule());
+  const isPro = useIsPro();
+  const unlockedWeeks = isPro ? weeks : weeks.slice(0, FREE_SITREP_COUNT);
+  const lockedCount = weeks.length - unlockedWeeks.length;
 
   return (
     <Screen header={<StackHeader title="All sitreps" />} isScrollable={false}>
       <CardList
-        data={sitreps}
+        data={unlockedWeeks}
         renderItem={renderCard}
-        keyExtractor={sitrep => sitrep.weekKey}
+        keyExtractor={week => String(week.start)}
+        windowSize={3}
+        ListFooterComponent={
+          lockedCount > 0 ? (
+            <HistoryLockCard
+              caption={formatCount(lockedCount, 'earlier sitrep')}
+            />
+          ) : null
+        }
       />
     </Screen>
   );

@@ -1,79 +1,90 @@
 import { useEffect } from 'react';
 import { AppIconButton } from '../../../components/AppIconButton';
-import { AppText } from '../../../components/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { TextLink } from '../../../components/TextLink';
+import { getWeekKey } from '../../../domain/calendar/weeks';
 import {
-  useNow,
-  useSitrepStore,
-  useSnackbarStore,
-} from '../../../store/storeHooks';
+  findRequestedWeek,
+  isFreeWeek,
+  listSitrepWeeks,
+} from '../../../domain/sitreps/sitrepSchedule';
+import { useIsPro } from '../../../hooks/useIsPro';
+import { useSitrepStore, useSnackbarStore } from '../../../store/storeHooks';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt';
 import { FirstSitrepNotice } from '../components/FirstSitrepNotice';
-import { FormerLeakNotice } from '../components/FormerLeakNotice';
+import { LockedSitrepNotice } from '../components/LockedSitrepNotice';
 import { NextActionButton } from '../components/NextActionButton';
-import { SitrepLead } from '../components/SitrepLead';
-import { StageDeltaGroups } from '../components/StageDeltaGroups';
-import { WeekTotals } from '../components/WeekTotals';
-import { formatSitrepWeek } from '../sitrepText';
+import { SitrepReport } from '../components/SitrepReport';
+import { useIsSitrepRead } from '../hooks/useIsSitrepRead';
+import { useSitrep } from '../hooks/useSitrep';
+import { useSitrepSchedule } from '../hooks/useSitrepSchedule';
 
-/** Shows the sitrep of the `weekKey` param, or the newest without one. */
-export const SitrepScreen = ({ navigation, route }) => {
-  const { sitreps, creationError, createDueSitreps, markSitrepRead } =
-    useSitrepStore();
+const WeekScreen = ({ header, week, isLatest }) => {
+  const sitrep = useSitrep(week);
+  const isRead = useIsSitrepRead(week);
+  const markSitrepRead = useSitrepStore(state => state.markSitrepRead);
   const showError = useSnackbarStore(state => state.showError);
-  const now = useNow();
-  const weekKey = route.params?.weekKey;
-  const index = weekKey
-    ? sitreps.findIndex(other => other.weekKey === weekKey)
-    : 0;
-  const sitrep = sitreps[index];
 
   useEffect(() => {
-    if (sitrep && !sitrep.isRead) {
-      markSitrepRead(sitrep.weekKey).catch(showError);
+    if (!isRead) {
+      markSitrepRead(getWeekKey(week.start)).catch(showError);
     }
-  }, [sitrep, markSitrepRead, showError]);
+  }, [isRead, week.start, markSitrepRead, showError]);
 
   return (
     <Screen
-      header={
-        <StackHeader title="Sitrep">
-          {!weekKey && sitreps.length > 1 && (
-            <AppIconButton
-              icon="time-outline"
-              label="Earlier sitreps"
-              onPress={() => navigation.navigate('SitrepArchive')}
-            />
-          )}
-        </StackHeader>
-      }
-      footer={sitrep && index === 0 && <NextActionButton sitrep={sitrep} />}
+      header={header}
+      footer={isLatest && <NextActionButton sitrep={sitrep} />}
     >
-      <ErrorNotice
-        error={creationError}
-        body="Your newest sitrep isn’t ready. Check that your phone has free space."
-      >
-        <TextLink label="Try again" onPress={createDueSitreps} />
-      </ErrorNotice>
-      {sitrep && (
-        <>
-          <AppText variant="overline" color="mutedText">
-            {formatSitrepWeek(sitrep, now)}
-          </AppText>
-          <SitrepLead sitrep={sitrep} previousSitrep={sitreps[index + 1]} />
-          <FormerLeakNotice
-            sitrep={sitrep}
-            previousSitrep={sitreps[index + 1]}
-          />
-          <StageDeltaGroups sitrep={sitrep} />
-          <WeekTotals sitrep={sitrep} />
-        </>
-      )}
-      {!sitrep && !creationError && <FirstSitrepNotice />}
+      <SitrepReport sitrep={sitrep} />
       <NotificationPrompt />
     </Screen>
+  );
+};
+
+/** Shows the sitrep of the `weekKey` param, or the newest without one. */
+export const SitrepScreen = ({ navigation, route }) => {
+  const schedule = useSitrepSchedule();
+  const isPro = useIsPro();
+  const { latestWeek, now } = schedule;
+  const weeks = listSitrepWeeks(schedule);
+  const week = findRequestedWeek(route.params?.weekKey, now) ?? weeks[0];
+
+  const header = (
+    <StackHeader title="Sitrep">
+      {weeks.some(({ start }) => start !== week.start) && (
+        <AppIconButton
+          icon="time-outline"
+          label="All sitreps"
+          onPress={() =>
+            navigation.navigate('SitrepArchive', undefined, { pop: true })
+          }
+        />
+      )}
+    </StackHeader>
+  );
+
+  if (!week) {
+    return (
+      <Screen header={header}>
+        <FirstSitrepNotice />
+        <NotificationPrompt />
+      </Screen>
+    );
+  }
+  if (!isPro && !isFreeWeek(week, latestWeek)) {
+    return (
+      <Screen header={header}>
+        <LockedSitrepNotice week={week} />
+      </Screen>
+    );
+  }
+  return (
+    <WeekScreen
+      key={week.start}
+      header={header}
+      week={week}
+      isLatest={week.start >= latestWeek.start}
+    />
   );
 };

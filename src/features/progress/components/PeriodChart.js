@@ -1,46 +1,41 @@
 import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText, Caption } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { Caption } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useNow } from '../../../store/storeHooks';
 import { formatAxisLabel, formatPeriod } from '../periodText';
-import { LockedHistory } from './LockedHistory';
+import { ChartLabel } from './ChartLabel';
+import { LockMarker } from './LockMarker';
 
-/** Stands in until the first layout. */
+/** Used until the first layout. */
 const INITIAL_PLOT_WIDTH = 240;
 
-/** Returns the newest point that has a value, else the newest. */
-const findDefaultPoint = (points, valueLabels) =>
-  points.filter((_, index) => valueLabels[index] !== null).pop() ??
-  points[points.length - 1];
-
 /**
- * A chart of one column per period, in a virtualized list that opens on the
- * newest. `renderMark(index, width)` draws a column, `valueLabels[index]` stands
- * under it, and `describePoint(point)` gives the counts that a tap on it shows.
+ * One column per period, in a virtualized list that opens on the newest.
+ * `renderMark(index, width)` draws a column, and `describePoint(point)` gives the
+ * counts that a tap on it shows. `children` lie over the columns and do not scroll.
  */
-export const ChartCard = ({
+export const PeriodChart = ({
   name,
-  header,
-  progress,
+  progress: { points, unit },
+  defaultPoint,
   hasLockedHistory,
-  valueLabels,
   describePoint,
   renderMark,
+  children,
 }) => {
   const colors = useColors();
   const now = useNow();
-  const { points, unit } = progress;
   const hasYear = !isSameYear(points[0].period.start, now);
   const [plotWidth, setPlotWidth] = useState(INITIAL_PLOT_WIDTH);
   const [selectedStart, setSelectedStart] = useState(null);
   const selectedPoint =
-    points.find(point => point.period.start === selectedStart) ??
-    findDefaultPoint(points, valueLabels);
+    points.find(point => point.period.start === selectedStart) ?? defaultPoint;
   const visibleCount = Math.min(
     points.length,
     Math.floor(plotWidth / SIZE.touchTarget),
@@ -67,27 +62,18 @@ export const ChartCard = ({
       <View aria-hidden style={styles.mark}>
         {renderMark(index, columnWidth)}
       </View>
-      <AppText variant="tag" isCentered allowFontScaling={false}>
-        {valueLabels[index] ?? '–'}
-      </AppText>
-      <AppText
-        variant="small"
-        color="mutedText"
-        isCentered
-        allowFontScaling={false}
-      >
+      <ChartLabel variant="small" color="mutedText">
         {formatAxisLabel(point, { unit, hasYear })}
-      </AppText>
+      </ChartLabel>
     </Tappable>
   );
 
   return (
-    <Card gap="xs">
-      {header}
+    <Column gap="xs">
       <Caption color="text">{summarizePoint(selectedPoint)}</Caption>
-      <View style={styles.chart}>
-        {hasLockedHistory && <LockedHistory />}
-        <View style={styles.plot} onLayout={measurePlot}>
+      <Row gap="xs" style={styles.chart}>
+        {hasLockedHistory && <LockMarker />}
+        <Column isFlexible testID="chart-plot" onLayout={measurePlot}>
           <FlatList
             key={`${unit}-${points.length}-${columnWidth}`}
             horizontal
@@ -104,15 +90,21 @@ export const ChartCard = ({
             windowSize={3}
             showsHorizontalScrollIndicator={false}
           />
-        </View>
-      </View>
-    </Card>
+          {children}
+        </Column>
+      </Row>
+      {visibleCount < points.length && (
+        <Row gap="xs">
+          <Icon name="arrow-back" size={14} color="mutedText" />
+          <Caption isFlexible>Swipe for earlier {unit}s</Caption>
+        </Row>
+      )}
+    </Column>
   );
 };
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row' },
-  plot: { flex: 1 },
+  chart: { alignItems: 'stretch' },
   column: {
     justifyContent: 'flex-start',
     paddingBottom: SPACE.xs,

@@ -1,0 +1,73 @@
+import { isCandidate } from '../../domain/funnel/stageResult';
+import {
+  computePointChange,
+  evaluateDelta,
+  findStageDelta,
+  findWeakestDelta,
+} from '../../domain/sitreps/stageDeltas';
+import { formatFraction } from '../../text/formatNumbers';
+import { STAGE_LABELS, describeCounts } from '../../text/stageText';
+
+const hasOutcome = stageDeltas =>
+  stageDeltas.some(({ current }) => current.eligible > 0);
+
+/** Without an event, every outcome of the week is a timeout. */
+const interpretInactiveWeek = ({ completedMissions, stageDeltas }) =>
+  [
+    completedMissions.length > 0
+      ? 'You logged no steps, but groundwork counts too.'
+      : 'A week off is fine.',
+    hasOutcome(stageDeltas) && 'The losses below are matches that went quiet.',
+    'Add anything you missed with its real day, and this sitrep will follow.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const interpretLeakWeek = ({ leak: { stage }, stageDeltas }) => {
+  const delta = findStageDelta(stageDeltas, stage);
+  if (delta.current.eligible === 0) {
+    return `${STAGE_LABELS[stage]} had no new outcome this week, so the leak rests on earlier weeks.`;
+  }
+  const counts = describeCounts({ stage, ...delta.current });
+  return evaluateDelta(delta).verdict === 'on_track'
+    ? `${counts} this week. More weeks like that will clear the leak.`
+    : `${counts} this week. That is the one stage to work on.`;
+};
+
+const interpretShortfall = delta => {
+  const label = STAGE_LABELS[delta.stage];
+  const fraction = formatFraction(delta.current);
+  if (isCandidate(evaluateDelta(delta))) {
+    return `${label} was low at ${fraction}. It isn’t a confirmed leak, but keep an eye on it.`;
+  }
+  const change =
+    computePointChange(delta) < 0
+      ? 'dipped'
+      : 'was under its estimated benchmark';
+  return `${label} ${change}, but ${fraction} could easily be luck.`;
+};
+
+const interpretOutcomes = stageDeltas => {
+  const weakest = findWeakestDelta(stageDeltas);
+  if (weakest) {
+    return interpretShortfall(weakest);
+  }
+  if (!hasOutcome(stageDeltas)) {
+    return 'No stage had a new outcome, so there is nothing to judge yet.';
+  }
+  return stageDeltas.some(delta => computePointChange(delta) < 0)
+    ? 'Despite a dip, no stage was under its estimated benchmark.'
+    : 'No stage was under its estimated benchmark.';
+};
+
+/** Returns what the week means, in a sentence or two. */
+export const interpretSitrep = sitrep => {
+  if (!sitrep.hasActivity) {
+    return interpretInactiveWeek(sitrep);
+  }
+  if (sitrep.leak) {
+    return interpretLeakWeek(sitrep);
+  }
+  const text = interpretOutcomes(sitrep.stageDeltas);
+  return sitrep.stepCounts.asked_out > 0 ? `${text} Keep asking.` : text;
+};

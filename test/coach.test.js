@@ -1,28 +1,27 @@
 import { screen } from '@testing-library/react-native';
-import { buildAskedOutLeak, buildMatch } from './support/builders';
+import {
+  buildAskedOutLeak,
+  buildMatch,
+  buildMatches,
+} from './support/builders';
 import {
   CONSENTING_PRO,
   CONVERSATION,
   askCoach,
+  getConversation,
+  getLastRequest,
   renderCoachForm,
 } from './support/coachActions';
 import { COACH_MOVE } from './support/createFakeApiServer';
 import { renderApp } from './support/renderApp';
+import { NOW } from './support/time';
 import {
   fillField,
-  openMatch,
+  openTab,
   pressButton,
   pressRepeatedly,
   selectOption,
 } from './support/userActions';
-
-test('a free user sees what the Coach does before the Paywall', async () => {
-  await renderApp();
-
-  await pressButton('AI Coach');
-
-  expect(screen.getByText('An angle, never a script')).toBeOnTheScreen();
-});
 
 test.each([{ api: null }, { aiProviderName: null }])(
   'a build with %j says that the Coach is unavailable',
@@ -35,6 +34,38 @@ test.each([{ api: null }, { aiProviderName: null }])(
   },
 );
 
+test.each(['HQ', 'Log'])(
+  'the Coach is one tap from the %s tab',
+  async tabName => {
+    await renderApp(CONSENTING_PRO);
+    await openTab(tabName);
+
+    await pressButton('AI Coach');
+
+    expect(screen.getByLabelText('The conversation')).toBeOnTheScreen();
+  },
+);
+
+test('the request counts the end reasons of the leak', async () => {
+  const endedMatches = buildMatches(2, {
+    stage: 'sustained',
+    endedAt: NOW,
+    endReason: 'no_response',
+  });
+  const device = await renderCoachForm({
+    matches: [...buildAskedOutLeak(), ...endedMatches],
+  });
+
+  await askCoach();
+
+  expect(getLastRequest(device).funnelSummary.endReasonCounts).toEqual({
+    no_response: 2,
+    declined: 0,
+    cancelled: 0,
+    unspecified: 3,
+  });
+});
+
 describe('with a leak at Asked out', () => {
   let device;
 
@@ -46,7 +77,9 @@ describe('with a leak at Asked out', () => {
 
   test('the form shows the numbers that the coach will use', () => {
     expect(
-      screen.getByText('Leak: Asked out, 0 of 3 · last 4 weeks'),
+      screen.getByText(
+        'Coaching with your numbers. Leak: Asked out, 0 of 3 in the last 4 weeks.',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -75,12 +108,6 @@ describe('with a leak at Asked out', () => {
     expect(screen.getByRole('heading', { name: COACH_MOVE })).toBeOnTheScreen();
   });
 
-  test('the answer sits beside his numbers', async () => {
-    await askCoach();
-
-    expect(screen.getByText('Your numbers: Asked out')).toBeOnTheScreen();
-  });
-
   test('the answer cannot be selected', async () => {
     await askCoach();
 
@@ -89,58 +116,6 @@ describe('with a leak at Asked out', () => {
       'selectable',
       false,
     );
-  });
-
-  test('another question reuses the conversation', async () => {
-    await askCoach();
-    await pressButton('Ask more about this chat');
-    await fillField('Your question', 'Where should we go?');
-
-    await askCoach();
-
-    expect(device.server.requests[1].body).toMatchObject({
-      conversation: CONVERSATION,
-      question: 'Where should we go?',
-    });
-  });
-
-  test('the last answer can be read while he writes the next question', async () => {
-    await askCoach();
-    await pressButton('Ask more about this chat');
-
-    await pressButton('See your last answer');
-
-    expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
-  });
-
-  test('Clear removes the last answer', async () => {
-    await askCoach();
-    await pressButton('Ask more about this chat');
-
-    await pressButton('Clear');
-
-    expect(screen.queryByText('See your last answer')).toBeNull();
-  });
-
-  test('opening the Coach from a match says that the chat is an earlier one', async () => {
-    await askCoach();
-    await pressButton('Back');
-    await openMatch('Sky');
-
-    await pressButton('Get an angle from the AI Coach');
-
-    expect(
-      screen.getByText('This is the chat you entered earlier.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('"Start with another chat" can be undone', async () => {
-    await askCoach();
-    await pressButton('Start with another chat');
-
-    await pressButton('Undo');
-
-    expect(screen.getByText(COACH_MOVE)).toBeOnTheScreen();
   });
 
   test('a double tap sends once', async () => {
@@ -201,4 +176,38 @@ describe('a pasted chat over the limit', () => {
       newestText,
     );
   });
+
+  test('comes back with Undo after the cut', async () => {
+    await renderCoachForm({ conversation });
+    await pressButton('Keep the newest 4,000 characters');
+
+    await pressButton('Undo');
+
+    expect(getConversation()).toBe(conversation);
+  });
 });
+
+test('a chat that placeholders push over the limit says so', async () => {
+  await renderCoachForm({
+    matches: [buildMatch({ nickname: 'Jo' })],
+    conversation: `Jo ${'n'.repeat(3997)}`,
+  });
+
+  expect(
+    screen.getByText(
+      'That is 4 characters over the limit. Placeholders like [name] made it longer.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test.each(['\u200D', '\u3164', '\u2800'])(
+  'a question of the invisible character %j is blank',
+  async question => {
+    await renderCoachForm();
+    await fillField('Your question', question);
+
+    await askCoach();
+
+    expect(screen.getByText('Type a question first.')).toBeOnTheScreen();
+  },
+);

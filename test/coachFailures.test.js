@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   CONVERSATION,
   QUESTION,
@@ -40,7 +41,7 @@ describe.each([
   ],
   ['a 400', { status: 400 }, 'We couldn’t read that'],
   ['a 413', { status: 413 }, /Shorten the conversation or your question/],
-  ['a refusal', { data: { refused: true } }, /That answer was a script/],
+  ['a refusal', { data: { refused: true } }, /We held that answer back/],
 ])('%s', (_, response, expectedText) => {
   beforeEach(async () => {
     server.queueResponses(response);
@@ -52,6 +53,21 @@ describe.each([
   });
 
   test('keeps his input', expectInputKept);
+});
+
+test.each([
+  ['an answer', {}, COACH_MOVE],
+  ['a refusal', { data: { refused: true } }, 'We held that answer back'],
+  ['an error', { status: 504 }, 'Try again'],
+])('the screen reader announces %s', async (_, response, expectedText) => {
+  server.queueResponses(response);
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await askCoach();
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [expect.stringContaining(expectedText)],
+  ]);
 });
 
 test('he can ask again after a refusal', async () => {
@@ -69,7 +85,7 @@ test('rewording the question clears the refusal note', async () => {
 
   await fillField('Your question', 'What approach fits?');
 
-  expect(screen.queryByText(/That answer was a script/)).toBeNull();
+  expect(screen.queryByText(/We held that answer back/)).toBeNull();
 });
 
 test('an expired token is replaced without a visit to the Paywall', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildMatch } from './support/builders';
-import { askCoach, renderCoachForm } from './support/coachActions';
+import { askCoach, askFollowUp, renderCoachForm } from './support/coachActions';
 import { COACH_MOVE } from './support/createFakeApiServer';
 import { NOW } from './support/time';
 import {
@@ -12,9 +12,9 @@ import {
 } from './support/userActions';
 
 describe('nicknames', () => {
-  const conversation = 'J.R. told ZOË about (gym). Sky loves the Skyline bar.';
+  const conversation = 'J.R told ZOË about the gym. Sky loves the Skyline bar.';
   const redacted =
-    '[name] told [name] about [name]. [name] loves the Skyline bar.';
+    '[name] told [name] about the [name]. [name] loves the Skyline bar.';
   let device;
 
   beforeEach(async () => {
@@ -136,7 +136,7 @@ test('consent that was withdrawn in Settings is asked again', async () => {
   expect(screen.getByText('Before anything is sent')).toBeOnTheScreen();
 });
 
-test('no draft or answer is stored', async () => {
+test('no part of a thread is stored', async () => {
   const device = await renderCoachForm({ conversation: 'MARKER conversation' });
   await fillField('Your question', 'MARKER question');
   device.server.queueResponses({
@@ -144,6 +144,7 @@ test('no draft or answer is stored', async () => {
   });
 
   await askCoach();
+  await askFollowUp('MARKER follow-up');
 
   expect(screen.getByText('MARKER answer')).toBeOnTheScreen();
   expect(device.dumpStoredData()).not.toContain('MARKER');

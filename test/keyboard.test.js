@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
-import { renderCoachForm } from './support/coachActions';
+import { askCoach, renderCoachForm } from './support/coachActions';
 import { runAndSettle } from './support/renderApp';
 
 const showKeyboard = () =>
@@ -41,4 +41,13 @@ test('the footer returns when the keyboard closes', async () => {
   await hideKeyboard();
 
   expect(screen.getByText('Get my next move')).toBeOnTheScreen();
+});
+
+test('a short phone keeps the follow-up field above the keyboard', async () => {
+  await renderFormOnPhone(320, 568);
+  await askCoach();
+
+  await showKeyboard();
+
+  expect(screen.getByLabelText('Your follow-up')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 // These tests share the fake model's mode, so they stay in one file and run in order.
 const { createImageFile } = require('../support/createImageFile');
 const { expect, test } = require('../support/fixtures');
+const { openMatchCoach } = require('../support/openMatchCoach');
 
 const CONVERSATION =
   'Me: how was the class?\nMaya: loved it! Any weekend plans?';
@@ -41,10 +42,43 @@ test('a free user starts the trial, consents, and gets the answer for his leak',
   ).toBeVisible();
 });
 
+test('he asks from a match, follows up, and logs Asked out from the answer', async ({
+  page,
+  app,
+}) => {
+  await app.pressDevControl('Grant Pro');
+  await openMatchCoach(app, 'Juniper');
+  await app.pressControl('+ Them');
+  await page.keyboard.type('text me, 07700 900123');
+  await app.pressControl('Is it time to ask?', 'radio');
+  await app.pressControl('Get my next move');
+  await app.pressControl('I agree');
+
+  await app.fillField('Your follow-up', 'What would Juniper enjoy?');
+  const followUpRequest = page.waitForRequest('**/ai/coach');
+  await app.pressControl('Send');
+  await expect(app.getText('Offer one short, public plan')).toBeVisible();
+  await app.pressControl('I asked: log Asked out');
+
+  await expect(app.getText('In your log: Asked out')).toBeVisible();
+  expect((await followUpRequest).postDataJSON()).toMatchObject({
+    conversation:
+      'Where it stands: a good chat, last step today.\nThem: text me, [phone]',
+    question: 'What would [name] enjoy?',
+    history: [{ question: 'Is it time to ask?' }],
+  });
+});
+
+test('a safety answer becomes the help card', async ({ app }) => {
+  await askWithModelMode(app, 'safety');
+
+  await expect(app.getControl('Find a helpline near you')).toBeVisible();
+});
+
 test('a script from the model becomes the refusal note', async ({ app }) => {
   await askWithModelMode(app, 'script');
 
-  await expect(app.getText('That answer was a script')).toBeVisible();
+  await expect(app.getText('We held that answer back')).toBeVisible();
 });
 
 test('a model failure keeps his text', async ({ app }) => {

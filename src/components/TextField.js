@@ -11,11 +11,12 @@ import { useColors } from '../hooks/useColors';
 import { formatInteger } from '../text/formatNumbers';
 import { Caption } from './AppText';
 import { FieldError } from './FieldError';
-import { Column } from './Layout';
+import { Column, WrappingRow } from './Layout';
 
 /**
  * Shows `length` of `lengthLimit` and leaves validation to the caller, because
  * the native `maxLength` counts UTF-16 units and silently cuts pasted text.
+ * A multiline field shows `actions` beside its counter.
  */
 export const TextField = ({
   label,
@@ -23,6 +24,7 @@ export const TextField = ({
   lengthLimit,
   errorMessage,
   lineCount = 1,
+  actions,
   ...inputProps
 }) => {
   const colors = useColors();
@@ -64,12 +66,17 @@ export const TextField = ({
           ]}
           {...inputProps}
         />
-        <Caption
-          color={length > lengthLimit ? 'primaryText' : 'mutedText'}
-          style={isMultiline && styles.multilineCounter}
-        >
-          {formatInteger(length)}/{formatInteger(lengthLimit)}
-        </Caption>
+        {lengthLimit && (
+          <WrappingRow style={isMultiline && !actions && styles.counterRow}>
+            {actions}
+            <Caption
+              color={length > lengthLimit ? 'primaryText' : 'mutedText'}
+              style={styles.counter}
+            >
+              {formatInteger(length)}/{formatInteger(lengthLimit)}
+            </Caption>
+          </WrappingRow>
+        )}
       </View>
       <FieldError message={errorMessage} />
     </Column>
@@ -101,5 +108,6 @@ const styles = StyleSheet.create({
     lineHeight: TEXT_STYLES.body.lineHeight,
     textAlignVertical: 'top',
   },
-  multilineCounter: { alignSelf: 'flex-end', paddingBottom: SPACE.sm },
+  counterRow: { paddingBottom: SPACE.sm },
+  counter: { marginLeft: 'auto' },
 });

@@ -74,6 +74,10 @@ const DESCRIPTIONS = {
     title: 'Your reminders weren’t set',
     body: 'Dateward tries again the next time you open it.',
   }),
+  link_failed: ({ host }) => ({
+    title: 'That link didn’t open',
+    body: `Go to ${host} in your browser.`,
+  }),
   photo_library_failed: () => ({
     title: 'Your photo library didn’t open',
     body: 'Check Dateward’s access to photos in your phone’s settings.',

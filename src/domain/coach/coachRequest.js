@@ -1,47 +1,100 @@
-import { hasFunnelData, listStageResults } from '../funnel/funnel';
-import { countCodePoints } from '../common/text';
+import { listUniqueBy } from '../common/listUniqueBy';
+import { countCodePoints, hasVisibleText } from '../common/text';
+import { createRedactor, joinRedactedText } from '../redaction/createRedactor';
+import { listSpeakers } from '../redaction/listSpeakers';
+import { truncateStart } from '../redaction/truncateStart';
+import { joinConversation, recordSpeakers, splitConversation } from './thread';
 
-/** In code points, after nicknames are replaced. */
+/** In code points, after redaction. */
 export const COACH_FIELD_LIMITS = { conversation: 4000, question: 500 };
+export const HISTORY_FIELD_LIMITS = { question: 500, answer: 2000 };
+export const MAX_HISTORY_COUNT = 3;
 
-/** Returns numbers and enums only. */
-export const buildFunnelSummary = ({ source, leakStage, funnel }) => ({
-  source: hasFunnelData(funnel) ? source : 'none',
-  windowDays: funnel.windowDays,
-  matchedCount: funnel.matchedCount,
-  leakStage,
-  stages: listStageResults(funnel).map(
-    ({ stage, observed, eligible, benchmarkRate }) => ({
-      stage,
-      observed,
-      eligible,
-      benchmarkRate,
+const createThreadRedactor = (thread, nicknameIndex) => {
+  const { question, formerSpeakers, ownSpeakerKey, restoredKeys } = thread;
+  const speakers = listSpeakers(
+    `${splitConversation(thread).chatText}\n${question}`,
+  );
+  const redactor = createRedactor({
+    nicknameIndex,
+    speakers: listUniqueBy([...speakers, ...formerSpeakers], ({ key }) => key),
+    ownSpeakerKey,
+    restoredKeys,
+  });
+  return { speakers, redactor };
+};
+
+/** A nickname that was added after an exchange can make it longer than when it was sent. */
+const buildHistory = (exchanges, redactor) => {
+  const redactField = (exchange, field) =>
+    Array.from(redactor.redactText(exchange[field]))
+      .slice(0, HISTORY_FIELD_LIMITS[field])
+      .join('');
+  return exchanges.slice(-MAX_HISTORY_COUNT).map(exchange => ({
+    question: redactField(exchange, 'question'),
+    answer: redactField(exchange, 'answer'),
+  }));
+};
+
+/** Lists each name and contact once. Only a name has a `key`, by which it can be restored. */
+const listPrivateItems = segments =>
+  listUniqueBy(
+    segments.filter(segment => segment.type !== 'literal'),
+    ({ key, text }) => key ?? text,
+  );
+
+/** Returns the redacted `request` for `thread`, with the `speakers` and `privateItems` that were found in it. */
+export const prepareCoachRequest = (
+  thread,
+  { nicknameIndex, funnelSummary },
+) => {
+  const { statusLine, chatText } = splitConversation(thread);
+  const { speakers, redactor } = createThreadRedactor(thread, nicknameIndex);
+  const chatSegments = redactor.splitSegments(chatText);
+  const questionSegments = redactor.splitSegments(thread.question);
+  return {
+    request: {
+      // The generated status line holds nothing private, and a nickname like "Today" must not alter it.
+      conversation: joinConversation({
+        statusLine,
+        chatText: joinRedactedText(chatSegments),
+      }),
+      question: joinRedactedText(questionSegments),
+      funnelSummary,
+      history: buildHistory(thread.exchanges, redactor),
+    },
+    speakers,
+    privateItems: listPrivateItems([...chatSegments, ...questionSegments]),
+    questionItems: listPrivateItems(questionSegments),
+  };
+};
+
+/** Drops the oldest part of the chat, so that the redacted conversation fits its limit. */
+export const truncateConversation = (thread, nicknameIndex) => {
+  const { statusLine, chatText } = splitConversation(thread);
+  const { speakers, redactor } = createThreadRedactor(thread, nicknameIndex);
+  const reservedLength = statusLine ? countCodePoints(`${statusLine}\n`) : 0;
+  const maxLength = COACH_FIELD_LIMITS.conversation - reservedLength;
+  return {
+    ...recordSpeakers(thread, speakers),
+    conversation: joinConversation({
+      statusLine,
+      chatText: truncateStart(chatText, maxLength, redactor),
     }),
-  ),
-});
-
-export const buildCoachRequest = (draft, { redactor, diagnosis }) => ({
-  conversation: redactor.redactText(draft.conversation),
-  question: redactor.redactText(draft.question),
-  funnelSummary: buildFunnelSummary(diagnosis),
-});
+  };
+};
 
 /** @returns {'blank' | 'too_long' | null} */
 export const findFieldViolation = (request, field) => {
-  const length = countCodePoints(request[field]);
-  if (length === 0) {
+  if (!hasVisibleText(request[field])) {
     return 'blank';
   }
-  return length > COACH_FIELD_LIMITS[field] ? 'too_long' : null;
+  return countCodePoints(request[field]) > COACH_FIELD_LIMITS[field]
+    ? 'too_long'
+    : null;
 };
 
 export const findInvalidField = request =>
   Object.keys(COACH_FIELD_LIMITS).find(field =>
     findFieldViolation(request, field),
   );
-
-/** The first paragraph of an answer is the move. */
-export const splitCoachAnswer = answer => {
-  const [move, ...paragraphs] = answer.trim().split(/\s*\n\s*/);
-  return { move, paragraphs };
-};

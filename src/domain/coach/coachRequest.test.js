@@ -1,36 +1,79 @@
-import { buildMatches } from '../../../test/support/builders';
-import { NOW, shiftNow } from '../../../test/support/time';
-import { diagnoseCounts } from '../diagnosis/diagnoseCounts';
-import { buildFunnelSummary } from './coachRequest';
-import { diagnoseMatches } from '../diagnosis/diagnosis';
+import { buildNicknameIndex } from '../redaction/nameIndex';
+import { prepareCoachRequest, truncateConversation } from './coachRequest';
+import { createThread } from './thread';
 
-test('the summary of an empty log has the source none', () => {
-  expect(buildFunnelSummary(diagnoseMatches([], NOW)).source).toBe('none');
+const STATUS_LINE = 'Where it stands: a good chat, last step today.';
+
+const buildThread = fields => ({ ...createThread(STATUS_LINE), ...fields });
+
+const buildRequest = (thread, nicknames = []) =>
+  prepareCoachRequest(thread, {
+    nicknameIndex: buildNicknameIndex(
+      nicknames.map(nickname => ({ nickname })),
+    ),
+  }).request;
+
+test('a nickname does not alter the status line', () => {
+  expect(
+    buildRequest(buildThread(), ['Today', 'Good chat', 'Where']).conversation,
+  ).toBe(STATUS_LINE);
 });
 
-test('the summary of an estimate has the source estimate', () => {
-  expect(buildFunnelSummary(diagnoseCounts([20, 18, 10, 6, 0, 0])).source).toBe(
-    'estimate',
+test('the status line comes first when a chat was pasted above it', () => {
+  const thread = buildThread({ conversation: `Me: hi\n${STATUS_LINE}` });
+
+  expect(buildRequest(thread).conversation).toBe(`${STATUS_LINE}\nMe: hi`);
+});
+
+test('an edited status line is redacted, and is no speaker’s line', () => {
+  const thread = buildThread({
+    conversation: 'Where it stands: Sky is away.\nMe: hi',
+  });
+
+  expect(buildRequest(thread, ['Sky']).conversation).toBe(
+    'Where it stands: [name] is away.\nMe: hi',
   );
 });
 
-test('the summary covers the window that named the leak', () => {
-  const matches = buildMatches(3, {
-    stage: 'sustained',
-    reachedAt: shiftNow(-40),
+test('history holds the last three exchanges, oldest first', () => {
+  const exchanges = ['a', 'b', 'c', 'd'].map(text => ({
+    question: text,
+    answer: text,
+  }));
+
+  expect(buildRequest(buildThread({ exchanges })).history).toEqual(
+    exchanges.slice(1),
+  );
+});
+
+test('history that placeholders push over its limit is cut to it', () => {
+  const exchanges = [{ question: 'Jo '.repeat(160), answer: 'Wait.' }];
+
+  expect(
+    buildRequest(buildThread({ exchanges }), ['Jo']).history[0].question,
+  ).toHaveLength(500);
+});
+
+describe('a truncated conversation', () => {
+  const conversation = `${STATUS_LINE}\nTessa: hi\n${'Me: hello?\n'.repeat(
+    400,
+  )}Me: Tessa?`;
+  const request = buildRequest(
+    truncateConversation(buildThread({ conversation }), buildNicknameIndex([])),
+  );
+
+  test('keeps its status line', () => {
+    expect(request.conversation.split('\n', 2)).toEqual([
+      STATUS_LINE,
+      'Me: hello?',
+    ]);
   });
 
-  expect(buildFunnelSummary(diagnoseMatches(matches, NOW))).toStrictEqual({
-    source: 'real',
-    windowDays: 90,
-    matchedCount: 3,
-    leakStage: 'asked_out',
-    stages: [
-      { stage: 'opened', observed: 3, eligible: 3, benchmarkRate: 0.9 },
-      { stage: 'replied', observed: 3, eligible: 3, benchmarkRate: 0.5 },
-      { stage: 'sustained', observed: 3, eligible: 3, benchmarkRate: 0.5 },
-      { stage: 'asked_out', observed: 0, eligible: 3, benchmarkRate: 0.6 },
-      { stage: 'met_up', observed: 0, eligible: 0, benchmarkRate: 0.4 },
-    ],
+  test('fits the limit', () => {
+    expect(request.conversation.length).toBeLessThanOrEqual(4000);
+  });
+
+  test('still hides a speaker whose lines were dropped', () => {
+    expect(request.conversation).toMatch(/Me: \[name\]\?$/);
   });
 });

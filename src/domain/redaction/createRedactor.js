@@ -1,124 +1,96 @@
-import {
-  countCodePoints,
-  getSearchKey,
-  normalizeLine,
-  normalizeText,
-} from '../common/text';
+import { normalizeText } from '../common/text';
+import { findContactSpans } from './findContactSpans';
+import { listLabels } from './listLabels';
+import { buildNameIndex, findNameSpans } from './nameIndex';
+import { createSpanFinder, findSpans, splitAtSpans } from './spans';
+import { listSpeakerSpellings } from './spellings';
+import { PRONOUN_LABELS } from './wordLists';
 
-const PLACEHOLDER = '[name]';
-const MIN_NICKNAME_LENGTH = 2;
+const findPlaceholderSpans = createSpanFinder(
+  'literal',
+  /\[(?:name(?: \d+)?|my name|phone|email|link|handle)\]/g,
+);
 
-// A token is a run of letters, of digits or of whitespace, or any other single
-// code point. Thai, kana, Han and Hangul put no space after a name, so each of
-// their letters is a token of its own.
-const TOKEN_PATTERN =
-  /(?:(?![\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF]|\uFE0F)[\p{L}\p{M}])+|\d+|\s+|\S\uFE0F?/gu;
-
-const EMOJI_PATTERN =
-  /\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F/gu;
-
-const BRACKETED_TEXT_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
-
-/** "Noor 🌸" or "Noor (gym)" in the log is "Noor" in a chat. */
-const listSpellings = nickname => {
-  const withoutEmoji = nickname.replace(EMOJI_PATTERN, '');
-  const withoutBrackets = withoutEmoji.replace(BRACKETED_TEXT_PATTERN, ' ');
-  return [
-    nickname,
-    normalizeLine(withoutEmoji),
-    normalizeLine(withoutBrackets),
-  ];
+/** A speaker who is in the log comes first, and so shares `[name]` with her nickname. */
+const assignPlaceholders = (speakers, nicknameIndex) => {
+  const isLogged = ({ name }) =>
+    findNameSpans(name, [nicknameIndex]).length > 0;
+  return new Map(
+    [
+      ...speakers.filter(isLogged),
+      ...speakers.filter(speaker => !isLogged(speaker)),
+    ].map(({ key }, index) => [
+      key,
+      index === 0 ? '[name]' : `[name ${index + 1}]`,
+    ]),
+  );
 };
 
-const splitTokens = text => text.match(TOKEN_PATTERN) ?? [];
-
-const getTokenKey = token => getSearchKey(token).trim();
-
-/** Builds a trie of the nicknames' token keys. */
-const buildTrie = nicknames => {
-  const createNode = () => ({ children: new Map(), isNicknameEnd: false });
-  const root = createNode();
-  for (const nickname of nicknames) {
-    let node = root;
-    for (const key of splitTokens(nickname).map(getTokenKey)) {
-      if (!node.children.has(key)) {
-        node.children.set(key, createNode());
-      }
-      node = node.children.get(key);
-    }
-    node.isNicknameEnd = true;
-  }
-  return root;
-};
-
-/** Returns the token count of the longest nickname at `start`, or 0. */
-const countNicknameTokens = (trie, keys, start) => {
-  let tokenCount = 0;
-  let node = trie.children.get(keys[start]);
-  for (let length = 1; node; length += 1) {
-    if (node.isNicknameEnd) {
-      tokenCount = length;
-    }
-    node = node.children.get(keys[start + length]);
-  }
-  return tokenCount;
-};
-
-/** Splits `text` into `{ text, isNickname }` segments that concatenate to it. */
-const splitSegments = (trie, text) => {
-  const tokens = splitTokens(text);
-  const keys = tokens.map(getTokenKey);
-  const segments = [];
-  let index = 0;
-  while (index < tokens.length) {
-    const tokenCount = countNicknameTokens(trie, keys, index);
-    const end = index + Math.max(1, tokenCount);
-    segments.push({
-      text: tokens.slice(index, end).join(''),
-      isNickname: tokenCount > 0,
-    });
-    index = end;
-  }
-  return segments;
-};
-
-/** Replaces nicknames in text, as whole words and ignoring case and accents. */
-export const createRedactor = nicknames => {
-  const trie = buildTrie(
-    nicknames
-      .flatMap(listSpellings)
-      .filter(name => countCodePoints(name) >= MIN_NICKNAME_LENGTH),
+/**
+ * Replaces names and contact details with placeholders, in time linear in the text.
+ *
+ * @param {object} options
+ * @param {Map} options.nicknameIndex From `buildNicknameIndex`.
+ * @param {{ key: string, name: string }[]} options.speakers From `listSpeakers`.
+ * @param {string | null} [options.ownSpeakerKey] The speaker who is the user.
+ * @param {string[]} [options.restoredKeys] The words that the user says are no names.
+ */
+export const createRedactor = ({
+  nicknameIndex,
+  speakers,
+  ownSpeakerKey = null,
+  restoredKeys = [],
+}) => {
+  const speakerKeys = new Set(speakers.map(speaker => speaker.key));
+  const speakerIndex = buildNameIndex(speakers.flatMap(listSpeakerSpellings));
+  const placeholdersBySpeaker = assignPlaceholders(
+    speakers.filter(
+      ({ key }) => key !== ownSpeakerKey && !restoredKeys.includes(key),
+    ),
+    nicknameIndex,
   );
 
-  const redactText = text =>
-    splitSegments(trie, normalizeText(text))
-      .map(segment => (segment.isNickname ? PLACEHOLDER : segment.text))
-      .join('');
+  const findLabelSpans = text =>
+    listLabels(text)
+      .filter(({ key }) => speakerKeys.has(key) || PRONOUN_LABELS.has(key))
+      .map(({ key, start, end }) => ({
+        type: speakerKeys.has(key) ? 'label' : 'literal',
+        start,
+        end,
+        key,
+        speakerKey: key,
+      }));
 
-  /** Returns the end of `text` that fits `maxLength` once redacted. Never cuts inside a nickname. */
-  const truncateStart = (text, maxLength) => {
-    const units = splitSegments(trie, normalizeText(text)).flatMap(segment =>
-      segment.isNickname
-        ? [{ text: segment.text, length: PLACEHOLDER.length }]
-        : Array.from(segment.text, codePoint => ({
-            text: codePoint,
-            length: 1,
-          })),
-    );
-    let remainingLength = maxLength;
-    let suffix = '';
-    for (const unit of units.reverse()) {
-      remainingLength -= unit.length;
-      if (remainingLength < 0) {
-        break;
-      }
-      suffix = unit.text + suffix;
+  const finders = [
+    findLabelSpans,
+    findPlaceholderSpans,
+    findContactSpans,
+    text => findNameSpans(text, [speakerIndex, nicknameIndex]),
+  ];
+
+  const getRedactedText = ({ type, text, key, speakerKey }) => {
+    if (type === 'literal' || restoredKeys.includes(key)) {
+      return text;
     }
-    // A cut inside a word can leave a nickname ("sky" from "husky"), whose placeholder is longer.
-    return countCodePoints(redactText(suffix)) > maxLength
-      ? truncateStart(suffix, maxLength)
-      : suffix;
+    if (speakerKey === ownSpeakerKey) {
+      return type === 'label' ? 'Me' : '[my name]';
+    }
+    return placeholdersBySpeaker.get(speakerKey) ?? `[${type}]`;
   };
 
-  return { redactText, truncateStart };
+  /** Returns `{ type, text, key, redactedText }` segments that concatenate to the normalized `text`. */
+  const splitSegments = text => {
+    const normalizedText = normalizeText(text);
+    return splitAtSpans(normalizedText, findSpans(normalizedText, finders)).map(
+      segment => ({ ...segment, redactedText: getRedactedText(segment) }),
+    );
+  };
+
+  return {
+    splitSegments,
+    redactText: text => joinRedactedText(splitSegments(text)),
+  };
 };
+
+export const joinRedactedText = segments =>
+  segments.map(segment => segment.redactedText).join('');

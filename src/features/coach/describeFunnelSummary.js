@@ -1,22 +1,20 @@
+import { findLeakCounts } from '../../domain/coach/buildFunnelSummary';
 import { formatWindow } from '../../text/formatDates';
 import { formatFraction, formatMatchCount } from '../../text/formatNumbers';
 import { STAGE_LABELS } from '../../text/stageText';
 
-/** Returns the one-line form of the numbers that the coach receives. */
-export const describeFunnelSummary = ({
-  source,
-  windowDays,
-  matchedCount,
-  leakStage,
-  stages,
-}) => {
+/** Returns the numbers that the coach receives, as one sentence. */
+export const describeFunnelSummary = summary => {
+  const { source, windowDays, matchedCount } = summary;
   if (source === 'none') {
-    return 'No recent numbers, so it goes by the chat alone';
+    return 'No recent numbers, so the coach goes by the chat alone.';
   }
   const basis =
-    source === 'estimate' ? 'your estimate' : formatWindow(windowDays, source);
-  const leak = stages.find(({ stage }) => stage === leakStage);
+    source === 'estimate'
+      ? 'by your estimate'
+      : `in the ${formatWindow(windowDays, source)}`;
+  const leak = findLeakCounts(summary);
   return leak
-    ? `Leak: ${STAGE_LABELS[leakStage]}, ${formatFraction(leak)} · ${basis}`
-    : `${formatMatchCount(matchedCount)}, no confirmed leak · ${basis}`;
+    ? `Leak: ${STAGE_LABELS[leak.stage]}, ${formatFraction(leak)} ${basis}.`
+    : `${formatMatchCount(matchedCount)} ${basis}, and no confirmed leak.`;
 };

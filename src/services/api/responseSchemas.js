@@ -1,17 +1,17 @@
-import { array, boolean, number, object, string } from 'yup';
+import { array, lazy, number, object, string } from 'yup';
+import { MOVE_TYPES } from '../../domain/coach/coachAnswer';
 
 const scoreSchema = number().integer().min(0).max(100).defined();
 
-export const coachResponseSchema = object({
-  answer: string(),
-  refused: boolean(),
-})
-  .required()
-  .test(
-    'has-outcome',
-    'answer or refused is required',
-    response => response.refused === true || /\S/.test(response.answer ?? ''),
-  );
+const coachAnswerSchema = object({
+  answer: string().matches(/\S/).required(),
+  moveType: string().oneOf(MOVE_TYPES).required(),
+  funnelNote: string().min(1).defined().nullable(),
+}).required();
+
+export const coachResponseSchema = lazy(response =>
+  response?.refused === true ? object() : coachAnswerSchema,
+);
 
 export const buildProfileResponseSchema = photoCount =>
   object({

@@ -1,14 +1,15 @@
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption } from '../../../components/AppText';
 import { BulletList } from '../../../components/BulletList';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Sheet } from '../../../components/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAiConsent } from '../hooks/useAiConsent';
 
 const SENT_ITEMS = [
-  'AI Coach: the conversation, your question and your stage totals. Nicknames from your log are replaced first.',
-  'Profile review: your bio and the photos you pick.',
+  'AI Coach: the conversation with its “Where it stands” line, your question, your last three questions and answers, and your totals by stage and end reason. Nicknames, speakers’ names, phone numbers, emails, links and handles are hidden first.',
+  'Profile review: your bio as you typed it, and the photos you pick.',
 ];
 
 export const AiConsentSheet = ({ sheet, onGranted }) => {
@@ -25,7 +26,9 @@ export const AiConsentSheet = ({ sheet, onGranted }) => {
       footer={
         <>
           <ErrorNotice error={agreement.error} />
-          <AppButton label="I agree" onPress={agreement.runAction} />
+          <DoubleTapGuard>
+            <AppButton label="I agree" onPress={agreement.runAction} />
+          </DoubleTapGuard>
           <AppButton label="Not now" variant="text" onPress={sheet.close} />
         </>
       }
@@ -36,8 +39,8 @@ export const AiConsentSheet = ({ sheet, onGranted }) => {
       </AppText>
       <BulletList items={SENT_ITEMS} icon="arrow-up-circle-outline" />
       <Caption>
-        We discard it once it’s answered, and your log never leaves your phone.
-        You can withdraw this in Settings.
+        We discard it once it’s answered, and the rest of your log stays on your
+        phone. You can withdraw this in Settings.
       </Caption>
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Tag } from '../../../components/Tag';
 import { useIsPro } from '../../../hooks/useIsPro';
+import { useSubscriptionStatus } from '../../../hooks/useSubscriptionStatus';
 import { useAiConsent } from '../hooks/useAiConsent';
 import { ProExpiredScreen } from './ProExpiredScreen';
 
@@ -20,6 +21,7 @@ export const AiFeatureGate = ({ feature, preview, hasDraft, children }) => {
   const navigation = useNavigation();
   const { isAiAvailable } = useAiConsent();
   const isPro = useIsPro();
+  const isUnverified = useSubscriptionStatus() === 'unverified';
   const openPaywall = () =>
     navigation.navigate('Paywall', { reason: 'coaching' });
 
@@ -37,8 +39,15 @@ export const AiFeatureGate = ({ feature, preview, hasDraft, children }) => {
   if (isPro) {
     return children;
   }
-  if (hasDraft) {
-    return <ProExpiredScreen feature={feature} onRenew={openPaywall} />;
+  if (hasDraft || isUnverified) {
+    return (
+      <ProExpiredScreen
+        feature={feature}
+        hasDraft={hasDraft}
+        isUnverified={isUnverified}
+        onRenew={openPaywall}
+      />
+    );
   }
   return (
     <Screen

@@ -1,20 +1,31 @@
 import { AppButton } from '../../../components/AppButton';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useBillingStore } from '../../../store/storeHooks';
+import { useBillingStore, useNow } from '../../../store/storeHooks';
+import { describeSubscription } from '../../../text/billingText';
 
-/** Replaces an AI feature that holds a draft when the entitlement expires. */
-export const ProExpiredScreen = ({ feature, onRenew }) => {
-  const { entitlement, refreshEntitlement } = useBillingStore();
-  const refresh = useAsyncAction(refreshEntitlement);
-  // The cached entitlement is past its expiry, and billing has not said whether it renewed.
-  const isUnverified = entitlement.isPro;
-  const title = isUnverified
-    ? 'We couldn’t check your subscription'
-    : 'Your Pro has ended';
+const EXPIRED_DESCRIPTION = {
+  title: 'Your Pro has ended',
+  body: 'Renew it to carry on where you left off.',
+};
+
+/** Replaces an AI feature when Pro has expired or, with `isUnverified`, its renewal is unconfirmed. */
+export const ProExpiredScreen = ({
+  feature,
+  hasDraft,
+  isUnverified,
+  onRenew,
+}) => {
+  const now = useNow();
+  const { entitlement, fetchEntitlement } = useBillingStore();
+  const verification = useAsyncAction(() => fetchEntitlement());
+  const { title, body } = isUnverified
+    ? describeSubscription(entitlement, now)
+    : EXPIRED_DESCRIPTION;
   useAnnouncement(title);
 
   return (
@@ -22,11 +33,14 @@ export const ProExpiredScreen = ({ feature, onRenew }) => {
       header={<StackHeader title={feature.name} />}
       footer={
         isUnverified ? (
-          <AppButton
-            label="Check again"
-            isBusy={refresh.isPending}
-            onPress={() => refresh.runAction()}
-          />
+          <>
+            <ErrorNotice error={verification.error} />
+            <AppButton
+              label="Check again"
+              isBusy={verification.isPending}
+              onPress={verification.runAction}
+            />
+          </>
         ) : (
           <AppButton label="Renew Pro" onPress={onRenew} />
         )
@@ -35,7 +49,11 @@ export const ProExpiredScreen = ({ feature, onRenew }) => {
       <EmptyState
         icon={feature.icon}
         title={title}
-        body="What you entered is kept until you close Dateward. Once Pro is back, you can carry on where you left off."
+        body={
+          hasDraft
+            ? `${body} What you entered is kept until you close Dateward.`
+            : body
+        }
       />
     </Screen>
   );

@@ -10,6 +10,22 @@ import {
 import { STAGE_LABELS } from '../../../text/stageText';
 import { describeFunnelSummary } from '../describeFunnelSummary';
 
+const END_REASON_LABELS = {
+  no_response: 'no answer',
+  declined: 'said no',
+  cancelled: 'fell through',
+  unspecified: 'without a reason',
+};
+
+const describeEndReasonCounts = counts =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(
+      ([reason, count]) =>
+        `${formatInteger(count)} ${END_REASON_LABELS[reason]}`,
+    )
+    .join(', ');
+
 const PreviewSection = ({ title, children }) => (
   <Card tone="neutral" gap="xs">
     <AppText role="heading" variant="overline" color="mutedText">
@@ -19,36 +35,53 @@ const PreviewSection = ({ title, children }) => (
   </Card>
 );
 
-/** Shows every field of the same `request` object that is sent. */
+const FunnelSummaryPreview = ({ summary }) => (
+  <PreviewSection title="Your numbers">
+    <AppText variant="strong">{describeFunnelSummary(summary)}</AppText>
+    <Caption color="text">
+      Matched {formatInteger(summary.matchedCount)}
+    </Caption>
+    {summary.stages.map(counts => (
+      <SplitRow key={counts.stage}>
+        <Caption color="text">
+          {STAGE_LABELS[counts.stage]} {formatFraction(counts)}
+        </Caption>
+        <Caption>Benchmark {formatPercent(counts.benchmarkRate)}</Caption>
+      </SplitRow>
+    ))}
+    {summary.endReasonCounts && (
+      <Caption color="text">
+        Lost at your leak: {describeEndReasonCounts(summary.endReasonCounts)}.
+      </Caption>
+    )}
+    <Caption>Benchmarks are estimates.</Caption>
+  </PreviewSection>
+);
+
+/** Shows every field of `request`, after any `children`. */
 export const RequestPreviewSheet = ({
   sheet,
-  request: { conversation, question, funnelSummary },
+  request: { conversation, question, history, funnelSummary },
+  children,
 }) => (
   <Sheet sheet={sheet} title="What gets sent">
     <Caption>
-      We send what’s below, plus proof of your subscription. Only nicknames from
-      your log become [name], so remove other personal details yourself.
+      We send what’s below, plus proof of your subscription. We can’t spot every
+      name, address or workplace, so remove any that you still see.
     </Caption>
-    <PreviewSection title="Your numbers">
-      <AppText variant="strong">{describeFunnelSummary(funnelSummary)}</AppText>
-      <Caption color="text">
-        Matched {formatInteger(funnelSummary.matchedCount)}
-      </Caption>
-      {funnelSummary.stages.map(counts => (
-        <SplitRow key={counts.stage}>
-          <Caption color="text">
-            {STAGE_LABELS[counts.stage]} {formatFraction(counts)}
-          </Caption>
-          <Caption>Benchmark {formatPercent(counts.benchmarkRate)}</Caption>
-        </SplitRow>
-      ))}
-      <Caption>Benchmarks are estimates.</Caption>
-    </PreviewSection>
+    {children}
     <PreviewSection title="Conversation">
       <AppText>{conversation || 'Nothing yet.'}</AppText>
     </PreviewSection>
     <PreviewSection title="Question">
       <AppText>{question || 'Nothing yet.'}</AppText>
     </PreviewSection>
+    {history.map((entry, index) => (
+      <PreviewSection key={index} title="Earlier question and answer">
+        <AppText variant="strong">{entry.question}</AppText>
+        <AppText selectable={false}>{entry.answer}</AppText>
+      </PreviewSection>
+    ))}
+    <FunnelSummaryPreview summary={funnelSummary} />
   </Sheet>
 );

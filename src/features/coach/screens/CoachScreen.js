@@ -1,42 +1,51 @@
-import { useLayoutEffect } from 'react';
-import { useDiagnosis } from '../../../hooks/useDiagnosis';
+import { useStore } from 'zustand';
+import { hasUserContent } from '../../../domain/coach/thread';
+import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useCoachStore } from '../../../store/storeHooks';
 import { AiFeatureGate } from '../../ai-request/components/AiFeatureGate';
-import { CoachAnswer } from '../components/CoachAnswer';
-import { CoachForm } from '../components/CoachForm';
-import { FocusNumbersCard } from '../components/FocusNumbersCard';
+import { CoachExample } from '../components/CoachExample';
+import { CoachSession } from '../components/CoachSession';
+import { ThreadPicker } from '../components/ThreadPicker';
 
 const FEATURE = {
   name: 'AI Coach',
   icon: 'chatbubbles-outline',
   headline: 'An angle, never a script',
   summary:
-    'One clear next move for the chat in front of you, from a coach that knows where you lose people.',
+    'One clear next move, from a coach that knows where you lose people.',
   points: [
-    'Paste a conversation and ask your question.',
-    'The coach reads it beside your own numbers, and says what to do and why.',
-    'You write the message. Nicknames are taken out first, and we keep nothing.',
+    'Pick a match, paste the chat if you like, and ask.',
+    'Follow up as it goes on, and log the next step from the answer.',
+    'You write every message. Nicknames and contacts are hidden, and we keep nothing.',
   ],
 };
 
-export const CoachScreen = ({ route }) => {
-  const { matchId = null, nextStage } = route.params ?? {};
-  const diagnosis = useDiagnosis();
-  const response = useCoachStore(state => state.response);
-  const selectMatch = useCoachStore(state => state.selectMatch);
-
-  useLayoutEffect(() => selectMatch(matchId), [matchId, selectMatch]);
+/** Shows the thread of the route's optional `matchId`. */
+export const CoachScreen = ({ navigation, route }) => {
+  const match = useFocusedMatches().find(
+    ({ id }) => id === route.params?.matchId,
+  );
+  const matchId = match?.id ?? null;
+  const threadStore = useCoachStore().getThreadStore(matchId);
+  const hasDraft = useStore(threadStore, state => hasUserContent(state.thread));
 
   return (
     <AiFeatureGate
       feature={FEATURE}
-      preview={<FocusNumbersCard diagnosis={diagnosis} />}
+      preview={<CoachExample />}
+      hasDraft={hasDraft}
     >
-      {response && !response.refused ? (
-        <CoachAnswer answer={response.answer} diagnosis={diagnosis} />
-      ) : (
-        <CoachForm diagnosis={diagnosis} nextStage={nextStage} />
-      )}
+      <CoachSession
+        key={matchId}
+        threadStore={threadStore}
+        match={match}
+        picker={
+          <ThreadPicker
+            matchId={matchId}
+            onChange={id => navigation.setParams({ matchId: id })}
+          />
+        }
+      />
     </AiFeatureGate>
   );
 };

@@ -1,62 +1,71 @@
 import { createStore } from 'zustand/vanilla';
-import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlice';
+import { buildFunnelSummary } from '../../../domain/coach/buildFunnelSummary';
+import { hasUserContent } from '../../../domain/coach/thread';
+import { createNicknameIndexCache } from './createNicknameIndexCache';
+import { createThreadStore } from './createThreadStore';
 
-const EMPTY_DRAFT = { conversation: '', question: '' };
-
-/** Nothing here is ever written to storage. */
+/** Holds a thread store for each match, and one under null for no match. Nothing here is ever written to storage. */
 export const createCoachStore = ({
   api,
+  getNow,
   aiRequestDependencies,
+  estimateStore,
+  matchLogStore,
   snackbarStore,
-}) =>
-  createStore((set, get) => ({
-    ...createAiRequestSlice(api?.askCoach, {
-      ...aiRequestDependencies,
-      set,
-      get,
+}) => {
+  const threadStores = new Map();
+  const nicknameIndexCache = createNicknameIndexCache();
+
+  const findMatch = matchId =>
+    matchLogStore.getState().matches.find(({ id }) => id === matchId) ?? null;
+
+  const getRequestContext = () => ({
+    nicknameIndex: nicknameIndexCache.getIndex(matchLogStore.getState()),
+    funnelSummary: buildFunnelSummary({
+      matches: matchLogStore.getState().matches,
+      estimate: estimateStore.getState().estimate,
+      now: getNow(),
     }),
-    draft: EMPTY_DRAFT,
-    /** The match from which the Coach was last opened, or null. */
-    matchId: null,
-    /** True while a match shows a conversation that was entered elsewhere. */
-    isDraftInherited: false,
+  });
 
-    updateDraft(changes) {
-      get().resetRequest();
-      set({ draft: { ...get().draft, ...changes }, isDraftInherited: false });
-    },
+  const deleteThreads = shouldDelete => {
+    for (const matchId of [...threadStores.keys()].filter(shouldDelete)) {
+      threadStores.get(matchId).getState().resetRequest();
+      threadStores.delete(matchId);
+    }
+  };
 
-    /** Keeps an answer about one match from appearing under another. */
-    selectMatch(matchId) {
-      if (matchId !== null && matchId !== get().matchId) {
-        get().resetRequest();
-        set({
-          isDraftInherited: get().draft.conversation !== '',
-          previousResult: null,
-        });
+  matchLogStore.subscribe(() =>
+    deleteThreads(matchId => matchId !== null && !findMatch(matchId)),
+  );
+
+  return createStore(() => ({
+    getNicknameIndex: nicknameIndexCache.getIndex,
+
+    getThreadStore(matchId) {
+      if (!threadStores.has(matchId)) {
+        threadStores.set(
+          matchId,
+          createThreadStore({
+            api,
+            getNow,
+            aiRequestDependencies,
+            snackbarStore,
+            getRequestContext,
+            getMatch: () => findMatch(matchId),
+          }),
+        );
       }
-      set({ matchId });
+      return threadStores.get(matchId);
     },
 
-    startNextQuestion() {
-      get().archiveResponse();
-      get().updateDraft({ question: '' });
-    },
+    hasThread: matchId =>
+      threadStores.has(matchId) &&
+      hasUserContent(threadStores.get(matchId).getState().thread),
 
     clearState() {
-      get().updateDraft(EMPTY_DRAFT);
-      set({ previousResult: null });
-    },
-
-    clearDraftWithUndo() {
-      const { draft, response, previousResult } = get();
-      get().clearState();
-      snackbarStore.getState().showMessage({
-        title: 'Conversation cleared',
-        onUndo: async () => {
-          get().updateDraft(draft);
-          set({ response, previousResult });
-        },
-      });
+      deleteThreads(() => true);
+      nicknameIndexCache.clearIndex();
     },
   }));
+};

@@ -2,13 +2,17 @@ import { AppText, Heading } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
+import { releaseConfig } from '../../../constants/releaseConfig';
 import { useServices } from '../../../services/ServicesContext';
 import { buildLegalPages } from '../buildLegalPages';
 
 export const LegalScreen = ({ route }) => {
   const { aiProviderName } = useServices();
-  const { title, sections } =
-    buildLegalPages(aiProviderName)[route.params.page];
+  const pages = buildLegalPages({
+    aiProviderName,
+    operator: releaseConfig.operator,
+  });
+  const { title, sections } = pages[route.params.page];
   return (
     <Screen header={<StackHeader title={title} />}>
       <Column gap="xl">

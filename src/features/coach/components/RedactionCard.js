@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { AppText, Caption } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row, SplitRow } from '../../../components/Layout';
+import { TextLink } from '../../../components/TextLink';
+import { useSheet } from '../../../hooks/useSheet';
+import { OwnSpeakerPicker } from './OwnSpeakerPicker';
+import { PrivateItemList } from './PrivateItemList';
+import { RequestPreviewSheet } from './RequestPreviewSheet';
+
+export const RedactionCard = ({ session }) => {
+  const previewSheet = useSheet();
+  return (
+    <Card tone="neutral" gap="xs" style={styles.card}>
+      <SplitRow>
+        <Row gap="xs" style={styles.shrinkable}>
+          <Icon name="shield-checkmark" size={18} color="success" />
+          <AppText variant="captionStrong" style={styles.shrinkable}>
+            Hidden before sending
+          </AppText>
+        </Row>
+        <TextLink label="See what gets sent" onPress={previewSheet.open} />
+      </SplitRow>
+      {session.privateItems.length > 0 ? (
+        <PrivateItemList session={session} />
+      ) : (
+        <Caption>No nickname, speaker or contact found so far.</Caption>
+      )}
+      <OwnSpeakerPicker session={session} />
+      <RequestPreviewSheet sheet={previewSheet} request={session.request} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0 },
+  shrinkable: { flexShrink: 1 },
+});

@@ -1,0 +1,95 @@
+import { createStore } from 'zustand/vanilla';
+import {
+  prepareCoachRequest,
+  truncateConversation,
+} from '../../../domain/coach/coachRequest';
+import {
+  appendExchange,
+  createThread,
+  recordSpeakers,
+  refreshStatusLine,
+} from '../../../domain/coach/thread';
+import { getLatestEvent } from '../../../domain/matches/match';
+import { createAiRequestSlice } from '../../ai-request/store/createAiRequestSlice';
+import { buildStatusLine } from '../buildStatusLine';
+
+/** One thread and its request. `getMatch` returns null for the thread without a match. */
+export const createThreadStore = ({
+  api,
+  getNow,
+  aiRequestDependencies,
+  snackbarStore,
+  getRequestContext,
+  getMatch,
+}) =>
+  createStore((set, get) => {
+    const requestSlice = createAiRequestSlice(api?.askCoach, {
+      ...aiRequestDependencies,
+      set,
+      get,
+    });
+    const getStatusLine = () => buildStatusLine(getMatch(), getNow());
+    const getCurrentThread = () =>
+      refreshStatusLine(get().thread, getStatusLine());
+
+    const replaceThreadWithUndo = (title, nextThread) => {
+      const { thread, updateThread } = get();
+      updateThread(nextThread);
+      snackbarStore
+        .getState()
+        .showMessage({ title, onUndo: async () => updateThread(thread) });
+    };
+
+    return {
+      ...requestSlice,
+      thread: createThread(getStatusLine()),
+      /** True while a thread that has answers shows its form. */
+      isEditing: false,
+
+      setIsEditing: isEditing => set({ isEditing }),
+
+      updateThread(changes) {
+        get().resetRequest();
+        set({ thread: { ...get().thread, ...changes } });
+      },
+
+      /** Replaces the slice's action and takes no request, so unredacted text has no way out. */
+      async submitRequest() {
+        const match = getMatch();
+        const thread = getCurrentThread();
+        const { request, speakers } = prepareCoachRequest(
+          thread,
+          getRequestContext(),
+        );
+        const failure = await requestSlice.submitRequest(request);
+        const { response } = get();
+        if (response && !response.refused) {
+          set({
+            thread: appendExchange(
+              recordSpeakers(thread, speakers),
+              response,
+              match && getLatestEvent(match).id,
+            ),
+            response: null,
+            isEditing: false,
+          });
+        }
+        return failure;
+      },
+
+      truncateThread: () =>
+        replaceThreadWithUndo(
+          'Oldest part removed',
+          truncateConversation(
+            getCurrentThread(),
+            getRequestContext().nicknameIndex,
+          ),
+        ),
+
+      clearThread: () =>
+        replaceThreadWithUndo(
+          'Conversation cleared',
+          createThread(getStatusLine()),
+        ),
+    };
+  });

@@ -1,4 +1,5 @@
 const { expect, test } = require('../support/fixtures');
+const { swipeLeft } = require('../support/swipeLeft');
 
 /** 12 matches over four weeks: 11 opened, 7 replied, 4 sustained over a week ago, none asked out. */
 const MONTH = [
@@ -45,17 +46,24 @@ test('a month entered through the screens leaks at Asked out, also after a reloa
   await assertLeakOnFunnel();
 });
 
-test('a swipe ends a match without advancing it', async ({ page, app }) => {
-  await app.fillField('Nickname', 'Sky');
-  await app.pressControl('Add match');
-  await app.waitForSheetClosed();
-  const { x, y } = await app.getControl('Advance Sky to Opened').boundingBox();
+test.describe('a swipe', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.fillField('Nickname', 'Sky');
+    await app.pressControl('Add match');
+    await app.waitForSheetClosed();
+  });
 
-  await page.mouse.move(x + 40, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x - 130, y + 20, { steps: 12 });
-  await page.mouse.up();
+  test('ends a match without advancing it', async ({ app }) => {
+    await swipeLeft(app.getControl('Advance Sky to Opened'));
 
-  await expect(app.getText('Sky: Ended at Matched')).toBeVisible();
-  await expect(app.getControl('Done 1', 'radio')).toBeVisible();
+    await expect(app.getText('Sky: Ended at Matched')).toBeVisible();
+    await expect(app.getControl('Done 1', 'radio')).toBeVisible();
+  });
+
+  test('that is released early changes nothing', async ({ app }) => {
+    await swipeLeft(app.getControl('Advance Sky to Opened'), 50);
+
+    await app.pressControl(/^Sky/);
+    await expect(app.getControl('Advance to Opened')).toBeEnabled();
+  });
 });

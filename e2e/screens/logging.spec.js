@@ -12,7 +12,10 @@ test('the Log', async ({ page, app, captureScreen }) => {
     .click();
   await captureScreen('log', 'Undo');
   await app.pressControl(/^Quiet/, 'radio');
-  await captureScreen('log-quiet', 'End all quiet matches');
+  await captureScreen('log-quiet', /End \d+ quiet matches/);
+  await app.pressControl('Search');
+  await app.fillField('Search nicknames', 'ma');
+  await captureScreen('log-search', 'Found');
   await app.fillField('Search nicknames', 'zzz');
   await captureScreen('log-no-results', 'Nobody here');
 });

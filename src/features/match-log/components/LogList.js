@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption } from '../../../components/AppText';
+import { Column } from '../../../components/Layout';
 import { SNACKBAR_CLEARANCE } from '../../../components/Snackbar';
 import { SPACE } from '../../../constants/theme';
 import { filterByStatus } from '../../../domain/match-lists/matchQueries';
@@ -66,13 +67,16 @@ export const LogList = ({ matches, filter, outcomes, emptyState }) => {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
-        isShowingAllStale ? (
-          <StaleMatchesNotice
-            matches={items.filter(isRow).map(item => matches[item.matchIndex])}
-          />
-        ) : (
-          LogReminderPrompt
-        )
+        <Column gap="sm">
+          <LogReminderPrompt />
+          {isShowingAllStale && (
+            <StaleMatchesNotice
+              matches={items
+                .filter(isRow)
+                .map(item => matches[item.matchIndex])}
+            />
+          )}
+        </Column>
       }
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={items.length > 0 ? SwipeHint : null}

@@ -1,15 +1,10 @@
-import { AppText, Caption, Heading } from '../../../components/AppText';
-import { BrandCard } from '../../../components/BrandCard';
+import { Caption, Heading } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { Tappable } from '../../../components/Tappable';
 import { useServices } from '../../../services/ServicesContext';
-import { useBillingStore, useNow } from '../../../store/storeHooks';
-import { describeSubscription } from '../../../text/billingText';
+import { SubscriptionCard } from '../../billing/components/SubscriptionCard';
 import { AiConsentRow } from '../components/AiConsentRow';
 import { BackupRow } from '../components/BackupRow';
 import { BenchmarkSharingRows } from '../components/BenchmarkSharingRows';
@@ -17,32 +12,11 @@ import { EraseDataRow } from '../components/EraseDataRow';
 import { LogReminderRow } from '../components/LogReminderRow';
 import { NotificationsRow } from '../components/NotificationsRow';
 
-const SubscriptionLink = ({ onPress }) => {
-  const entitlement = useBillingStore(state => state.entitlement);
-  const { title, body } = describeSubscription(entitlement, useNow());
-  return (
-    <Tappable aria-label={`Subscription: ${title}. ${body}`} onPress={onPress}>
-      <BrandCard>
-        <Row>
-          <Icon name="sparkles" size={26} color="onBrand" />
-          <Column isFlexible>
-            <AppText variant="heading" color="onBrand">
-              {title}
-            </AppText>
-            <Caption color="onBrand">{body}</Caption>
-          </Column>
-          <Icon name="chevron-forward" size={18} color="onBrand" />
-        </Row>
-      </BrandCard>
-    </Tappable>
-  );
-};
-
 export const AppSettingsScreen = ({ navigation }) => {
   const { appVersion } = useServices();
   return (
     <Screen header={<StackHeader title="Settings" />}>
-      <SubscriptionLink onPress={() => navigation.navigate('Subscription')} />
+      <SubscriptionCard onPress={() => navigation.navigate('Subscription')} />
       <Heading variant="overline" color="mutedText">
         Your data
       </Heading>

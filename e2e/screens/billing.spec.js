@@ -27,7 +27,7 @@ test('a trial that ends', async ({ app, captureScreen }) => {
   await app.pressDevControl('Next Monday 09:00');
   await app.pressDevControl('+1 day');
   await captureScreen('hq-trial-banner', 'Your free trial ends');
-  await app.pressControl('See your subscription');
+  await app.pressControl('Details');
   await captureScreen('subscription', 'Pro, free trial');
   await app.pressControl('Back');
   await app.pressDevControl('Expire now');

@@ -16,6 +16,7 @@ export const AppText = ({
     <Text
       maxFontSizeMultiplier={variant === 'title' ? 1.4 : MAX_FONT_SCALE}
       style={[
+        styles.text,
         TEXT_STYLES[variant],
         { color: colors[color] },
         isCentered && styles.centered,
@@ -36,6 +37,8 @@ export const Caption = props => (
 );
 
 const styles = StyleSheet.create({
+  // With Yoga's default of 0, a text overflows its row instead of wrapping.
+  text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   flexible: { flex: 1 },
 });

@@ -1,10 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
+
+/** Renders nothing under large text, whose words need the width. */
+const DecorativeTile = tileProps =>
+  useHasLargeText() ? null : <IconTile {...tileProps} />;
 
 /** A title and caption between optional accessories. With `onPress` it is a control. */
 export const ListRow = ({
@@ -21,7 +26,7 @@ export const ListRow = ({
 }) => {
   const content = (
     <Row style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon ? <DecorativeTile icon={icon} tone={iconTone} /> : leading}
       <Column isFlexible>
         <AppText variant="strong" color={titleColor}>
           {title}

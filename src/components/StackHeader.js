@@ -16,7 +16,11 @@ export const StackHeader = ({ title, isModal = false, children }) => {
         onPress={() => navigation.goBack()}
       />
       <Column isFlexible>
-        {title && <Heading isCentered>{title}</Heading>}
+        {title && (
+          <Heading isCentered maxFontSizeMultiplier={1.4}>
+            {title}
+          </Heading>
+        )}
       </Column>
       <Row gap="sm" style={styles.trailing}>
         {children}

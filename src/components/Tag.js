@@ -8,7 +8,7 @@ export const Tag = ({ label, tone = 'neutral' }) => {
   const { fill, content } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
-      <AppText variant="tag" color={content}>
+      <AppText variant="tag" color={content} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </View>

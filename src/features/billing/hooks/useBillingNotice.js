@@ -39,7 +39,7 @@ const useEndingTrialNotice = (entitlement, now) => {
     tone: 'warning',
     actions: [
       {
-        label: 'See your subscription',
+        label: 'Details',
         onPress: () => navigation.navigate('Subscription'),
       },
     ],

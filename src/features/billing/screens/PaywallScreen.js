@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { TextLink } from '../../../components/TextLink';
 import { useColors } from '../../../hooks/useColors';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useSubscriptionStatus } from '../../../hooks/useSubscriptionStatus';
 import { describeErrorCode } from '../../../text/describeError';
@@ -45,27 +46,31 @@ export const PaywallScreen = ({ navigation, route }) => {
   useCloseWhenProStarts(navigation);
   const isUnverified = useSubscriptionStatus() === 'unverified';
   const colors = useColors();
-  const hasRoomForBenefits = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
   const { offers, loadError, loadOffers } = useOffers();
   const [selectedPlan, setSelectedPlan] = useState('annual');
   const { title, errorCode } = INTRODUCTIONS[route.params.reason];
+  // A fixed footer of large text would leave no height for the plans.
+  const hasLargeText = useHasLargeText();
+  const footer = (
+    <PurchaseFooter
+      // A retry also discards the error of a restore that failed meanwhile.
+      key={Boolean(loadError)}
+      offer={offers?.find(({ plan }) => plan === selectedPlan)}
+    />
+  );
 
   return (
     <Screen
       hasGradient
       header={<StackHeader title="Dateward Pro" isModal />}
-      footer={
-        <PurchaseFooter
-          // A retry also discards the error of a restore that failed meanwhile.
-          key={Boolean(loadError)}
-          offer={offers?.find(({ plan }) => plan === selectedPlan)}
-        />
-      }
+      footer={!hasLargeText && footer}
     >
       <Heading variant="title">{title}</Heading>
       {isUnverified && <SubscriptionCard />}
       {errorCode && <Notice {...describeErrorCode(errorCode)} />}
-      {hasRoomForBenefits && <ProBenefits />}
+      {isTallWindow && <ProBenefits />}
       {offers && (
         <PlanPicker
           offers={offers}
@@ -86,7 +91,8 @@ export const PaywallScreen = ({ navigation, route }) => {
           <TextLink label="Try again" onPress={loadOffers} />
         )}
       </ErrorNotice>
-      {!hasRoomForBenefits && <ProBenefits />}
+      {hasLargeText && footer}
+      {!isTallWindow && <ProBenefits />}
       <Caption color="text" isCentered>
         <AppText variant="captionStrong">Your diagnosis stays free:</AppText>{' '}
         logging, the funnel and leak detection, for good.

@@ -26,7 +26,7 @@ describe('1 of 6 asked out, with 6 older losses', () => {
     await openTab(tabName);
 
     expect(
-      screen.getByText(/We estimate it costs you a date every 7 weeks\./),
+      screen.getByText(/Estimated cost: a date every 7 weeks\./),
     ).toBeOnTheScreen();
   });
 
@@ -53,7 +53,7 @@ describe('1 of 6 asked out, with 6 older losses', () => {
 
     expect(
       screen.getByText(
-        /3 of 8 good chats\. .*still a leak.* 90 days.* 3 of 14/,
+        /3 of 8 good chats\. Over 90 days it’s 3 of 14, so it’s still a leak/,
       ),
     ).toBeOnTheScreen();
   });

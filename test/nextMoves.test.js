@@ -98,7 +98,7 @@ test('counts the dates of the last 28 days and the scheduled ones', async () => 
 test('says when no match is actionable', async () => {
   await renderApp({ matches: [buildMatch({ stage: 'opened' })] });
 
-  expect(screen.getByText('Nobody is waiting on you')).toBeOnTheScreen();
+  expect(screen.getByText('No move to make right now')).toBeOnTheScreen();
 });
 
 test('a match that is added from Mission HQ is listed there', async () => {

@@ -22,6 +22,16 @@ const buildBusyLog = () => [
   }),
 ];
 
+test('a sample with a leak and a mission', async ({ app, captureScreen }) => {
+  await app.loadSample('Rarely asks');
+  await app.openTab('Funnel');
+  await captureScreen('funnel', 'Your leak is');
+  await app.pressControl(/^Asked out/);
+  await captureScreen('stage-detail', 'If your true rate');
+  await app.pressControl(/^Deploy: /);
+  await captureScreen('hq', 'Mission HQ');
+});
+
 test('a leak, before and after two conversions', async ({
   app,
   captureScreen,
@@ -30,6 +40,9 @@ test('a leak, before and after two conversions', async ({
   await captureScreen('hq-leak', 'Your leak');
   await app.openTab('Funnel');
   await captureScreen('funnel-leak', 'Your leak is');
+  await app.pressControl(/signal/);
+  await captureScreen('funnel-signal', 'How sure is this?');
+  await app.closeSheet();
   await app.openTab('HQ');
   await app.pressControl('Advance Ana to Asked out');
   await app.pressControl('Advance Bea to Asked out');

@@ -24,6 +24,7 @@ export const FunnelChart = ({
   funnel,
   leakStage,
   renderStage,
+  minDetailsWidth = 0,
   onOpenStage,
 }) => {
   const colors = useColors();
@@ -43,7 +44,9 @@ export const FunnelChart = ({
           {...shape[stage]}
           color={getSegmentColor(funnel, stage, isLeak)}
         />
-        <View style={styles.details}>{renderStage(stage)}</View>
+        <View style={[styles.details, { minWidth: minDetailsWidth }]}>
+          {renderStage(stage)}
+        </View>
       </Container>
     );
   };
@@ -59,11 +62,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.tile,
   },
-  // On a narrow phone the shape gives way first, so the figures keep one line.
   details: {
     flex: 2,
-    minWidth: 200,
     justifyContent: 'center',
-    paddingVertical: SPACE.xs,
+    paddingVertical: 5,
   },
 });

@@ -31,6 +31,7 @@ const StageLink = ({ stage, windowDays }) => {
   const navigation = useNavigation();
   return (
     <Tappable
+      style={styles.stageLink}
       onPress={() =>
         navigation.navigate('StageDetail', {
           stage,
@@ -107,9 +108,10 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: 0,
   },
+  // The touch target is taller than the title.
+  stageLink: { marginTop: -SPACE.xs, marginBottom: -2 },
   footer: {
     justifyContent: 'space-between',
-    marginTop: SPACE.xs,
     borderTopWidth: 1,
   },
   remaining: { flexShrink: 1 },

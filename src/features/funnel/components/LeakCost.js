@@ -7,7 +7,7 @@ export const LeakCost = ({ dateGain, color }) => {
   return (
     cost && (
       <>
-        {' We estimate it costs you '}
+        {' Estimated cost: '}
         <AppText variant="strong" color={color}>
           {cost}
         </AppText>

@@ -17,6 +17,9 @@ import { FunnelChart } from './FunnelChart';
 import { MatchedFigures } from './MatchedFigures';
 import { StageFigures } from './StageFigures';
 
+/** Keeps a stage's figures on one line on a narrow phone, at the shape's expense. */
+const MIN_FIGURES_WIDTH = 200;
+
 const describeAllTimeLeak = leakStage =>
   leakStage
     ? `Over all time, the leak is ${STAGE_LABELS[leakStage]}.`
@@ -54,6 +57,7 @@ export const LogFunnel = ({ funnel, diagnosis }) => {
         funnel={funnel}
         leakStage={leakStage}
         renderStage={renderStage}
+        minDetailsWidth={MIN_FIGURES_WIDTH}
         onOpenStage={stage =>
           navigation.navigate('StageDetail', { stage, windowDays })
         }

@@ -12,7 +12,10 @@ import {
 } from '../../../text/formatNumbers';
 
 /** Larger text would break the words of four columns. */
-const MAX_CELL_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.2;
+
+/** The relative widths of the count columns. */
+const CELL_FLEX_VALUES = [4, 5, 3];
 
 const TableRow = ({ title, cells, isHeader = false, ...rowProps }) => {
   const Cell = isHeader ? Caption : AppText;
@@ -29,7 +32,7 @@ const TableRow = ({ title, cells, isHeader = false, ...rowProps }) => {
         <Cell
           key={index}
           maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-          style={styles.cell}
+          style={[styles.cell, { flex: CELL_FLEX_VALUES[index] }]}
         >
           {cell}
         </Cell>
@@ -88,6 +91,6 @@ export const SourceAppTable = ({ matches, windowDays }) => {
 };
 
 const styles = StyleSheet.create({
-  title: { flex: 4 },
-  cell: { flex: 3, textAlign: 'right' },
+  title: { flex: 5 },
+  cell: { textAlign: 'right' },
 });

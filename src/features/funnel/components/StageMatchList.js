@@ -4,6 +4,7 @@ import { Column } from '../../../components/Layout';
 import { MatchLinkRow } from '../../../components/MatchLinkRow';
 import { SPACE } from '../../../constants/theme';
 import { sortByLatestUpdate } from '../../../domain/match-lists/matchQueries';
+import { getScheduledFor } from '../../../domain/matches/match';
 import { formatInteger } from '../../../text/formatNumbers';
 import { joinDetails } from '../../../text/joinDetails';
 
@@ -21,10 +22,16 @@ const SECTIONS = [
   { key: 'withdrawn', title: 'You passed', caption: 'Not in your rate' },
 ];
 
+const sortByScheduledDate = matches =>
+  [...matches].sort((a, b) => getScheduledFor(a) - getScheduledFor(b));
+
 const buildSections = groups =>
   SECTIONS.filter(({ key }) => groups[key].length > 0).map(section => ({
     ...section,
-    data: sortByLatestUpdate(groups[section.key]),
+    data:
+      section.key === 'scheduled'
+        ? sortByScheduledDate(groups.scheduled)
+        : sortByLatestUpdate(groups[section.key]),
   }));
 
 const renderRow = ({ item }) => <MatchLinkRow match={item} />;

@@ -2,6 +2,7 @@ import { AppText, Caption } from '../../../components/AppText';
 import { BenchmarkComparison } from '../../../components/BenchmarkComparison';
 import { Card } from '../../../components/Card';
 import { SplitRow } from '../../../components/Layout';
+import { Tag } from '../../../components/Tag';
 import { VerdictTag } from '../../../components/VerdictTag';
 import { isCandidate } from '../../../domain/funnel/stageResult';
 import { formatWindow } from '../../../text/formatDates';
@@ -11,8 +12,8 @@ import { explainVerdict } from '../text/signalText';
 
 /** `summary` comes from `summarizeStage`. */
 export const StageResultCard = ({ summary, footnote }) => {
-  const { result, windowDays, retestResult, leakStage } = summary;
-  const testedResult = retestResult ?? result;
+  const { result, windowDays, retestResult, testedWindowDays, leakStage } =
+    summary;
   const isLeak = result.stage === leakStage;
   return (
     <Card tone={isLeak ? 'primary' : 'plain'}>
@@ -20,7 +21,11 @@ export const StageResultCard = ({ summary, footnote }) => {
         <AppText variant="overline" color="mutedText">
           {formatWindow(windowDays)}
         </AppText>
-        <VerdictTag verdict={testedResult.verdict} isChosenLeak={isLeak} />
+        {retestResult ? (
+          <Tag label={`Leak over ${testedWindowDays} days`} tone="solid" />
+        ) : (
+          <VerdictTag verdict={result.verdict} isChosenLeak={isLeak} />
+        )}
       </SplitRow>
       {result.verdict && (
         <AppText variant="heading">{describeCounts(result)}.</AppText>
@@ -31,7 +36,7 @@ export const StageResultCard = ({ summary, footnote }) => {
       />
       <Caption color="text">
         {retestResult && `${describeRetest(retestResult)} `}
-        {explainVerdict(testedResult)}
+        {explainVerdict(retestResult ?? result)}
         {isCandidate(result) &&
           !isLeak &&
           ` ${STAGE_LABELS[leakStage]} costs you at least as many people.`}

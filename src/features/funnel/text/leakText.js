@@ -5,7 +5,7 @@ const CONVERSION_NOUNS = { opened: 'first message', asked_out: 'ask' };
 
 export const describeRetest = retestResult => {
   const counts = formatFraction(retestResult);
-  return `It’s still a leak because the last ${RETEST_WINDOW_DAYS} days stand at ${counts}.`;
+  return `Over ${RETEST_WINDOW_DAYS} days it’s ${counts}, so it’s still a leak.`;
 };
 
 /** Returns "2 more asks clear it", or null without a `remainingConversionCount`. */

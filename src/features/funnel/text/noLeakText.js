@@ -42,6 +42,6 @@ export const explainFocusStage = ({ focusStage, funnel, dateGain }) => {
   const guess = `Best guess: ${STAGE_LABELS[focusStage]}, at ${counts}.`;
   const cost = formatDateGain(dateGain);
   return cost
-    ? `${guess} If that isn’t luck, we estimate it costs ${cost}.`
+    ? `${guess} If that isn’t luck, it costs ${cost}, by our estimate.`
     : `${guess} That could still be luck.`;
 };

@@ -27,8 +27,12 @@ const roundPValue = (pValue, decimalCount) =>
     decimalCount,
   });
 
-export const formatPValue = pValue =>
-  pValue < 0.001 ? 'p < 0.001' : `p = ${roundPValue(pValue, 3).toFixed(3)}`;
+/** Has no-break spaces, so that it wraps as one word. */
+export const formatPValue = pValue => {
+  const relation =
+    pValue < 0.001 ? ['<', '0.001'] : ['=', roundPValue(pValue, 3).toFixed(3)];
+  return ['p', ...relation].join('\u00A0');
+};
 
 const explainPValue = ({ pValue, benchmarkRate }) => {
   const count = Math.round(roundPValue(pValue, 2) * 100);

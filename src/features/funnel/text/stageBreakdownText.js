@@ -32,7 +32,7 @@ const END_REASON_EXPLANATIONS = {
 export const explainEndReason = (endReason, stage) =>
   endReason
     ? END_REASON_EXPLANATIONS[stage][endReason]
-    : 'A match that you passed on, that wasn’t real or that is still going isn’t a loss, once your log says so.';
+    : 'Some may not be losses. One that is still going, wasn’t real or that you passed on stops counting once you say so.';
 
 /** Returns "Not counted: 2 dates coming up, 1 you passed on.", or null when every match is counted. */
 export const describeUncounted = ({ groups, omittedCounts }) => {

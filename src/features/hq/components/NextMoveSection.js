@@ -44,8 +44,8 @@ export const NextMoveSection = ({ dateCounts }) => {
           <ListRow
             icon="checkmark"
             iconTone="success"
-            title="Nobody is waiting on you"
-            caption="A match shows here when it’s your move"
+            title="No move to make right now"
+            caption="A match shows here when it’s your turn"
           />
         )}
       </Card>
@@ -55,5 +55,5 @@ export const NextMoveSection = ({ dateCounts }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: SPACE.md, paddingVertical: 6 },
+  card: { gap: 0, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });

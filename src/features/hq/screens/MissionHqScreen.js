@@ -21,7 +21,9 @@ export const MissionHqScreen = () => {
   const layoutKey = [
     notice?.icon,
     diagnosis.leakStage,
+    diagnosis.focusStage,
     diagnosis.funnel.windowDays,
+    diagnosis.dateCounts.recent,
   ].join();
 
   return (

@@ -106,3 +106,17 @@ describe('a chat between two named speakers', () => {
     expect(getButton('Hidden before sending: Priya')).toBeOnTheScreen();
   });
 });
+
+test('he can say who he is when the other speaker is a number', async () => {
+  const device = await renderCoachForm({
+    conversation:
+      '[08/03, 18:02] Tobias: hi\n[08/03, 18:15] +44 7700 900461: hey',
+  });
+  await selectOption('I’m Tobias');
+
+  await askCoach();
+
+  expect(getLastRequest(device).conversation).toBe(
+    '[08/03, 18:02] Me: hi\n[08/03, 18:15] [phone]: hey',
+  );
+});

@@ -70,6 +70,18 @@ test('new lines extend the conversation', async () => {
   expect(screen.getAllByText(COACH_MOVE)).toHaveLength(2);
 });
 
+test('a follow-up to a conversation over the limit opens the form', async () => {
+  await pressButton('Add what’s new');
+  await appendToConversation('n'.repeat(4000));
+  await pressButton('Return to your answers');
+
+  await askFollowUp(FOLLOW_UP);
+
+  expect(
+    screen.getByText('Keep the newest 4,000 characters'),
+  ).toBeOnTheScreen();
+});
+
 test('he can leave the form without asking', async () => {
   await pressButton('Add what’s new');
 

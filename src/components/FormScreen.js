@@ -21,12 +21,14 @@ export const FormScreen = ({ footer, ...screenProps }) => {
   const keyboard = useKeyboardState();
   const scrollViewRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
+  // Content that grows above the focused field would push it under the keyboard.
   useEffect(() => {
     if (keyboard.isVisible) {
       scrollToFocusedInput(scrollViewRef.current, viewportHeight);
     }
-  }, [keyboard.isVisible, viewportHeight]);
+  }, [keyboard.isVisible, viewportHeight, contentHeight]);
 
   return (
     <Screen
@@ -34,6 +36,7 @@ export const FormScreen = ({ footer, ...screenProps }) => {
       scrollViewProps={{
         ref: scrollViewRef,
         onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
+        onContentSizeChange: (_width, height) => setContentHeight(height),
       }}
       {...screenProps}
     />

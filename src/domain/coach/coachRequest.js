@@ -43,7 +43,7 @@ const listPrivateItems = segments =>
     ({ key, text }) => key ?? text,
   );
 
-/** Returns the redacted `request` for `thread`, with the `speakers` and `privateItems` that were found in it. */
+/** Returns the redacted `request` for `thread`, with its `speakers`, its `privateItems`, and those of its question. */
 export const prepareCoachRequest = (
   thread,
   { nicknameIndex, funnelSummary },
@@ -67,6 +67,16 @@ export const prepareCoachRequest = (
     privateItems: listPrivateItems([...chatSegments, ...questionSegments]),
     questionItems: listPrivateItems(questionSegments),
   };
+};
+
+/** Lists nobody when the chat has only one speaker. A messenger labels an unsaved contact with her number. */
+export const listOwnSpeakerCandidates = ({ speakers, request, thread }) => {
+  const candidates = speakers.filter(
+    ({ key }) => !thread.restoredKeys.includes(key),
+  );
+  return candidates.length > 1 || request.conversation.includes('[phone]:')
+    ? candidates
+    : [];
 };
 
 /** Drops the oldest part of the chat, so that the redacted conversation fits its limit. */

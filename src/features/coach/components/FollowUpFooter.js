@@ -24,11 +24,13 @@ export const FollowUpFooter = ({ session }) => {
   const colors = useColors();
   const previewSheet = useSheet();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const invalidField = findInvalidField(request);
   const { consentSheet, sendRequest, submitForm } = useAiSubmission({
     slice: session,
     validateRequest: () => {
+      const invalidField = findInvalidField(request);
       setWasSubmitted(Boolean(invalidField));
+      // Only the form has the field in which to correct the conversation.
+      session.setIsEditing(invalidField === 'conversation');
       return !invalidField;
     },
   });
@@ -50,14 +52,11 @@ export const FollowUpFooter = ({ session }) => {
         />
       )}
       <FieldError
-        message={
-          invalidField &&
-          describeFieldViolation(invalidField, {
-            thread,
-            request,
-            wasSubmitted,
-          })
-        }
+        message={describeFieldViolation('question', {
+          thread,
+          request,
+          wasSubmitted,
+        })}
       />
       <Row gap="sm">
         <Column isFlexible>

@@ -17,7 +17,7 @@ export const FunnelNote = ({ text }) => (
           part
         ) : (
           <AppText key={index} variant="captionStrong">
-            {part}
+            {part.replace(/ /g, '\u00A0')}
           </AppText>
         ),
       )}

@@ -3,19 +3,17 @@ import { AppText } from '../../../components/AppText';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { Column } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
+import { listOwnSpeakerCandidates } from '../../../domain/coach/coachRequest';
 
 const LABEL = 'Which one is you?';
 const MAX_OPTION_COUNT = 6;
 
-/** Renders nothing unless the chat has two named speakers or more. */
-export const OwnSpeakerPicker = ({
-  session: { speakers, thread, isPending, updateThread },
-}) => {
-  const options = speakers
-    .filter(({ key }) => !thread.restoredKeys.includes(key))
+export const OwnSpeakerPicker = ({ session }) => {
+  const { thread, isPending, updateThread } = session;
+  const options = listOwnSpeakerCandidates(session)
     .slice(0, MAX_OPTION_COUNT)
     .map(({ key, name }) => ({ value: key, label: `I’m ${name}` }));
-  if (options.length < 2) {
+  if (options.length === 0) {
     return null;
   }
   return (

@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Row, WrappingRow } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../constants/theme';
 import { toggleRestoredKey } from '../../../domain/coach/thread';
 import { formatInteger } from '../../../text/formatNumbers';
+import { joinDetails } from '../../../text/joinDetails';
 
 /** Keeps a paste far over the limit from rendering thousands of items. */
 const MAX_ITEM_COUNT = 30;
@@ -37,11 +38,20 @@ const NameToggle = ({ text, isHidden, ...tappableProps }) => {
 /** The names and contacts found in a thread. A name can be restored, and a contact cannot. */
 export const PrivateItemList = ({
   session: { privateItems, thread, isPending, updateThread },
-}) => (
-  <>
-    <WrappingRow style={styles.list}>
-      {privateItems.slice(0, MAX_ITEM_COUNT).map(({ key, text }) =>
-        key ? (
+}) => {
+  const items = privateItems.slice(0, MAX_ITEM_COUNT);
+  const omittedCount = privateItems.length - items.length;
+  const contacts = items.filter(item => !item.key);
+  const names = items.filter(item => item.key);
+  return (
+    <Column>
+      {contacts.length > 0 && (
+        <AppText color="accent">
+          {joinDetails(contacts.map(contact => contact.text))}
+        </AppText>
+      )}
+      <View style={styles.names}>
+        {names.map(({ key, text }) => (
           <NameToggle
             key={key}
             text={text}
@@ -51,30 +61,17 @@ export const PrivateItemList = ({
               updateThread({ restoredKeys: toggleRestoredKey(thread, key) })
             }
           />
-        ) : (
-          <AppText
-            key={text}
-            color="accent"
-            numberOfLines={1}
-            style={styles.shrinkable}
-          >
-            {text}
-          </AppText>
-        ),
+        ))}
+      </View>
+      {omittedCount > 0 && (
+        <Caption>And {formatInteger(omittedCount)} more.</Caption>
       )}
-      {privateItems.length > MAX_ITEM_COUNT && (
-        <Caption>
-          and {formatInteger(privateItems.length - MAX_ITEM_COUNT)} more
-        </Caption>
-      )}
-    </WrappingRow>
-    {privateItems.some(item => item.key) && (
-      <Caption>Not a name? Untick it to send the word.</Caption>
-    )}
-  </>
-);
+      {names.length > 0 && <Caption>Not a name? Untick it to send it.</Caption>}
+    </Column>
+  );
+};
 
 const styles = StyleSheet.create({
-  list: { columnGap: SPACE.lg, rowGap: 0 },
+  names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
   shrinkable: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row, SplitRow } from '../../../components/Layout';
 import { TextLink } from '../../../components/TextLink';
+import { SIZE } from '../../../constants/theme';
 import { useSheet } from '../../../hooks/useSheet';
 import { OwnSpeakerPicker } from './OwnSpeakerPicker';
 import { PrivateItemList } from './PrivateItemList';
@@ -12,9 +13,9 @@ import { RequestPreviewSheet } from './RequestPreviewSheet';
 export const RedactionCard = ({ session }) => {
   const previewSheet = useSheet();
   return (
-    <Card tone="neutral" gap="xs" style={styles.card}>
+    <Card tone="neutral" style={styles.card}>
       <SplitRow>
-        <Row gap="xs" style={styles.shrinkable}>
+        <Row gap="xs" style={styles.title}>
           <Icon name="shield-checkmark" size={18} color="success" />
           <AppText variant="captionStrong" style={styles.shrinkable}>
             Hidden before sending
@@ -25,7 +26,7 @@ export const RedactionCard = ({ session }) => {
       {session.privateItems.length > 0 ? (
         <PrivateItemList session={session} />
       ) : (
-        <Caption>No nickname, speaker or contact found so far.</Caption>
+        <Caption>No name or contact found so far.</Caption>
       )}
       <OwnSpeakerPicker session={session} />
       <RequestPreviewSheet sheet={previewSheet} request={session.request} />
@@ -34,6 +35,7 @@ export const RedactionCard = ({ session }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0 },
+  card: { gap: 0, paddingTop: 0 },
+  title: { flexShrink: 1, minHeight: SIZE.touchTarget },
   shrinkable: { flexShrink: 1 },
 });

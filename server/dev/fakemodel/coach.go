@@ -30,7 +30,7 @@ var statusRules = []moveRule{
 	{regexp.MustCompile(`date set`), api.MoveTypeConfirm},
 	{regexp.MustCompile(`asked out`), api.MoveTypeMakeSpecific},
 	{regexp.MustCompile(`a good chat`), api.MoveTypeAskOut},
-	{regexp.MustCompile(`they replied`), api.MoveTypeDeepen},
+	{regexp.MustCompile(`they replied|they wrote first`), api.MoveTypeDeepen},
 	{regexp.MustCompile(`no reply yet, last step (today|yesterday|2 days)`), api.MoveTypeWait},
 	{regexp.MustCompile(`no reply yet`), api.MoveTypeFollowUpOnce},
 	{regexp.MustCompile(`they write first`), api.MoveTypeWait},

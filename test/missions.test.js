@@ -98,6 +98,14 @@ test('an overdue mission stays active, and asks whether he did it', async () => 
   expect(screen.getByText('Did you do it?')).toBeOnTheScreen();
 });
 
+test('a mission started with the clock a year ahead is overdue after the correction', async () => {
+  await renderApp({
+    missions: [buildMission({ stage: 'asked_out', startedAt: shiftNow(365) })],
+  });
+
+  expect(screen.getByText('Did you do it?')).toBeOnTheScreen();
+});
+
 describe('while the focus stage has an active mission', () => {
   beforeEach(async () => {
     await renderWithActiveMission();

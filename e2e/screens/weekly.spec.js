@@ -1,4 +1,11 @@
+const {
+  buildMatch,
+  buildMatches,
+  buildReplyOutcomes,
+} = require('../../test/support/builders');
+const { shiftNow } = require('../../test/support/time');
 const { test } = require('../support/fixtures');
+const { seedMatches } = require('../support/seedMatches');
 
 /** Longer than any guard against a double tap. */
 const TAP_INTERVAL_MS = 600;
@@ -18,6 +25,7 @@ test('a leak, a mission against it, and the next sitrep', async ({
   captureScreen,
 }) => {
   await app.loadSample('Rarely asks');
+  await app.pressControl('Yes, lost');
   await captureScreen('hq-unread-sitrep', 'Your sitrep is ready');
   await app.pressControl('Read it');
   await captureScreen('sitrep-leak', 'still your leak');
@@ -43,23 +51,62 @@ test('a leak, a mission against it, and the next sitrep', async ({
   await captureScreen('sitrep-tables', 'Missions done');
 });
 
-test('the sitreps of good weeks', async ({ app, captureScreen }) => {
-  await app.loadSample('Three years');
-  await app.pressDevControl('Grant Pro');
-  await app.pressControl('Sitrep');
-  await app.pressControl('All sitreps');
-  await captureScreen('sitrep-archive-pro', 'All sitreps');
-  await app
-    .getControl(/You went on/)
-    .first()
-    .click();
-  await captureScreen('sitrep-date', 'You went on');
-});
-
-test('the sitreps of a long break', async ({ app, captureScreen }) => {
+test('the sitrep of a week without events', async ({ app, captureScreen }) => {
   await app.loadSample('Rarely asks');
   await app.pressDevControl('+1 week');
   await app.pressDevControl('+1 week');
   await app.pressControl('Sitrep');
   await captureScreen('sitrep-no-activity', 'No activity logged');
+});
+
+const buildReplies = (observed, eligible, ageDays) =>
+  buildReplyOutcomes({ observed, eligible, at: shiftNow(-ageDays) });
+
+const SITREP_STATES = [
+  {
+    name: 'sitrep-dates',
+    groups: [buildReplies(2, 2, 14), buildReplies(2, 5, 7)],
+    expectedText: 'You went on 2 dates',
+  },
+  {
+    name: 'sitrep-few-matches',
+    groups: [
+      buildReplies(0, 3, 21),
+      buildMatch({ stage: 'replied', reachedAt: shiftNow(-7) }),
+    ],
+    expectedText: 'You had 1 new match',
+  },
+  {
+    name: 'sitrep-leak-overtaken',
+    groups: [
+      buildReplies(0, 4, 14),
+      buildMatches(6, { reachedAt: shiftNow(-14) }),
+      buildReplies(0, 1, 7),
+    ],
+    expectedText: 'has overtaken it',
+  },
+  {
+    name: 'sitrep-leak-expired',
+    groups: [buildReplies(0, 4, 95)],
+    expectedText: 'aged out',
+  },
+];
+
+for (const { name, groups, expectedText } of SITREP_STATES) {
+  test(name, async ({ app, captureScreen }) => {
+    await seedMatches(app, groups.flat());
+    await app.pressControl('Sitrep');
+    await captureScreen(name, expectedText);
+  });
+}
+
+test('an old sitrep when Pro lapses', async ({ app, captureScreen }) => {
+  await app.loadSample('Three years');
+  await app.pressDevControl('Grant Pro');
+  await app.pressControl('Sitrep');
+  await app.pressControl('All sitreps');
+  await captureScreen('sitrep-archive-pro', 'All sitreps');
+  await app.pressControl(/^Jan 11 to Jan 17/);
+  await app.pressDevControl('Expire now');
+  await captureScreen('sitrep-locked', 'opens with Pro');
 });

@@ -40,19 +40,19 @@ export const listPeriods = ({ from, to, unit }) => {
   return periods;
 };
 
-/** Binary search over consecutive `periods`. Returns -1 when none contains `time`. */
+/**
+ * Returns the index of the one of consecutive `periods` that contains `time`, or -1.
+ * It interpolates first, so it takes constant time for periods of similar length.
+ */
 export const findPeriodIndex = (periods, time) => {
-  let low = 0;
-  let high = periods.length - 1;
-  while (low <= high) {
-    const middle = Math.floor((low + high) / 2);
-    if (time < periods[middle].start) {
-      high = middle - 1;
-    } else if (time >= periods[middle].end) {
-      low = middle + 1;
-    } else {
-      return middle;
-    }
+  const { start } = periods[0];
+  const { end } = periods[periods.length - 1];
+  if (time < start || time >= end) {
+    return -1;
   }
-  return -1;
+  let index = Math.floor((periods.length * (time - start)) / (end - start));
+  while (!isInPeriod(time, periods[index])) {
+    index += time < periods[index].start ? -1 : 1;
+  }
+  return index;
 };

@@ -111,7 +111,9 @@ export const applyStepToggle = (mission, stepIndex) => ({
     : [...mission.checkedStepIndexes, stepIndex],
 });
 
-export const isOverdue = (mission, now) => now >= mission.endsAt;
+/** A start over a day after `now` was written under a wrong clock, and that mission would otherwise not end. */
+export const isOverdue = ({ startedAt, endsAt }, now) =>
+  now >= endsAt || startedAt > now + DAY_MS;
 
 /** Counts 24-hour days from 1. */
 export const getDayNumber = (mission, now) =>

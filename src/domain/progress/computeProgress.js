@@ -6,10 +6,15 @@ import { RATED_STAGES } from '../matches/stages';
 
 const FREE_WEEK_COUNT = 4;
 
+const listStagesWithOutcome = (matches, { period, now }) => {
+  const [{ outcomeCounts }] = countPeriods(matches, { periods: [period], now });
+  return RATED_STAGES.filter(stage => outcomeCounts[stage].eligible > 0);
+};
+
 /**
  * Returns the chart data: one point per period, with its `PeriodCounts`. A free user
  * gets this week and the three before it. `hasLockedHistory` then says whether
- * he has older steps, and `lockedStages` lists the stages with older outcomes.
+ * he has older matches, and `lockedStages` lists the stages with older outcomes.
  *
  * @param {{ now: number, isPro: boolean, unit: 'week' | 'month' | 'quarter' }} options
  */
@@ -20,18 +25,19 @@ export const computeProgress = (matches, { now, isPro, unit }) => {
     ? { from: historyStart, to: now, unit }
     : { from: freeStart, to: now, unit: 'week' };
   const periods = listPeriods(range);
-  const [lockedCounts, ...periodCounts] = countPeriods(matches, {
-    periods: [{ start: -Infinity, end: periods[0].start }, ...periods],
-    now,
-  });
+  const periodCounts = countPeriods(matches, { periods, now });
+  const hasLockedHistory = historyStart < range.from;
 
   return {
     unit: range.unit,
     historyStart,
-    hasLockedHistory: lockedCounts.stepCounts.matched > 0,
-    lockedStages: RATED_STAGES.filter(
-      stage => lockedCounts.outcomeCounts[stage].eligible > 0,
-    ),
+    hasLockedHistory,
+    lockedStages: hasLockedHistory
+      ? listStagesWithOutcome(matches, {
+          period: { start: historyStart, end: range.from },
+          now,
+        })
+      : [],
     points: periods.map((period, index) => ({
       period,
       isCurrent: index === periods.length - 1,

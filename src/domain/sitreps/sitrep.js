@@ -1,6 +1,8 @@
 import { isInPeriod } from '../calendar/periods';
+import { DAY_MS } from '../calendar/time';
 import { shiftWeek } from '../calendar/weeks';
 import { countPeriods } from '../funnel/countPeriods';
+import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
 import { RATED_STAGES } from '../matches/stages';
 import { diagnoseWeek } from './diagnoseWeek';
 
@@ -12,6 +14,7 @@ import { diagnoseWeek } from './diagnoseWeek';
  * @property {import('../calendar/periods').Period} week
  * @property {boolean} hasActivity The week has a `StageEvent`.
  * @property {Object<string, number>} stepCounts Per stage, the matches that reached it in the week.
+ * @property {Object<string, number>} recentStepCounts The same, over the 28 days to its end.
  * @property {StageDelta[]} stageDeltas
  * @property {import('../missions/missions').Mission[]} completedMissions
  * @property {import('./diagnoseWeek').Leak | null} leak
@@ -24,12 +27,17 @@ export const computeSitrep = (week, { matches, missions }) => {
     periods: [shiftWeek(week, -1), week],
     now: week.end,
   });
+  const [recent] = countPeriods(matches, {
+    periods: [{ start: week.end - RECENT_WINDOW_DAYS * DAY_MS, end: week.end }],
+    now: week.end,
+  });
   return {
     week,
     hasActivity: matches.some(({ events }) =>
       events.some(event => isInPeriod(event.at, week)),
     ),
     stepCounts: current.stepCounts,
+    recentStepCounts: recent.stepCounts,
     stageDeltas: RATED_STAGES.map(stage => ({
       stage,
       previous: previous.outcomeCounts[stage],

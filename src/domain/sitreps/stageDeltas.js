@@ -4,7 +4,7 @@ import { evaluateStage } from '../funnel/stageResult';
 const CELEBRATED_RISE_POINTS = 10;
 
 /** A week with fewer outcomes than this is a small sample. */
-export const MIN_OUTCOME_COUNT = 3;
+const MIN_OUTCOME_COUNT = 3;
 
 /**
  * Returns the rate's change in percentage points, or null unless both weeks

@@ -1,3 +1,4 @@
+import { MATCHES_PER_DATE } from '../../domain/funnel/benchmarks';
 import { isCandidate } from '../../domain/funnel/stageResult';
 import {
   computePointChange,
@@ -7,21 +8,22 @@ import {
 } from '../../domain/sitreps/stageDeltas';
 import { formatFraction } from '../../text/formatNumbers';
 import { STAGE_LABELS, describeCounts } from '../../text/stageText';
+import { BASE_RATE_EXPLANATION } from '../funnel/text/noLeakText';
+
+const joinSentences = sentences => sentences.filter(Boolean).join(' ');
 
 const hasOutcome = stageDeltas =>
   stageDeltas.some(({ current }) => current.eligible > 0);
 
 /** Without an event, every outcome of the week is a timeout. */
 const interpretInactiveWeek = ({ completedMissions, stageDeltas }) =>
-  [
+  joinSentences([
     completedMissions.length > 0
       ? 'You logged no steps, but groundwork counts too.'
       : 'A week off is fine.',
     hasOutcome(stageDeltas) && 'The losses below are matches that went quiet.',
     'Add anything you missed with its real day, and this sitrep will follow.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 
 const interpretLeakWeek = ({ leak: { stage }, stageDeltas }) => {
   const delta = findStageDelta(stageDeltas, stage);
@@ -57,10 +59,20 @@ const interpretOutcomes = stageDeltas => {
   }
   return stageDeltas.some(delta => computePointChange(delta) < 0)
     ? 'Despite a dip, no stage was under its estimated benchmark.'
-    : 'No stage was under its estimated benchmark.';
+    : 'No stage fell behind this week.';
 };
 
-/** Returns what the week means, in a sentence or two. */
+const getEncouragement = ({ stepCounts, recentStepCounts }) => {
+  const { matched: matchCount, met_up: dateCount } = recentStepCounts;
+  if (stepCounts.asked_out > 0) {
+    return 'Keep asking.';
+  }
+  return dateCount === 0 && matchCount > 0 && matchCount < MATCHES_PER_DATE
+    ? `${BASE_RATE_EXPLANATION} So none from your ${matchCount} in four weeks is normal.`
+    : null;
+};
+
+/** Returns what the week means. */
 export const interpretSitrep = sitrep => {
   if (!sitrep.hasActivity) {
     return interpretInactiveWeek(sitrep);
@@ -68,6 +80,8 @@ export const interpretSitrep = sitrep => {
   if (sitrep.leak) {
     return interpretLeakWeek(sitrep);
   }
-  const text = interpretOutcomes(sitrep.stageDeltas);
-  return sitrep.stepCounts.asked_out > 0 ? `${text} Keep asking.` : text;
+  return joinSentences([
+    interpretOutcomes(sitrep.stageDeltas),
+    getEncouragement(sitrep),
+  ]);
 };

@@ -24,22 +24,15 @@ const describeSteps = stepCounts => {
 /** The week's best news, nearest a date first. */
 const describeBestNews = sitrep => {
   const { stepCounts, formerLeak } = sitrep;
-  if (stepCounts.met_up > 0) {
-    return `You went on ${
-      stepCounts.met_up === 1
-        ? 'a date'
-        : formatCount(stepCounts.met_up, 'date')
-    }`;
+  const { met_up: dateCount, asked_out: askCount } = stepCounts;
+  if (dateCount > 0) {
+    return `You went on ${dateCount === 1 ? 'a date' : `${dateCount} dates`}`;
   }
   if (formerLeak?.resolution === 'fixed') {
     return 'You cleared your leak';
   }
-  if (stepCounts.asked_out > 0) {
-    return `You asked ${formatCount(
-      stepCounts.asked_out,
-      'person',
-      'people',
-    )} out`;
+  if (askCount > 0) {
+    return `You asked ${askCount === 1 ? 'someone' : `${askCount} people`} out`;
   }
   const celebrated = findHeadlineDelta(sitrep);
   return celebrated

@@ -53,7 +53,7 @@ export const ASKED_OUT_TEMPLATES = [
     steps: [
       'Count the messages in each live chat, theirs and yours together.',
       'As one nears twenty, decide whether you would like to meet.',
-      'If so, ask that day. If not, close it kindly and mark it as ended.',
+      'If so, ask that day. If not, close it kindly, and end it with the reason: I passed.',
     ],
   },
   {

@@ -22,7 +22,7 @@ export const MET_UP_TEMPLATES = [
     steps: [
       'When someone says yes, offer two specific times.',
       'Agree on the day, hour and place in that same conversation.',
-      'Put it in your calendar, and book if the place needs it.',
+      'Put it in your calendar and your Log, and book if the place needs it.',
     ],
   },
   {

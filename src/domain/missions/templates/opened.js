@@ -35,7 +35,7 @@ export const OPENED_TEMPLATES = [
     steps: [
       'Reread the profile of each match you have not written to.',
       'Write to those you would like to meet, newest first. Skip the apology for being late.',
-      'Mark the others as ended, and let them go.',
+      'End the others in your Log, and give the reason: I passed.',
     ],
   },
   {

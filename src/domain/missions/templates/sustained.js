@@ -48,7 +48,7 @@ export const SUSTAINED_TEMPLATES = [
     endReasons: ['declined'],
     steps: [
       'Choose up to three chats that you look forward to.',
-      'Close the others kindly, and mark them as ended.',
+      'Close the others kindly, and end them with the reason: I passed.',
       'Pause swiping while all three are going.',
     ],
   },

@@ -9,12 +9,16 @@ import { STEP_TOTALS, listStepTotals } from '../../../text/stepTotalText';
 import { PeriodChart } from './PeriodChart';
 import { StepBars, StepRowLabels } from './StepBars';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const mapTotals = getValue =>
   Object.fromEntries(STEP_TOTALS.map(({ stage }) => [stage, getValue(stage)]));
 
 const describeTotals = stepCounts =>
   listStepTotals(stepCounts)
-    .map(({ count, singular, plural }) => formatCount(count, singular, plural))
+    .map(({ count, singular, plural }) =>
+      formatCount(count, singular, plural).replace(' ', NO_BREAK_SPACE),
+    )
     .join(', ');
 
 export const TotalsChart = ({ progress }) => {

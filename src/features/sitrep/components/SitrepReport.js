@@ -1,4 +1,4 @@
-import { AppText, Heading } from '../../../components/AppText';
+import { AppText, Caption, Heading } from '../../../components/AppText';
 import { BulletList } from '../../../components/BulletList';
 import { Card } from '../../../components/Card';
 import { CountTiles } from '../../../components/CountTiles';
@@ -72,6 +72,11 @@ export const SitrepReport = ({ sitrep }) => {
         celebratedDeltas={listCelebratedDeltas(sitrep)}
       />
       <StageDeltaTable title="What did not move" deltas={unchanged} />
+      {changed.length + unchanged.length > 0 && (
+        <Caption>
+          A match counts in the week that it moved on, ended or went quiet.
+        </Caption>
+      )}
       <CompletedMissions missions={sitrep.completedMissions} />
     </>
   );

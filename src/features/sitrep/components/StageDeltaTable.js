@@ -1,58 +1,69 @@
-import { StyleSheet } from 'react-native';
-import { AppText, Heading } from '../../../components/AppText';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText, Caption, Heading } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { formatFraction, formatOutcomes } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
 import { formatPointChange } from '../sitrepText';
 
-/** Above this, a stage's label no longer fits its column on a small phone. */
-const MAX_TABLE_FONT_SCALE = 1.3;
+// The minimum widths at the default text size.
+const STAGE_WIDTH = 80;
+const WEEKS_WIDTH = 156;
 
-const TableText = props => (
-  <AppText maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} {...props} />
-);
+/** `children` are the two weeks' cells. Under large text they wrap below `stageCell`. */
+const TableRow = ({ stageCell, children, ...rowProps }) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <SplitRow {...rowProps}>
+      <Column style={[styles.group, { flexBasis: STAGE_WIDTH * fontScale }]}>
+        {stageCell}
+      </Column>
+      <Row
+        gap="xs"
+        style={[styles.group, { flexBasis: WEEKS_WIDTH * fontScale }]}
+      >
+        {children}
+      </Row>
+    </SplitRow>
+  );
+};
 
 const formatCell = counts =>
   counts.eligible === 0 ? '–' : formatFraction(counts);
 
-const describeDelta = delta =>
-  [
-    `${STAGE_LABELS[delta.stage]}: ${formatOutcomes(
-      delta.previous,
-    )} the week before`,
-    `${formatOutcomes(delta.current)} this week`,
-    formatPointChange(delta),
-  ]
-    .filter(Boolean)
-    .join(', ');
-
 const DeltaRow = ({ delta, isCelebrated }) => {
+  const { stage, previous, current } = delta;
   const pointChange = formatPointChange(delta);
+  const labelParts = [
+    `${STAGE_LABELS[stage]}: ${formatOutcomes(previous)} the week before`,
+    `${formatOutcomes(current)} this week`,
+    pointChange,
+  ];
   return (
-    <Row accessible role="group" aria-label={describeDelta(delta)} gap="xs">
-      <Column style={styles.stageCell}>
-        <TableText variant="strong">{STAGE_LABELS[delta.stage]}</TableText>
-        {pointChange && (
-          <TableText
-            variant="caption"
-            color={isCelebrated ? 'success' : 'mutedText'}
-          >
-            {pointChange}
-          </TableText>
-        )}
-      </Column>
-      <TableText style={styles.weekCell}>
-        {formatCell(delta.previous)}
-      </TableText>
-      <TableText
+    <TableRow
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      stageCell={
+        <>
+          <AppText variant="strong">{STAGE_LABELS[stage]}</AppText>
+          {pointChange && (
+            <Caption color={isCelebrated ? 'success' : 'mutedText'}>
+              {pointChange}
+            </Caption>
+          )}
+        </>
+      }
+    >
+      <AppText style={styles.weekCell}>{formatCell(previous)}</AppText>
+      <AppText
         variant={isCelebrated ? 'strong' : 'body'}
         color={isCelebrated ? 'success' : 'text'}
         style={styles.weekCell}
       >
-        {formatCell(delta.current)}
-      </TableText>
-    </Row>
+        {formatCell(current)}
+      </AppText>
+    </TableRow>
   );
 };
 
@@ -62,19 +73,10 @@ export const StageDeltaTable = ({ title, deltas, celebratedDeltas = [] }) =>
     <>
       <Heading>{title}</Heading>
       <Card gap="md">
-        <Row gap="xs">
-          <Column style={styles.stageCell} />
-          {['Week before', 'This week'].map(label => (
-            <TableText
-              key={label}
-              variant="caption"
-              color="mutedText"
-              style={styles.weekCell}
-            >
-              {label}
-            </TableText>
-          ))}
-        </Row>
+        <TableRow>
+          <Caption style={styles.weekCell}>Week before</Caption>
+          <Caption style={styles.weekCell}>This week</Caption>
+        </TableRow>
         {deltas.map(delta => (
           <DeltaRow
             key={delta.stage}
@@ -87,6 +89,6 @@ export const StageDeltaTable = ({ title, deltas, celebratedDeltas = [] }) =>
   );
 
 const styles = StyleSheet.create({
-  stageCell: { flex: 4 },
-  weekCell: { flex: 3, textAlign: 'right' },
+  group: { flexGrow: 1, flexShrink: 1 },
+  weekCell: { flex: 1, textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { renderApp, restartApp } from './support/renderApp';
 import {
   fillField,
   openAddMatch,
+  openTab,
   pressButton,
   selectOption,
   toggleSwitch,
@@ -72,4 +73,18 @@ test('the choice for Bumble is remembered after a match from another app', async
   await selectOption('Bumble');
 
   expect(getInboundSwitch()).not.toBeChecked();
+});
+
+test('the Log’s form has the source app last entered on Mission HQ', async () => {
+  await renderApp();
+  await openTab('Log');
+  await openTab('HQ');
+  await pressButton('Add a match');
+  await fillField('Nickname', 'Sky');
+  await selectOption('Tinder');
+  await pressButton('Add match');
+
+  await openAddMatch();
+
+  expect(screen.getByRole('radio', { name: 'Tinder' })).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppButton } from '../../../components/AppButton';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FieldError } from '../../../components/FieldError';
@@ -43,6 +43,15 @@ export const AddMatchSheet = ({ sheet, onAdded }) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const [confirmation, setConfirmation] = useState(null);
   useAnnouncement(confirmation);
+
+  // Another screen's sheet can add a match too.
+  useEffect(() => {
+    if (form.getValues('nickname') === '') {
+      const { sourceApp, isInbound } = buildEmptyValues(lastMatch);
+      form.setValue('sourceApp', sourceApp);
+      form.setValue('isInbound', isInbound);
+    }
+  }, [form, lastMatch]);
 
   /** Keeps the source, stage and match day, which are often the same for the next match. */
   const saveMatch = async values => {

@@ -53,27 +53,26 @@ describe('a purchase', () => {
     expect(screen.queryByText('Nothing to restore')).toBeNull();
   });
 
-  test('is not undone by an older refresh', async () => {
-    const resolveRefresh = deferBillingCall('getEntitlement');
-    await resumeApp(device);
-    await startTrial();
+  describe('after an older refresh responds', () => {
+    beforeEach(async () => {
+      const resolveRefresh = deferBillingCall('getEntitlement');
+      await resumeApp(device);
+      await startTrial();
+      await resolveRefresh(FREE_ENTITLEMENT);
+    });
 
-    await resolveRefresh(FREE_ENTITLEMENT);
+    test('stays in effect', () => {
+      expect(screen.getByText('What you have')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('What you have')).toBeOnTheScreen();
-  });
+    test('stays in the cache', async () => {
+      device.fakeState.setState({ isOffline: true });
 
-  test('stays in the cache after an older refresh', async () => {
-    const resolveRefresh = deferBillingCall('getEntitlement');
-    await resumeApp(device);
-    await startTrial();
-    await resolveRefresh(FREE_ENTITLEMENT);
-    device.fakeState.setState({ isOffline: true });
+      await restartApp(device);
 
-    await restartApp(device);
-
-    await openSubscription();
-    expect(screen.getByText('What you have')).toBeOnTheScreen();
+      await openSubscription();
+      expect(screen.getByText('What you have')).toBeOnTheScreen();
+    });
   });
 
   test('is not undone by an older restore', async () => {

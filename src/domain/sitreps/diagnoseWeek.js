@@ -1,8 +1,13 @@
 import { DAY_MS } from '../calendar/time';
 import { diagnoseMatches } from '../diagnosis/diagnosis';
-import { RETEST_WINDOW_DAYS, isFlagged } from '../diagnosis/retest';
+import {
+  RETEST_WINDOW_DAYS,
+  isFlagged,
+  needsRetest,
+} from '../diagnosis/retest';
 import { RECENT_WINDOW_DAYS, computeFunnel } from '../funnel/funnel';
 import { getUpdatedAt, truncateMatches } from '../matches/match';
+import { MIN_OUTCOME_COUNT } from './stageDeltas';
 
 /**
  * @typedef {object} Leak
@@ -15,7 +20,7 @@ import { getUpdatedAt, truncateMatches } from '../matches/match';
  * @typedef {object} FormerLeak
  * @property {string} stage The leak at the start of the week, and not at its end.
  * @property {'fixed' | 'overtaken' | 'expired'} resolution
- * @property {boolean} isUnderBenchmark Over the 28 days to the end of the week.
+ * @property {import('../funnel/stageResult').StageResult} recentResult Over the 28 days to the end of the week.
  */
 
 /** Tests `stage` in the log as it was at `now`, with windows that reach back from `windowEnd`. */
@@ -32,12 +37,17 @@ const isFlaggedAt = (matches, { stage, now, windowEnd }) => {
 
 /**
  * A week both adds outcomes and drops old ones from the windows. The leak is
- * `fixed` when the week's conversions were sufficient to clear it, or necessary.
+ * `fixed` when its 28-day rate is near its benchmark, or when the week's
+ * conversions were sufficient to clear it, or necessary.
  */
-const findResolution = (stage, { week, matches, outcomeCounts }) => {
+const findResolution = (recentResult, { week, matches, outcomeCounts }) => {
+  const { stage, eligible } = recentResult;
   const { start, end } = week;
   if (isFlaggedAt(matches, { stage, now: end, windowEnd: end })) {
     return 'overtaken';
+  }
+  if (eligible >= MIN_OUTCOME_COUNT && !needsRetest(recentResult)) {
+    return 'fixed';
   }
   if (outcomeCounts[stage].observed === 0) {
     return 'expired';
@@ -81,8 +91,12 @@ export const diagnoseWeek = (week, { matches: allMatches, outcomeCounts }) => {
     },
     formerLeak: formerStage && {
       stage: formerStage,
-      isUnderBenchmark: recentFunnel[formerStage].expectedLoss > 0,
-      resolution: findResolution(formerStage, { week, matches, outcomeCounts }),
+      recentResult: recentFunnel[formerStage],
+      resolution: findResolution(recentFunnel[formerStage], {
+        week,
+        matches,
+        outcomeCounts,
+      }),
     },
   };
 };

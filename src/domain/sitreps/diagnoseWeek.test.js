@@ -61,6 +61,11 @@ test.each([
     ],
     resolution: 'fixed',
   },
+  {
+    name: 'its losses leave the window, and the weeks since are at the benchmark',
+    groups: [buildReplies(0, 10, shiftNow(-27)), buildReplies(2, 4, LAST_WEEK)],
+    resolution: 'fixed',
+  },
 ])('a leak is $resolution when $name', ({ groups, resolution }) => {
   expect(computeWeek(groups).formerLeak).toMatchObject({
     stage: 'replied',

@@ -3,8 +3,8 @@ import { evaluateStage } from '../funnel/stageResult';
 
 const CELEBRATED_RISE_POINTS = 10;
 
-/** A week with fewer outcomes than this is a small sample. */
-const MIN_OUTCOME_COUNT = 3;
+/** Fewer outcomes than this are a small sample. */
+export const MIN_OUTCOME_COUNT = 3;
 
 /**
  * Returns the rate's change in percentage points, or null unless both weeks

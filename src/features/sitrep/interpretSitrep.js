@@ -1,3 +1,4 @@
+import { computeRate } from '../../domain/funnel/attempts';
 import { MATCHES_PER_DATE } from '../../domain/funnel/benchmarks';
 import { isCandidate } from '../../domain/funnel/stageResult';
 import {
@@ -9,6 +10,7 @@ import {
 import { formatFraction } from '../../text/formatNumbers';
 import { STAGE_LABELS, describeCounts } from '../../text/stageText';
 import { BASE_RATE_EXPLANATION } from '../funnel/text/noLeakText';
+import { formatDateCount } from './sitrepText';
 
 const joinSentences = sentences => sentences.filter(Boolean).join(' ');
 
@@ -25,15 +27,25 @@ const interpretInactiveWeek = ({ completedMissions, stageDeltas }) =>
     'Add anything you missed with its real day, and this sitrep will follow.',
   ]);
 
-const interpretLeakWeek = ({ leak: { stage }, stageDeltas }) => {
-  const delta = findStageDelta(stageDeltas, stage);
-  if (delta.current.eligible === 0) {
-    return `${STAGE_LABELS[stage]} had no new outcome this week, so the leak rests on earlier weeks.`;
+const getLeakAdvice = (leak, weekResult) => {
+  if (weekResult.verdict === 'on_track') {
+    return 'More weeks like that will clear the leak.';
   }
-  const counts = describeCounts({ stage, ...delta.current });
-  return evaluateDelta(delta).verdict === 'on_track'
-    ? `${counts} this week. More weeks like that will clear the leak.`
-    : `${counts} this week. That is the one stage to work on.`;
+  return weekResult.rate > computeRate(leak)
+    ? `That is above your ${leak.windowDays}-day rate, so keep at it.`
+    : 'That is the one stage to work on.';
+};
+
+const interpretLeak = ({ leak, stageDeltas }) => {
+  const weekResult = evaluateDelta(findStageDelta(stageDeltas, leak.stage));
+  return weekResult.eligible === 0
+    ? `${
+        STAGE_LABELS[leak.stage]
+      } had no new outcome this week, so the leak rests on earlier weeks.`
+    : `${describeCounts(weekResult)} this week. ${getLeakAdvice(
+        leak,
+        weekResult,
+      )}`;
 };
 
 const interpretShortfall = delta => {
@@ -78,7 +90,11 @@ export const interpretSitrep = sitrep => {
     return interpretInactiveWeek(sitrep);
   }
   if (sitrep.leak) {
-    return interpretLeakWeek(sitrep);
+    const dateCount = sitrep.stepCounts.met_up;
+    return joinSentences([
+      dateCount > 0 && `You still went on ${formatDateCount(dateCount)}.`,
+      interpretLeak(sitrep),
+    ]);
   }
   return joinSentences([
     interpretOutcomes(sitrep.stageDeltas),

@@ -2,11 +2,13 @@ import { isEmptyWeek } from '../../domain/sitreps/sitrep';
 import {
   computePointChange,
   findHeadlineDelta,
-  findStageDelta,
   isSmallSample,
 } from '../../domain/sitreps/stageDeltas';
 import { formatCount } from '../../text/formatNumbers';
-import { STAGE_LABELS, describeCounts } from '../../text/stageText';
+import { STAGE_LABELS } from '../../text/stageText';
+
+export const formatDateCount = count =>
+  count === 1 ? 'a date' : `${count} dates`;
 
 const describeSteps = stepCounts => {
   if (stepCounts.matched > 0) {
@@ -26,7 +28,7 @@ const describeBestNews = sitrep => {
   const { stepCounts, formerLeak } = sitrep;
   const { met_up: dateCount, asked_out: askCount } = stepCounts;
   if (dateCount > 0) {
-    return `You went on ${dateCount === 1 ? 'a date' : `${dateCount} dates`}`;
+    return `You went on ${formatDateCount(dateCount)}`;
   }
   if (formerLeak?.resolution === 'fixed') {
     return 'You cleared your leak';
@@ -60,41 +62,6 @@ export const getLeakSubheading = sitrep =>
   sitrep.leak && isEmptyWeek(sitrep)
     ? `${STAGE_LABELS[sitrep.leak.stage]} is your leak`
     : null;
-
-/** Returns the props of a `Notice`. Its tone stays neutral while another leak is open. */
-export const describeFormerLeak = ({ formerLeak, leak, stageDeltas }) => {
-  const { stage, resolution, isUnderBenchmark } = formerLeak;
-  const label = STAGE_LABELS[stage];
-  if (resolution === 'overtaken') {
-    return {
-      title: `${label} still leaks`,
-      body: `${
-        STAGE_LABELS[leak.stage]
-      } has overtaken it, so that comes first.`,
-      icon: 'swap-vertical',
-      tone: 'warning',
-    };
-  }
-  if (resolution === 'expired') {
-    return {
-      title: `Your ${label} leak aged out`,
-      body: 'Older losses stopped counting, and too few are left to confirm it. That doesn’t mean it is fixed.',
-      icon: 'time-outline',
-      tone: 'neutral',
-    };
-  }
-  const { current } = findStageDelta(stageDeltas, stage);
-  const counts = describeCounts({ stage, ...current });
-  const caveat = isUnderBenchmark
-    ? ' Over 4 weeks it is still under its estimated benchmark, so keep at it.'
-    : '';
-  return {
-    title: `${label} is no longer your leak`,
-    body: `New outcomes fixed it. ${counts} this week.${caveat}`,
-    icon: 'checkmark-circle-outline',
-    tone: leak ? 'neutral' : 'success',
-  };
-};
 
 /**
  * Returns "+15 points", or null for a small sample or under one point. The value

@@ -6,8 +6,9 @@ import {
 import { NOW, shiftNow } from '../../../test/support/time';
 import { getWeek } from '../../domain/calendar/weeks';
 import { computeSitrep } from '../../domain/sitreps/sitrep';
+import { describeFormerLeak } from './describeFormerLeak';
 import { interpretSitrep } from './interpretSitrep';
-import { describeFormerLeak, getSitrepHeadline } from './sitrepText';
+import { getSitrepHeadline } from './sitrepText';
 
 const LAST_WEEK = shiftNow(-5);
 
@@ -100,6 +101,22 @@ test.each([
       'You heard back on 2 of 2 first messages this week. More weeks like that will clear the leak.',
   },
   {
+    name: 'a leak whose stage did better, short of its benchmark',
+    matches: [
+      ...REPLIED_LEAK,
+      ...buildAnswered(1, NOW),
+      ...buildUnanswered(2, NOW),
+    ],
+    headline: 'Replied is still your leak',
+    meaning: 'That is above your 28-day rate, so keep at it.',
+  },
+  {
+    name: 'a leak and a date',
+    matches: [...REPLIED_LEAK, buildMatch({ stage: 'met_up' })],
+    headline: 'Replied is still your leak',
+    meaning: 'You still went on a date.',
+  },
+  {
     name: 'a leak with more losses',
     matches: [...REPLIED_LEAK, ...buildUnanswered(2, NOW)],
     headline: 'Replied is still your leak',
@@ -126,7 +143,7 @@ test.each([
 
     const { body } = describeFormerLeak(computeWeek(matches));
 
-    expect(body.includes('still under its estimated benchmark')).toBe(expected);
+    expect(body.includes('still under the estimated benchmark')).toBe(expected);
   },
 );
 
@@ -149,4 +166,12 @@ test.each([
   ['19 recent matches', buildMatches(19)],
 ])('does not call it normal to have no date after %s', (_, matches) => {
   expect(interpretSitrep(computeWeek(matches))).not.toContain('normal');
+});
+
+test('a leak fixed by late conversions of old attempts gives the week’s counts', () => {
+  const matches = buildMatches(4, { reachedAt: [shiftNow(-40), NOW] });
+
+  expect(describeFormerLeak(computeWeek(matches)).body).toBe(
+    'New outcomes fixed it. You wrote to 4 of 4 matches this week.',
+  );
 });

@@ -14,12 +14,9 @@ import { useNow } from '../../../store/storeHooks';
 import { formatWeekRange } from '../../../text/formatDates';
 import { joinDetails } from '../../../text/joinDetails';
 import { listStepTotals } from '../../../text/stepTotalText';
+import { describeFormerLeak } from '../describeFormerLeak';
 import { interpretSitrep } from '../interpretSitrep';
-import {
-  describeFormerLeak,
-  getLeakSubheading,
-  getSitrepHeadline,
-} from '../sitrepText';
+import { getLeakSubheading, getSitrepHeadline } from '../sitrepText';
 import { Celebration } from './Celebration';
 import { LeakCard } from './LeakCard';
 import { StageDeltaTable } from './StageDeltaTable';

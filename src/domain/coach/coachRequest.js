@@ -43,26 +43,30 @@ const listPrivateItems = segments =>
     ({ key, text }) => key ?? text,
   );
 
-/** Returns the redacted `request` for `thread`, with its `speakers`, its `privateItems`, and those of its question. */
-export const prepareCoachRequest = (
-  thread,
-  { nicknameIndex, funnelSummary },
-) => {
+/**
+ * Redacts the conversation and the question of `thread`, and lists what it found.
+ * This runs on each keystroke, so the history waits for a call of `buildRequest`.
+ */
+export const redactThread = (thread, nicknameIndex) => {
   const { statusLine, chatText } = splitConversation(thread);
   const { speakers, redactor } = createThreadRedactor(thread, nicknameIndex);
   const chatSegments = redactor.splitSegments(chatText);
   const questionSegments = redactor.splitSegments(thread.question);
+  const redactedFields = {
+    // The generated status line holds nothing private, and a nickname like "Today" must not alter it.
+    conversation: joinConversation({
+      statusLine,
+      chatText: joinRedactedText(chatSegments),
+    }),
+    question: joinRedactedText(questionSegments),
+  };
   return {
-    request: {
-      // The generated status line holds nothing private, and a nickname like "Today" must not alter it.
-      conversation: joinConversation({
-        statusLine,
-        chatText: joinRedactedText(chatSegments),
-      }),
-      question: joinRedactedText(questionSegments),
+    redactedFields,
+    buildRequest: funnelSummary => ({
+      ...redactedFields,
       funnelSummary,
       history: buildHistory(thread.exchanges, redactor),
-    },
+    }),
     speakers,
     privateItems: listPrivateItems([...chatSegments, ...questionSegments]),
     questionItems: listPrivateItems(questionSegments),
@@ -70,11 +74,16 @@ export const prepareCoachRequest = (
 };
 
 /** Lists nobody when the chat has only one speaker. A messenger labels an unsaved contact with her number. */
-export const listOwnSpeakerCandidates = ({ speakers, request, thread }) => {
+export const listOwnSpeakerCandidates = ({
+  speakers,
+  redactedFields,
+  thread,
+}) => {
   const candidates = speakers.filter(
     ({ key }) => !thread.restoredKeys.includes(key),
   );
-  return candidates.length > 1 || request.conversation.includes('[phone]:')
+  return candidates.length > 1 ||
+    redactedFields.conversation.includes('[phone]:')
     ? candidates
     : [];
 };
@@ -95,16 +104,16 @@ export const truncateConversation = (thread, nicknameIndex) => {
 };
 
 /** @returns {'blank' | 'too_long' | null} */
-export const findFieldViolation = (request, field) => {
-  if (!hasVisibleText(request[field])) {
+export const findFieldViolation = (redactedFields, field) => {
+  if (!hasVisibleText(redactedFields[field])) {
     return 'blank';
   }
-  return countCodePoints(request[field]) > COACH_FIELD_LIMITS[field]
+  return countCodePoints(redactedFields[field]) > COACH_FIELD_LIMITS[field]
     ? 'too_long'
     : null;
 };
 
-export const findInvalidField = request =>
+export const findInvalidField = redactedFields =>
   Object.keys(COACH_FIELD_LIMITS).find(field =>
-    findFieldViolation(request, field),
+    findFieldViolation(redactedFields, field),
   );

@@ -1,5 +1,5 @@
 import { buildNicknameIndex } from '../redaction/nameIndex';
-import { prepareCoachRequest, truncateConversation } from './coachRequest';
+import { redactThread, truncateConversation } from './coachRequest';
 import { createThread } from './thread';
 
 const STATUS_LINE = 'Where it stands: a good chat, last step today.';
@@ -7,11 +7,10 @@ const STATUS_LINE = 'Where it stands: a good chat, last step today.';
 const buildThread = fields => ({ ...createThread(STATUS_LINE), ...fields });
 
 const buildRequest = (thread, nicknames = []) =>
-  prepareCoachRequest(thread, {
-    nicknameIndex: buildNicknameIndex(
-      nicknames.map(nickname => ({ nickname })),
-    ),
-  }).request;
+  redactThread(
+    thread,
+    buildNicknameIndex(nicknames.map(nickname => ({ nickname }))),
+  ).buildRequest();
 
 test('a nickname does not alter the status line', () => {
   expect(

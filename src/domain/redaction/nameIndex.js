@@ -59,7 +59,7 @@ export const findNameSpans = (text, indexes) => {
   const spans = [];
   let end = 0;
   tokens.forEach((token, startIndex) => {
-    if (token.start < end) {
+    if (token.start < end || !indexes.some(index => index.has(token.key))) {
       return;
     }
     const span = findMaxBy(

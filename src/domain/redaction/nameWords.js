@@ -14,6 +14,12 @@ const WORD_BOUNDARY = /([a-z]{2}|[\u3040-\uD7AF])(?=[A-Z])/g;
 const MULTI_WORD_APPS =
   /coffee meets bagel|facebook dating|plenty of fish|the league/gi;
 
+const NON_NAME_KEYS = new Set([
+  ...STOP_WORDS,
+  ...PRONOUN_LABELS,
+  ...NON_NAME_LABELS,
+]);
+
 const splitWords = text =>
   text.replace(WORD_BOUNDARY, '$1 ').match(WORD_PATTERN) ?? [];
 
@@ -22,10 +28,7 @@ export const isInitial = word =>
 
 export const isStopWord = word => STOP_WORDS.has(getSearchKey(word));
 
-export const isNameWord = word =>
-  ![STOP_WORDS, PRONOUN_LABELS, NON_NAME_LABELS].some(keys =>
-    keys.has(getSearchKey(word)),
-  );
+export const isNameWord = word => !NON_NAME_KEYS.has(getSearchKey(word));
 
 /** Lists the words of `name`, without symbols, digits, titles and phrases like "from Hinge". */
 export const listNameWords = (name, sourceApp) => {

@@ -13,15 +13,15 @@ const BLANK_MESSAGES = {
 /** Returns the message for `field`, or null. A blank field has none until `wasSubmitted`. */
 export const describeFieldViolation = (
   field,
-  { thread, request, wasSubmitted },
+  { thread, redactedFields, wasSubmitted },
 ) => {
-  const violation = findFieldViolation(request, field);
+  const violation = findFieldViolation(redactedFields, field);
   if (violation !== 'too_long') {
     return violation && wasSubmitted ? BLANK_MESSAGES[field] : null;
   }
   const lengthLimit = COACH_FIELD_LIMITS[field];
   const message = describeExcessLength(
-    countCodePoints(request[field]),
+    countCodePoints(redactedFields[field]),
     lengthLimit,
   );
   return countCodePoints(normalizeText(thread[field])) > lengthLimit

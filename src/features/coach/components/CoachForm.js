@@ -9,9 +9,7 @@ import { countCodePoints } from '../../../domain/common/text';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
 import { TOO_LARGE_HINT } from '../answerText';
 import { describeFieldViolation } from '../describeFieldViolation';
-import { describeFunnelSummary } from '../describeFunnelSummary';
 import { ConversationField } from './ConversationField';
-import { FunnelNote } from './FunnelNote';
 import { QuestionField } from './QuestionField';
 import { RedactionCard } from './RedactionCard';
 import { RefusalNotice } from './RefusalNotice';
@@ -19,24 +17,22 @@ import { RefusalNotice } from './RefusalNotice';
 export const CoachForm = ({ session, header, picker }) => {
   const inputRefs = { conversation: useRef(null), question: useRef(null) };
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { thread, request, response, isPending, setIsEditing } = session;
-  const { funnelSummary } = request;
+  const { thread, redactedFields, response, isPending, setIsEditing } = session;
 
   const validateRequest = () => {
-    const invalidField = findInvalidField(request);
+    const invalidField = findInvalidField(redactedFields);
     setWasSubmitted(Boolean(invalidField));
     inputRefs[invalidField]?.current.focus();
     return !invalidField;
   };
 
-  // The limits apply after redaction, so the lengths are those of `request`.
   const getFieldProps = field => ({
     ref: inputRefs[field],
-    length: countCodePoints(request[field]),
+    length: countCodePoints(redactedFields[field]),
     lengthLimit: COACH_FIELD_LIMITS[field],
     errorMessage: describeFieldViolation(field, {
       thread,
-      request,
+      redactedFields,
       wasSubmitted,
     }),
     readOnly: isPending,
@@ -70,14 +66,11 @@ export const CoachForm = ({ session, header, picker }) => {
       )}
       <ConversationField session={session} {...getFieldProps('conversation')} />
       <RedactionCard session={session} />
-      <QuestionField session={session} {...getFieldProps('question')} />
-      <FunnelNote
-        text={
-          (funnelSummary.source === 'none'
-            ? ''
-            : 'Coaching with your numbers. ') +
-          describeFunnelSummary(funnelSummary)
-        }
+      <QuestionField
+        match={session.match}
+        funnelSummary={session.funnelSummary}
+        updateThread={session.updateThread}
+        {...getFieldProps('question')}
       />
     </FormScreen>
   );

@@ -1,30 +1,18 @@
-import { StackHeader } from '../../../components/StackHeader';
-import { TextLink } from '../../../components/TextLink';
-import { hasUserContent } from '../../../domain/coach/thread';
 import { useAnswerAnnouncement } from '../hooks/useAnswerAnnouncement';
 import { useCoachSession } from '../hooks/useCoachSession';
 import { CoachForm } from './CoachForm';
 import { ThreadView } from './ThreadView';
 
-/** One thread: its form until the first answer and while it is edited, otherwise its answers. */
-export const CoachSession = ({ threadStore, match, picker }) => {
+/**
+ * One thread: its form until the first answer and while it is edited, otherwise its
+ * answers. `header` and `picker` are elements, so a keystroke does not render them.
+ */
+export const CoachSession = ({ threadStore, match, header, picker }) => {
   const session = useCoachSession(threadStore, match);
-  const { thread, isEditing, clearThread } = session;
+  const { exchanges } = session.thread;
   const Content =
-    thread.exchanges.length === 0 || isEditing ? CoachForm : ThreadView;
-  useAnswerAnnouncement(thread.exchanges.at(-1));
+    exchanges.length === 0 || session.isEditing ? CoachForm : ThreadView;
+  useAnswerAnnouncement(exchanges.at(-1));
 
-  return (
-    <Content
-      session={session}
-      picker={picker}
-      header={
-        <StackHeader title={match ? `Coach: ${match.nickname}` : 'AI Coach'}>
-          {hasUserContent(thread) && (
-            <TextLink label="Clear" onPress={clearThread} />
-          )}
-        </StackHeader>
-      }
-    />
-  );
+  return <Content session={session} header={header} picker={picker} />;
 };

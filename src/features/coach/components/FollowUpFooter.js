@@ -19,15 +19,21 @@ import { RefusalNotice } from './RefusalNotice';
 import { RequestPreviewSheet } from './RequestPreviewSheet';
 
 export const FollowUpFooter = ({ session }) => {
-  const { thread, request, response, questionItems, isPending, updateThread } =
-    session;
+  const {
+    thread,
+    redactedFields,
+    response,
+    questionItems,
+    isPending,
+    updateThread,
+  } = session;
   const colors = useColors();
   const previewSheet = useSheet();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { consentSheet, sendRequest, submitForm } = useAiSubmission({
     slice: session,
     validateRequest: () => {
-      const invalidField = findInvalidField(request);
+      const invalidField = findInvalidField(redactedFields);
       setWasSubmitted(Boolean(invalidField));
       // Only the form has the field in which to correct the conversation.
       session.setIsEditing(invalidField === 'conversation');
@@ -54,7 +60,7 @@ export const FollowUpFooter = ({ session }) => {
       <FieldError
         message={describeFieldViolation('question', {
           thread,
-          request,
+          redactedFields,
           wasSubmitted,
         })}
       />
@@ -87,7 +93,7 @@ export const FollowUpFooter = ({ session }) => {
         </Column>
       </Row>
       <AiConsentSheet sheet={consentSheet} onGranted={sendRequest} />
-      <RequestPreviewSheet sheet={previewSheet} request={request}>
+      <RequestPreviewSheet sheet={previewSheet} session={session}>
         <PrivateItemList session={session} />
       </RequestPreviewSheet>
     </>

@@ -1,38 +1,48 @@
+import { memo } from 'react';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { TextField } from '../../../components/TextField';
 import { hasVisibleText } from '../../../domain/common/text';
 import { useNow } from '../../../store/storeHooks';
+import { describeFunnelSummary } from '../describeFunnelSummary';
 import { listSuggestedQuestions } from '../listSuggestedQuestions';
+import { FunnelNote } from './FunnelNote';
 
-export const QuestionField = ({ session, ...fieldProps }) => {
-  const { match, thread, request, isPending, updateThread } = session;
-  const now = useNow();
-  const suggestions = listSuggestedQuestions({
-    match,
-    funnelSummary: request.funnelSummary,
-    now,
-  });
-  // A suggestion must not overwrite a typed question.
-  const hasTypedQuestion =
-    hasVisibleText(thread.question) && !suggestions.includes(thread.question);
-  const setQuestion = question => updateThread({ question });
+/** The question, between its suggestions and the numbers that go with it. */
+export const QuestionField = memo(
+  ({ match, funnelSummary, updateThread, ...fieldProps }) => {
+    const { value: question, readOnly } = fieldProps;
+    const now = useNow();
+    const suggestions = listSuggestedQuestions({ match, funnelSummary, now });
+    // A suggestion must not overwrite a typed question.
+    const hasTypedQuestion =
+      hasVisibleText(question) && !suggestions.includes(question);
+    const setQuestion = text => updateThread({ question: text });
+    const summaryText = describeFunnelSummary(funnelSummary);
 
-  return (
-    <>
-      <ChoiceGroup
-        label="Suggested questions"
-        options={suggestions.map(value => ({ value, label: value }))}
-        value={thread.question}
-        isDisabled={isPending || hasTypedQuestion}
-        onChange={setQuestion}
-      />
-      <TextField
-        label="Your question"
-        placeholder="Pick one above, or ask your own"
-        lineCount={2}
-        onChangeText={setQuestion}
-        {...fieldProps}
-      />
-    </>
-  );
-};
+    return (
+      <>
+        <ChoiceGroup
+          label="Suggested questions"
+          options={suggestions.map(value => ({ value, label: value }))}
+          value={question}
+          isDisabled={readOnly || hasTypedQuestion}
+          onChange={setQuestion}
+        />
+        <TextField
+          label="Your question"
+          placeholder="Pick one above, or ask your own"
+          lineCount={2}
+          onChangeText={setQuestion}
+          {...fieldProps}
+        />
+        <FunnelNote
+          text={
+            funnelSummary.source === 'none'
+              ? summaryText
+              : `Coaching with your numbers. ${summaryText}`
+          }
+        />
+      </>
+    );
+  },
+);

@@ -29,7 +29,7 @@ export const RedactionCard = ({ session }) => {
         <Caption>No name or contact found so far.</Caption>
       )}
       <OwnSpeakerPicker session={session} />
-      <RequestPreviewSheet sheet={previewSheet} request={session.request} />
+      <RequestPreviewSheet sheet={previewSheet} session={session} />
     </Card>
   );
 };

@@ -58,30 +58,35 @@ const FunnelSummaryPreview = ({ summary }) => (
   </PreviewSection>
 );
 
-/** Shows every field of `request`, after any `children`. */
-export const RequestPreviewSheet = ({
-  sheet,
-  request: { conversation, question, history, funnelSummary },
-  children,
-}) => (
+const RequestFields = ({ session: { buildRequest, funnelSummary } }) => {
+  const { conversation, question, history } = buildRequest(funnelSummary);
+  return (
+    <>
+      <PreviewSection title="Conversation">
+        <AppText>{conversation || 'Nothing yet.'}</AppText>
+      </PreviewSection>
+      <PreviewSection title="Question">
+        <AppText>{question || 'Nothing yet.'}</AppText>
+      </PreviewSection>
+      {history.map((entry, index) => (
+        <PreviewSection key={index} title="Earlier question and answer">
+          <AppText variant="strong">{entry.question}</AppText>
+          <AppText selectable={false}>{entry.answer}</AppText>
+        </PreviewSection>
+      ))}
+      <FunnelSummaryPreview summary={funnelSummary} />
+    </>
+  );
+};
+
+/** Shows every field of the next request, after any `children`. */
+export const RequestPreviewSheet = ({ sheet, session, children }) => (
   <Sheet sheet={sheet} title="What gets sent">
     <Caption>
       We send what’s below, plus proof of your subscription. We can’t spot every
       name, address or workplace, so remove any that you still see.
     </Caption>
     {children}
-    <PreviewSection title="Conversation">
-      <AppText>{conversation || 'Nothing yet.'}</AppText>
-    </PreviewSection>
-    <PreviewSection title="Question">
-      <AppText>{question || 'Nothing yet.'}</AppText>
-    </PreviewSection>
-    {history.map((entry, index) => (
-      <PreviewSection key={index} title="Earlier question and answer">
-        <AppText variant="strong">{entry.question}</AppText>
-        <AppText selectable={false}>{entry.answer}</AppText>
-      </PreviewSection>
-    ))}
-    <FunnelSummaryPreview summary={funnelSummary} />
+    <RequestFields session={session} />
   </Sheet>
 );

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { prepareCoachRequest } from '../../../domain/coach/coachRequest';
+import { redactThread } from '../../../domain/coach/coachRequest';
 import { refreshStatusLine } from '../../../domain/coach/thread';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import {
@@ -23,7 +23,7 @@ const useNicknameIndex = () => {
 
 /**
  * Returns the state and actions of `threadStore`, with a current status line and
- * the result of `prepareCoachRequest`. That `request` is only shown: the store builds the one that it sends.
+ * the result of `redactThread`. That result is only shown: the store redacts what it sends.
  */
 export const useCoachSession = (threadStore, match) => {
   const state = useStore(threadStore);
@@ -34,7 +34,8 @@ export const useCoachSession = (threadStore, match) => {
   const thread = refreshStatusLine(state.thread, statusLine);
   return {
     ...state,
-    ...prepareCoachRequest(thread, { nicknameIndex, funnelSummary }),
+    ...redactThread(thread, nicknameIndex),
+    funnelSummary,
     match,
     thread,
     setConversation: conversation =>

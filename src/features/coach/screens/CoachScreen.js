@@ -1,4 +1,6 @@
 import { useStore } from 'zustand';
+import { StackHeader } from '../../../components/StackHeader';
+import { TextLink } from '../../../components/TextLink';
 import { hasUserContent } from '../../../domain/coach/thread';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useCoachStore } from '../../../store/storeHooks';
@@ -28,6 +30,7 @@ export const CoachScreen = ({ navigation, route }) => {
   const matchId = match?.id ?? null;
   const threadStore = useCoachStore().getThreadStore(matchId);
   const hasDraft = useStore(threadStore, state => hasUserContent(state.thread));
+  const clearThread = useStore(threadStore, state => state.clearThread);
 
   return (
     <AiFeatureGate
@@ -39,6 +42,13 @@ export const CoachScreen = ({ navigation, route }) => {
         key={matchId}
         threadStore={threadStore}
         match={match}
+        header={
+          <StackHeader
+            title={match ? `Coach: ${match.nickname}` : FEATURE.name}
+          >
+            {hasDraft && <TextLink label="Clear" onPress={clearThread} />}
+          </StackHeader>
+        }
         picker={
           <ThreadPicker
             matchId={matchId}

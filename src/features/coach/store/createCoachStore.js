@@ -19,14 +19,15 @@ export const createCoachStore = ({
   const findMatch = matchId =>
     matchLogStore.getState().matches.find(({ id }) => id === matchId) ?? null;
 
-  const getRequestContext = () => ({
-    nicknameIndex: nicknameIndexCache.getIndex(matchLogStore.getState()),
-    funnelSummary: buildFunnelSummary({
+  const getNicknameIndex = () =>
+    nicknameIndexCache.getIndex(matchLogStore.getState());
+
+  const getFunnelSummary = () =>
+    buildFunnelSummary({
       matches: matchLogStore.getState().matches,
       estimate: estimateStore.getState().estimate,
       now: getNow(),
-    }),
-  });
+    });
 
   const deleteThreads = shouldDelete => {
     for (const matchId of [...threadStores.keys()].filter(shouldDelete)) {
@@ -51,7 +52,8 @@ export const createCoachStore = ({
             getNow,
             aiRequestDependencies,
             snackbarStore,
-            getRequestContext,
+            getNicknameIndex,
+            getFunnelSummary,
             getMatch: () => findMatch(matchId),
           }),
         );

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import {
-  prepareCoachRequest,
+  redactThread,
   truncateConversation,
 } from '../../../domain/coach/coachRequest';
 import {
@@ -19,7 +19,8 @@ export const createThreadStore = ({
   getNow,
   aiRequestDependencies,
   snackbarStore,
-  getRequestContext,
+  getNicknameIndex,
+  getFunnelSummary,
   getMatch,
 }) =>
   createStore((set, get) => {
@@ -57,10 +58,11 @@ export const createThreadStore = ({
       async submitRequest() {
         const match = getMatch();
         const thread = getCurrentThread();
-        const { request, speakers } = prepareCoachRequest(
+        const { buildRequest, speakers } = redactThread(
           thread,
-          getRequestContext(),
+          getNicknameIndex(),
         );
+        const request = buildRequest(getFunnelSummary());
         const failure = await requestSlice.submitRequest(request);
         const { response } = get();
         if (response && !response.refused) {
@@ -80,10 +82,7 @@ export const createThreadStore = ({
       truncateThread: () =>
         replaceThreadWithUndo(
           'Oldest part removed',
-          truncateConversation(
-            getCurrentThread(),
-            getRequestContext().nicknameIndex,
-          ),
+          truncateConversation(getCurrentThread(), getNicknameIndex()),
         ),
 
       clearThread: () =>

@@ -3,7 +3,7 @@ import { createSpanFinder, findSpans } from './spans';
 // The lookarounds keep a date or an amount from matching inside a longer number, such as 06.39.98.41.27.
 const NON_PHONE_PATTERNS = {
   time: /(?<!\d)\d{1,2}(?:(?::\d\d){1,2}(?!\d)|(?:\.\d\d)? ?[ap]m\b|h\d\d)/gi,
-  timeRange: /(?<![\d.])\d{1,2}\.\d\d ?- ?\d{1,2}\.\d\d(?!\.?\d)/g,
+  decimal: /(?<![\d.])\d{1,2}\.\d\d(?!\.?\d)/g,
   isoDate: /(?<!\d[./-]?)(?:19|20)\d\d[./-][01]?\d[./-][0-3]?\d(?![./]?\d)/g,
   date: /(?<!\d[./-]?|\d{3} )[0-3]?\d[.-][0-3]?\d[.-](?:19|20)?\d\d(?![./-]?\d)/g,
   slashDate: /(?<![\d/])[0-3]?\d\/[0-3]?\d(?:\/(?:19|20)?\d\d)?(?!\/?\d)/g,
@@ -13,7 +13,7 @@ const NON_PHONE_PATTERNS = {
   amount:
     /(?<![\d.,])\d+(?:[.,]\d+)* ?(?:€|(?:usd|eur|gbp|dollars|euros|pounds|yen)\b)/gi,
   millions:
-    /(?<![\d+)][ .-]?)(?:[1-9]\d?(?:\.\d{3}){2}|[1-9](?: \d{3}){2})(?![ .]?\d)/g,
+    /(?<![\d+)][ .-]?)(?:[1-9]\d?(?:\.\d{3}){2}|[1-9]\d? \d{3} 000)(?![ .]?\d)/g,
 };
 
 // Seven digits or more. A full stop with a space after it ends a sentence, so it ends the number too.

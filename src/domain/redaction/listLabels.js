@@ -4,7 +4,7 @@ import { getNameKey } from './tokens';
 /**
  * The ways in which a line names its speaker. Each pattern captures the text
  * before the label, then the label. A messenger wrote an `export` line, a person
- * may have written a `typed` one, and a `heading` has no punctuation to go by.
+ * may have written a `typed` one, and a `heading` has no colon to go by.
  */
 const LINE_FORMATS = [
   // [14/01/2027, 21:03] Ana: hi
@@ -30,13 +30,18 @@ const LINE_FORMATS = [
     'typed',
     /^()([^:,—–]{1,50})[—–] (?:Today at|Yesterday at|[\d/.,]{0,11}) ?\d\d?:\d\d(?:\s?[AP]M)?$/,
   ],
+  // Ana 21:03: hi
+  ['typed', /^()([^:,\d]{1,50})\d\d?:\d\d(?:\s?[AP]M)?:(?!\d)/],
   // Ana: hi, after an optional bullet, number or time. The colon of a time, a link or a smiley ends no label.
   [
     'typed',
-    /^([\s>*•~-]{0,9}(?:\d\d?[.)] |\(?[\d/., ]{0,14}\d:\d\d(?:\s?[ap]m)?\)?[\s-]{1,3})?)([^:：,!?"“[]{1,50})(?:：|:(?!(?<=\d:)\d|\/|-?[()]|[DP]$))/i,
+    /^([\s>*•~-]{0,9}(?:\d\d?[.)] |\(?[\w/., ]{0,24}\d:\d\d(?:\s?[ap]m)?\)?[\s-]{1,3})?)([^:：,!?"“[]{1,50})(?:：|:(?!(?<=\d:)\d|\/|-?[()]|[DP]$))/i,
   ],
-  // Ana, alone on the line above her message
-  ['heading', /^()([^:,.!?\d]{2,30})$/],
+  // Ana - hi, or Ana on a line of her own, with or without a time
+  [
+    'heading',
+    /^()([^:,.!?\d]{2,30}?)(?: [-–—] |(?:\d\d?:\d\d(?:\s?[AP]M)?)?$)/,
+  ],
 ];
 
 const parseLine = ({ 0: line, index }) => {

@@ -55,11 +55,13 @@ export const listNicknameSpellings = ({ nickname, sourceApp }) => {
     coreWords.join(' '),
     coreWords.join('').replace(/['’]/g, ''),
   ];
+  // A script without case gives no sign that a word in brackets is a name.
+  const isName = word =>
+    coreWords.includes(word)
+      ? word === coreWords[0] || isCapitalized(word)
+      : word !== word.toLowerCase();
   const parts = listNameWords(name, sourceApp).filter(
-    word =>
-      (word === coreWords[0] || isCapitalized(word)) &&
-      !isInitial(word) &&
-      !isStopWord(word),
+    word => isName(word) && !isInitial(word) && !isStopWord(word),
   );
   return [
     ...[...new Set(wholeNames)].filter(isDistinctive).map(createSpelling),

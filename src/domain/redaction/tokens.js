@@ -2,10 +2,10 @@ import { getSearchKey } from '../common/text';
 
 // The alternatives, in order: one Thai, kana, Han or Hangul letter, since those
 // scripts put no space after a name; the end of a contraction; a word, with any
-// "n't"; a number or a time; any other code point, except the separators that
+// "n't"; a number, a time or "5K"; any other code point, except the separators that
 // can stand between the words of a name.
 const TOKEN_PATTERN =
-  /[\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF\uFF66-\uFF9D][\uFF9E\uFF9F]?|\b['’][sSmMdD]\b|(?:(?![\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF\uFF66-\uFF9F\uFE0F])[\p{L}\p{M}])+(?:['’][tT]\b)?|\d+(?:[:.,/]\d+)*|[^\s._'’\-\u200C-\u2015\uFE0F]\uFE0F?/gu;
+  /[\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF\uFF66-\uFF9D][\uFF9E\uFF9F]?|\b['’][sSmMdD]\b|(?:(?![\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF\uFF66-\uFF9F\uFE0F])[\p{L}\p{M}])+(?:['’][tT]\b)?|\d+(?:[:.,/]\d+)*(?:[A-Za-z]\b)?|[^\s._'’\-\u200C-\u2015\uFE0F]\uFE0F?/gu;
 
 /** Splits `text` into `{ key, start, end }` tokens. Equal keys mean equal words in any case, accent or width. */
 export const listTokens = text =>

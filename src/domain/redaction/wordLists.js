@@ -6,7 +6,8 @@ const createKeySet = words =>
 /** Names that are also ordinary words. They stay when the text has them in lower case. */
 export const AMBIGUOUS_NAMES = createKeySet(`
   amber an angel april art august autumn bill black bob brook brown chance chase
-  cherry cook crystal daisy dawn day destiny do drew faith frank ginger grace grant
+  cherry cook crystal daisy dawn day destiny do drew faith frank ginger grace
+  grant
   gray green grey guy harmony hazel hill holly honey hope hunter iris ivy jack
   jade joy june king lane lily long love mark max may melody mercy miles nick
   olive park pat patience pearl penny poppy rain ray rich river rob robin rose
@@ -35,7 +36,8 @@ export const NON_NAME_LABELS = createKeySet(`
   answer background btw chat context conversation date edit example fyi goal
   idea message messages nb note notes opener option plan pps problem ps q
   question reply response result situation status step story summary text tldr
-  update backstory cons details fact history important info issue outcome pros reminder spoiler tip tl verdict warning
+  update backstory cons details fact history important info issue outcome pros
+  reason reminder rule spoiler tip tl verdict warning
   address age bio education email height hobbies insta instagram ig interests
   job likes link location name number phone photo photos pic pics place profile
   prompt prompts school snap snapchat tel time website whatsapp work
@@ -45,7 +47,8 @@ export const NON_NAME_LABELS = createKeySet(`
   delivered edited read received seen sent liked replied said wrote
   actually anyway basically honestly seriously finally first second again
   cool good great haha hahaha hello hey hi lmao lol maybe nice oh ok okay same
-  sorry sure thanks wait well wow yeah yep absolutely amazing awesome deal definitely exactly perfect true
+  sorry sure thanks wait well wow yeah yep absolutely amazing awesome deal
+  definitely exactly perfect true
 `);
 
 export const TITLES = createKeySet('dr miss mr mrs ms');

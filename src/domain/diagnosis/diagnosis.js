@@ -1,6 +1,7 @@
 import { findMaxBy } from '../common/findMaxBy';
 import { computeFunnel, listStageResults } from '../funnel/funnel';
 import { findLeakStage } from '../funnel/stageResult';
+import { RATED_STAGES } from '../matches/stages';
 import { computeDateGain } from './computeDateGain';
 import {
   RETEST_WINDOW_DAYS,
@@ -56,13 +57,15 @@ export const buildDiagnosis = ({ source, funnel, leakStage }) => {
  */
 export const diagnoseMatches = (matches, now) => {
   const recentFunnel = computeFunnel(matches, { now });
-  const retestFunnel = computeFunnel(matches, {
-    now,
-    windowDays: RETEST_WINDOW_DAYS,
-  });
-  const retestResults = listStageResults(retestFunnel).filter(({ stage }) =>
+  const retestStages = RATED_STAGES.filter(stage =>
     needsRetest(recentFunnel[stage]),
   );
+  // Without a stage to retest, no result depends on the 90-day counts.
+  const retestFunnel =
+    retestStages.length > 0
+      ? computeFunnel(matches, { now, windowDays: RETEST_WINDOW_DAYS })
+      : recentFunnel;
+  const retestResults = retestStages.map(stage => retestFunnel[stage]);
   const recentLeakStage = findLeakStage(listStageResults(recentFunnel));
   const leakStage = recentLeakStage ?? findLeakStage(retestResults);
   const funnel = leakStage === recentLeakStage ? recentFunnel : retestFunnel;

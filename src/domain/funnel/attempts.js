@@ -1,6 +1,6 @@
 import { isCounted } from '../matches/match';
 import { computeTimeoutAt } from '../matches/matchStatus';
-import { getNextStage, mapRatedStages } from '../matches/stages';
+import { STAGES, getNextStage, mapRatedStages } from '../matches/stages';
 
 /**
  * A match that reaches a stage starts one attempt at the next stage. Every
@@ -15,8 +15,11 @@ import { getNextStage, mapRatedStages } from '../matches/stages';
  * @property {number | null} decidedAt Null when pending or excluded.
  */
 
-export const isOutboundOnlyStage = stage =>
+const isOutboundOnlyStage = stage =>
   ['opened', 'replied'].includes(stage);
+
+/** Returns the stage whose step starts an attempt at `stage`. */
+export const getPreviousStage = stage => STAGES[STAGES.indexOf(stage) - 1];
 
 export const makesAttempt = (match, stage) =>
   !(match.isInbound && isOutboundOnlyStage(stage));

@@ -1,15 +1,21 @@
 import { findMaxBy } from '../common/findMaxBy';
-import { getEndReason } from '../matches/match';
+import { getEndReason, getStageReached } from '../matches/match';
+import { getPreviousStage } from './attempts';
 import { listWindowAttempts } from './funnel';
 
 /** The end reasons that count as a loss. */
 const LOSS_REASONS = ['no_response', 'declined', 'cancelled'];
 
 /** Lists the matches that were lost at `stage`, among the attempts that started in the window. */
-export const listLostMatches = (matches, { stage, now, windowDays }) =>
-  listWindowAttempts(matches, { now, windowDays })
+export const listLostMatches = (matches, { stage, now, windowDays }) => {
+  const previousStage = getPreviousStage(stage);
+  const unconvertedMatches = matches.filter(
+    match => getStageReached(match) === previousStage,
+  );
+  return listWindowAttempts(unconvertedMatches, { now, windowDays })
     .filter(attempt => attempt.stage === stage && attempt.outcome === 'lost')
     .map(attempt => attempt.match);
+};
 
 /** `unspecified` counts the timeouts, and the endings without a reason. */
 export const countEndReasons = lostMatches => {

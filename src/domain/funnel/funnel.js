@@ -33,13 +33,19 @@ export const listMatchesCreatedIn = (matches, period) =>
     match => isCounted(match) && isInPeriod(getMatchedAt(match), period),
   );
 
+/** Lists the matches with an event in the window. No other match affects its counts. */
+export const listUpdatedMatches = (matches, { now, windowDays }) => {
+  const { start } = getWindowPeriod({ now, windowDays });
+  return matches.filter(match => getUpdatedAt(match) >= start);
+};
+
 /**
  * Lists the attempts that started in the window. By decision time, losses would
  * outlast successes by a week, and a break from dating would produce a leak.
  */
 export const listWindowAttempts = (matches, { now, windowDays }) => {
   const { start } = getWindowPeriod({ now, windowDays });
-  const updatedMatches = matches.filter(match => getUpdatedAt(match) >= start);
+  const updatedMatches = listUpdatedMatches(matches, { now, windowDays });
   return listAttempts(updatedMatches, now).filter(
     attempt => attempt.startedAt >= start,
   );
@@ -47,9 +53,10 @@ export const listWindowAttempts = (matches, { now, windowDays }) => {
 
 /** @returns {Funnel} */
 export const computeFunnel = (
-  matches,
+  allMatches,
   { now, windowDays = RECENT_WINDOW_DAYS },
 ) => {
+  const matches = listUpdatedMatches(allMatches, { now, windowDays });
   const newMatches = listMatchesCreatedIn(
     matches,
     getWindowPeriod({ now, windowDays }),

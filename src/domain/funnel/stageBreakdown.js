@@ -1,7 +1,6 @@
 import { isCounted, isEnded } from '../matches/match';
 import { hasUpcomingDate } from '../matches/matchStatus';
-import { STAGES } from '../matches/stages';
-import { makesAttempt } from './attempts';
+import { getPreviousStage, makesAttempt } from './attempts';
 import { getWindowPeriod, listWindowAttempts } from './funnel';
 import { hasReachedIn } from './hasReachedIn';
 
@@ -44,7 +43,7 @@ export const groupStageMatches = (matches, { stage, now, windowDays }) => {
  */
 export const countOmittedMatches = (matches, { stage, now, windowDays }) => {
   const period = getWindowPeriod({ now, windowDays });
-  const previousStage = STAGES[STAGES.indexOf(stage) - 1];
+  const previousStage = getPreviousStage(stage);
   const hasStarted = match => hasReachedIn(match, previousStage, period);
   const started = matches.filter(hasStarted);
   return {

@@ -6,11 +6,11 @@ import { Column, Row } from '../../../components/Layout';
 import { RateBar } from '../../../components/RateBar';
 import { TextLink } from '../../../components/TextLink';
 import { SPACE } from '../../../constants/theme';
+import { getPreviousStage } from '../../../domain/funnel/attempts';
 import {
   countEndReasons,
   findCommonestEndReason,
 } from '../../../domain/funnel/countEndReasons';
-import { STAGES } from '../../../domain/matches/stages';
 import { getEndReasonLabel } from '../../../text/endReasonText';
 import { formatInteger } from '../../../text/formatNumbers';
 import { useUnconfirmedLosses } from '../../match-log/hooks/useUnconfirmedLosses';
@@ -19,7 +19,7 @@ import { explainEndReason } from '../text/stageBreakdownText';
 const getReasonLabel = (reason, stage) =>
   reason === 'unspecified'
     ? 'You haven’t said'
-    : getEndReasonLabel(reason, STAGES[STAGES.indexOf(stage) - 1]);
+    : getEndReasonLabel(reason, getPreviousStage(stage));
 
 /** Returns `[reason, count]` pairs by descending count, with `unspecified` last. */
 const listReasonCounts = ({ unspecified, ...reasonCounts }) =>

@@ -87,11 +87,7 @@ export const LeakCard = ({ diagnosis }) => {
         style={[styles.footer, { borderColor: colors.onBrandTrack }]}
       >
         {remainingText && (
-          <AppText
-            variant="captionStrong"
-            color="onBrand"
-            style={styles.remaining}
-          >
+          <AppText variant="captionStrong" color="onBrand">
             {remainingText}
           </AppText>
         )}
@@ -114,5 +110,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     borderTopWidth: 1,
   },
-  remaining: { flexShrink: 1 },
 });

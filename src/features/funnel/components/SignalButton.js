@@ -29,7 +29,7 @@ export const SignalButton = ({ diagnosis, color = 'mutedText' }) => {
     <Column style={styles.shrinking}>
       <Tappable onPress={sheet.open}>
         <Row gap="xs">
-          <Caption color={color} style={styles.shrinking}>
+          <Caption color={color}>
             {joinDetails([label, formatPValue(leak.pValue)])}
           </Caption>
           <Icon name="information-circle-outline" size={18} color={color} />

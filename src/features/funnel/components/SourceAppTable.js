@@ -12,7 +12,7 @@ import {
 } from '../../../text/formatNumbers';
 
 /** Larger text would break the words of four columns. */
-const MAX_CELL_FONT_SCALE = 1.2;
+const MAX_CELL_FONT_SCALE = 1.1;
 
 /** The relative widths of the count columns. */
 const CELL_FLEX_VALUES = [4, 5, 3];

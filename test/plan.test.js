@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMission, buildSpentQuota } from './support/builders';
 import { renderApp } from './support/renderApp';
-import { enterEstimate, pressButton } from './support/userActions';
+import { enterEstimate, getButton, pressButton } from './support/userActions';
 
 const ASKED_OUT_ESTIMATE = [20, 18, 10, 6, 0, 0];
 
@@ -101,6 +101,6 @@ describe('with the quota spent', () => {
   test('saves the plan as the next mission', async () => {
     await pressButton('Save it for Monday');
 
-    expect(screen.getByText('Up next · Asked out')).toBeOnTheScreen();
+    expect(getButton('Up next')).toHaveTextContent(/Have a day and a place/);
   });
 });

@@ -7,7 +7,7 @@ test('acceptance 1: the quick estimate leads to a running mission', async ({
   await app.pressControl('Find my leak');
   await expect(app.getControl('Asked out', 'heading')).toBeVisible();
   await expect(app.getText(/^Estimate$/)).toBeVisible();
-  await expect(app.getText(/^\d days · /)).toHaveCount(3);
+  await expect(app.getText(/^\d days ·/)).toHaveCount(3);
 
   await app.pressControl('Start mission 1');
 

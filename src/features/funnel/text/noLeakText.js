@@ -32,7 +32,10 @@ export const getNoLeakHeadline = ({ funnel, dateCounts }) => {
 };
 
 /** Gives the reason for the focus stage of a diagnosis without a leak. */
-export const explainFocusStage = ({ focusStage, funnel, dateGain }) => {
+export const explainFocusStage = ({ source, focusStage, funnel, dateGain }) => {
+  if (source === 'real' && funnel.matchedCount === 0) {
+    return 'With no new match in your log, the best guess is your profile.';
+  }
   if (focusStage === 'matched') {
     return hasFewMatches(funnel)
       ? 'Best guess: more matches will help you most.'

@@ -51,6 +51,23 @@ test('a leak, a mission against it, and the next sitrep', async ({
   await captureScreen('sitrep-tables', 'Missions done');
 });
 
+test('the mission library, and an abandoned mission', async ({
+  app,
+  captureScreen,
+}) => {
+  await app.loadSample('Rarely asks');
+  await app.pressControl('Browse other missions');
+  await captureScreen('mission-library', 'Your focus is');
+  await app.pressControl('Deploy Have a day and a place');
+  await app.pressDevControl('+1 week');
+  await captureScreen('mission-overdue', 'Did you do it?');
+  await app.pressControl('Abandon');
+  await captureScreen('mission-abandon', 'Abandon this mission?');
+  await app.pressControl('Abandon mission');
+  await app.pressControl('All finished missions');
+  await captureScreen('mission-history', 'Finished missions');
+});
+
 test('the sitrep of a week without events', async ({ app, captureScreen }) => {
   await app.loadSample('Rarely asks');
   await app.pressDevControl('+1 week');

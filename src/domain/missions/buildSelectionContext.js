@@ -1,4 +1,3 @@
-import { DAY_MS } from '../calendar/time';
 import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
 import { makesAttempt } from '../funnel/attempts';
 import {
@@ -6,9 +5,9 @@ import {
   findCommonestEndReason,
   listLostMatches,
 } from '../funnel/countEndReasons';
-import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
+import { RECENT_WINDOW_DAYS, listUpdatedMatches } from '../funnel/funnel';
 import { isStillActionable } from '../match-lists/matchQueries';
-import { getStageReached, getUpdatedAt } from '../matches/match';
+import { getStageReached } from '../matches/match';
 import { getMatchStatus } from '../matches/matchStatus';
 import { getNextStage } from '../matches/stages';
 
@@ -38,9 +37,6 @@ export const hasLiveChat = (matches, { stage, now }) =>
       isLive(match, now),
   ) ||
   (stage === 'replied' && hasLiveChat(matches, { stage: 'opened', now }));
-
-const listUpdatedMatches = (matches, { now, windowDays }) =>
-  matches.filter(match => getUpdatedAt(match) >= now - windowDays * DAY_MS);
 
 /** @returns {SelectionContext} */
 export const buildSelectionContext = (allMatches, { stage, now }) => {

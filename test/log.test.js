@@ -1,11 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildMatch } from './support/builders';
-import {
-  renderApp,
-  restartApp,
-  resumeApp,
-  runAndSettle,
-} from './support/renderApp';
+import { endFromLog } from './support/loggingActions';
+import { renderApp, restartApp, resumeApp } from './support/renderApp';
 import { shiftNow } from './support/time';
 import {
   fillField,
@@ -54,13 +50,15 @@ describe('an outcome', () => {
   });
 
   test('can be "Ended here" through the row’s screen reader action', async () => {
-    await runAndSettle(() =>
-      fireEvent(getButton('Sky'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'end' },
-      }),
-    );
+    await endFromLog('Sky');
 
     expect(screen.getByText('Sky: Ended at Matched')).toBeOnTheScreen();
+  });
+
+  test('that closes a match leaves its row no screen reader action', async () => {
+    await endFromLog('Sky');
+
+    expect(getButton('Sky')).toHaveProp('accessibilityActions', []);
   });
 
   test('does not reorder the rows', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMatch } from './support/builders';
-import { renderApp } from './support/renderApp';
-import { NOW } from './support/time';
+import { advanceTime, renderApp } from './support/renderApp';
+import { NOW, shiftNow } from './support/time';
 import {
   addMatch,
   fillField,
@@ -129,6 +129,66 @@ test('correcting a day names the other steps that would move', async () => {
   expect(
     screen.getByText(/this also moves: Matched, Opened/),
   ).toBeOnTheScreen();
+});
+
+test('a day that is not a whole number cannot be saved', async () => {
+  await renderDetail();
+  await pressButton('Matched: Today. Change day');
+
+  await fillField('Matched, days ago', '-12');
+
+  expect(getButton('Save day')).toBeDisabled();
+});
+
+describe('a mistyped day that moved the earlier steps', () => {
+  const listHistory = () =>
+    screen
+      .getAllByLabelText(/Change day$/)
+      .map(row => row.props.accessibilityLabel);
+  let expectedHistory;
+
+  beforeEach(async () => {
+    await renderDetail({ reachedAt: [-20, -15, -10].map(shiftNow) });
+    expectedHistory = listHistory();
+    await pressButton(/^Replied: /);
+    await fillField('Replied, days ago', '120');
+    await pressButton('Save day');
+  });
+
+  test('is saved', () => {
+    expect(listHistory()).toContain('Matched: Oct 20, 2026. Change day');
+  });
+
+  test('is reverted by the snackbar’s Undo', async () => {
+    await pressButton('Undo Day changed');
+
+    expect(listHistory()).toEqual(expectedHistory);
+  });
+
+  test('is reverted by the footer’s Undo, after the snackbar has gone', async () => {
+    await advanceTime(10000);
+
+    await pressButton('Undo');
+
+    expect(listHistory()).toEqual(expectedHistory);
+  });
+});
+
+test('an open match shows its guidance', async () => {
+  await renderDetail({ stage: 'sustained' });
+
+  expect(screen.getByText('A good chat. Time to ask')).toBeOnTheScreen();
+});
+
+test.each([
+  ['an open', {}],
+  ['an ended', { endedAt: NOW }],
+])('the Coach is one tap from %s match', async (_, options) => {
+  await renderDetail(options);
+
+  await pressButton(/Get an angle from the AI Coach/);
+
+  expect(screen.getByRole('heading', { name: 'AI Coach' })).toBeOnTheScreen();
 });
 
 describe('a deleted match', () => {

@@ -4,8 +4,10 @@ import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
-export const ChoiceChip = ({ label, isSelected, ...tappableProps }) => {
+/** Justified chips share their line's width, so more of them fit. */
+export const ChoiceChip = ({ label, isSelected, isMuted = false, isJustified = false, ...tappableProps }) => {
   const colors = useColors();
+  const restingColor = isMuted ? colors.surface : colors.card;
   return (
     <Tappable
       role="radio"
@@ -13,8 +15,9 @@ export const ChoiceChip = ({ label, isSelected, ...tappableProps }) => {
       aria-label={label}
       style={[
         styles.chip,
+        isJustified && styles.justified,
         {
-          backgroundColor: isSelected ? colors.primaryTint : colors.card,
+          backgroundColor: isSelected ? colors.primaryTint : restingColor,
           borderColor: isSelected ? colors.primary : colors.border,
         },
       ]}
@@ -36,4 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  justified: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 });

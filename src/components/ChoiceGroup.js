@@ -3,7 +3,7 @@ import { ChoiceChip } from './ChoiceChip';
 import { Row, WrappingRow } from './Layout';
 
 /**
- * A single choice among `options`, each `{ value, label }`. With `isScrollable`
+ * A single choice among `options`, each `{ value, label, isMuted? }`. With `isScrollable`
  * the chips stay on one line, which scrolls `parentPadding` past each side.
  */
 export const ChoiceGroup = ({
@@ -22,6 +22,7 @@ export const ChoiceGroup = ({
         <ChoiceChip
           key={option.value}
           label={option.label}
+          isMuted={option.isMuted}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           {...chipProps}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSnackbarStore } from '../store/storeHooks';
 
@@ -6,13 +7,14 @@ import { useSnackbarStore } from '../store/storeHooks';
  * without actions outlives a screen that closes, since it reports that screen's result.
  */
 export const useSnackbarScope = isFocused => {
+  const navigation = useNavigation();
   const dismissMessage = useSnackbarStore(state => state.dismissMessage);
   const dismissActions = useSnackbarStore(state => state.dismissActions);
 
   useEffect(() => {
     if (isFocused) {
-      return dismissActions;
+      return navigation.addListener('beforeRemove', dismissActions);
     }
     dismissMessage();
-  }, [isFocused, dismissMessage, dismissActions]);
+  }, [navigation, isFocused, dismissMessage, dismissActions]);
 };

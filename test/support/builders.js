@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getEndOfDay } from '../../src/domain/calendar/time';
 import { createEvent } from '../../src/domain/matches/matchTransitions';
 import { listMissionTemplates } from '../../src/domain/missions/templates';
 import { activateMission } from '../../src/domain/missions/missions';
@@ -47,6 +48,20 @@ export const buildMatch = ({
 
 export const buildMatches = (matchCount, options) =>
   Array.from({ length: matchCount }, () => buildMatch(options));
+
+/** A match that was asked out five days ago, with a date `daysAhead` days from `NOW`. */
+export const buildScheduledMatch = ({ daysAhead, ...options }) =>
+  buildMatch({
+    stage: 'asked_out',
+    reachedAt: shiftNow(-5),
+    extensions: [
+      { at: shiftNow(-5), scheduledFor: getEndOfDay(NOW, daysAhead) },
+    ],
+    ...options,
+  });
+
+export const buildNamedMatches = (nicknames, options) =>
+  nicknames.map(nickname => buildMatch({ nickname, ...options }));
 
 /** Three sustained matches that timed out: 0 of 3 asked out, p = 0.064. */
 export const buildAskedOutLeak = () =>

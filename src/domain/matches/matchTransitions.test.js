@@ -1,13 +1,21 @@
 import { buildMatch, createId } from '../../../test/support/builders';
 import { NOW, shiftNow } from '../../../test/support/time';
+import { HOUR_MS, getEndOfDay } from '../calendar/time';
+import { computeFunnel } from '../funnel/funnel';
+import { getEndReason, getScheduledFor } from './match';
+import { getMatchStatus } from './matchStatus';
 import {
   applyAdvance,
+  applyAdvanceTo,
   applyEnd,
+  applyEndReason,
   applyEventDay,
+  applyExtension,
+  applyReopen,
+  applyScheduledDate,
   applyUndo,
   createMatch,
 } from './matchTransitions';
-import { HOUR_MS, getEndOfDay } from '../calendar/time';
 
 const CONTEXT = { now: NOW, createId };
 
@@ -58,10 +66,115 @@ test.each([
   ['advancing an ended match', applyAdvance, { endedAt: NOW }],
   ['ending an ended match', applyEnd, { endedAt: NOW }],
   ['undoing the matched event', applyUndo, {}],
+  ['extending before replied', applyExtension, { stage: 'opened' }],
+  ['extending at met_up', applyExtension, { stage: 'met_up' }],
+  ['reopening an open match', applyReopen, { stage: 'replied' }],
 ])('%s changes nothing', (_, applyTransition, options) => {
   const match = buildMatch(options);
 
   expect(applyTransition(match, CONTEXT)).toBe(match);
+});
+
+test.each([0, 1, 6, 7, 8, 27, 28, 29])(
+  'a step entered as %i days ago gives the same funnel for the rest of today',
+  matchedDaysAgo => {
+    const matches = [
+      createMatch(
+        { nickname: 'Sky', stage: 'sustained', matchedDaysAgo },
+        CONTEXT,
+      ),
+    ];
+
+    expect(computeFunnel(matches, { now: getDayEnd(0) })).toEqual(
+      computeFunnel(matches, { now: NOW }),
+    );
+  },
+);
+
+describe('applyAdvanceTo', () => {
+  const match = buildMatch({ stage: 'opened' });
+
+  test('writes one event for each stage that it passes', () => {
+    const { events } = applyAdvanceTo(match, 'sustained', CONTEXT);
+
+    expect(events.map(event => event.stage)).toEqual([
+      'matched',
+      'opened',
+      'replied',
+      'sustained',
+    ]);
+  });
+
+  test.each(['matched', 'opened'])(
+    'changes nothing for the reached stage %s',
+    stage => {
+      expect(applyAdvanceTo(match, stage, CONTEXT)).toBe(match);
+    },
+  );
+});
+
+test.each([
+  [7, 'pending'],
+  [7.1, 'stale'],
+])('%d days after applyExtension, a match is %s', (dayCount, expected) => {
+  const match = applyExtension(
+    buildMatch({ stage: 'replied', reachedAt: shiftNow(-9) }),
+    CONTEXT,
+  );
+
+  expect(getMatchStatus(match, shiftNow(dayCount))).toBe(expected);
+});
+
+describe('applyScheduledDate', () => {
+  const match = applyScheduledDate(
+    buildMatch({ stage: 'asked_out' }),
+    10,
+    CONTEXT,
+  );
+
+  test.each([
+    [17, 'pending'],
+    [18, 'stale'],
+  ])(
+    'with a date on day 10, on day %i the match is %s',
+    (dayCount, expected) => {
+      expect(getMatchStatus(match, shiftNow(dayCount))).toBe(expected);
+    },
+  );
+
+  test('replaces an earlier date', () => {
+    expect(getScheduledFor(applyScheduledDate(match, 2, CONTEXT))).toBe(
+      getDayEnd(2),
+    );
+  });
+
+  test('changes nothing before asked_out', () => {
+    const sustained = buildMatch({ stage: 'sustained' });
+
+    expect(applyScheduledDate(sustained, 2, CONTEXT)).toBe(sustained);
+  });
+});
+
+describe('applyEndReason', () => {
+  const match = buildMatch({
+    stage: 'opened',
+    endedAt: NOW,
+    endReason: 'no_response',
+  });
+
+  test.each(['spam', null])('replaces the reason with %s', endReason => {
+    expect(getEndReason(applyEndReason(match, endReason))).toBe(endReason);
+  });
+
+  test('ignores a reason that is invalid at the stage', () => {
+    expect(applyEndReason(match, 'withdrawn')).toBe(match);
+  });
+
+  test('ignores an open match', () => {
+    const openMatch = buildMatch();
+
+    expect(applyEndReason(openMatch, 'spam')).toBe(openMatch);
+  });
 });
 
 describe('applyEventDay', () => {

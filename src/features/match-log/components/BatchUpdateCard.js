@@ -19,7 +19,7 @@ const getOutcomeLabel = ({ type, stage, endReason }, match) => {
     case 'reached':
       return STAGE_LABELS[stage];
     case 'scheduled':
-      return getScheduledFor(match) === null ? 'Date is set' : 'It moved';
+      return getScheduledFor(match) === null ? 'Date is set' : 'Date moved';
     case 'extended':
       return 'Still talking';
     case 'ended':
@@ -43,7 +43,7 @@ export const BatchUpdateCard = memo(
     const showError = useSnackbarStore(state => state.showError);
     const original = update?.change.before ?? match;
     const outcomes = listOutcomes(original);
-    const labels = outcomes.map(outcome => getOutcomeLabel(outcome, original));
+    const options = outcomes.map((outcome, index) => ({ value: index, label: getOutcomeLabel(outcome, original), isMuted: outcome.type === 'ended' }));
 
     const { runAction: saveOutcome } = useAsyncAction(
       outcome => onReplace({ match, update }, outcome),
@@ -68,7 +68,7 @@ export const BatchUpdateCard = memo(
         <DoubleTapGuard>
           <ChoiceGroup
             label={`Where ${match.nickname} stands`}
-            options={labels.map((label, value) => ({ label, value }))}
+            isJustified options={options}
             value={update && findOutcomeIndex(outcomes, update.outcome)}
             onChange={index => selectOutcome(outcomes[index])}
           />

@@ -43,6 +43,7 @@ export const EndReasonCard = ({ match, onOutcome }) => {
           label: getEndReasonLabel(value, stage),
         }))}
         value={endReason}
+        isJustified
         hasCooldown
         onChange={toggleReason}
       />

@@ -13,6 +13,7 @@ import { useNow } from '../../../store/storeHooks';
 import { describeScheduledDate } from '../../../text/describeMatch';
 import { describeNextMove } from '../../../text/describeNextMove';
 import { formatUpcomingDay } from '../../../text/formatDates';
+import { SCHEDULED_DATE_EFFECT } from '../describeOutcome';
 import { DateSheet } from './DateSheet';
 import { ExtensionButtons } from './ExtensionButtons';
 import { PastDateChoices } from './PastDateChoices';
@@ -25,11 +26,19 @@ const describeStatus = (match, now) => {
       caption: `No news for over ${STALE_AFTER_DAYS} days. If it picks up again, it still counts.`,
     };
   }
+  if (hasUpcomingDate(match, now)) {
+    return {
+      title: describeScheduledDate(match, now),
+      color: 'success',
+      caption: SCHEDULED_DATE_EFFECT,
+    };
+  }
   const timeoutDay = formatUpcomingDay(getTimeoutAt(match), now);
-  const caption = `Without news, it goes quiet ${timeoutDay}.`;
-  return hasUpcomingDate(match, now)
-    ? { title: describeScheduledDate(match, now), color: 'success', caption }
-    : { title: 'Next move', color: 'mutedText', caption };
+  return {
+    title: 'Next move',
+    color: 'mutedText',
+    caption: `Without news, it goes quiet ${timeoutDay}.`,
+  };
 };
 
 /** The guidance for an open match, and the outcomes that keep it pending. */

@@ -9,7 +9,7 @@ import { useNow } from '../../../store/storeHooks';
 
 const OPTIONS = [
   { value: 'met_up', label: 'We met' },
-  { value: 'moved', label: 'It moved' },
+  { value: 'moved', label: 'Moved' },
   { value: 'cancelled', label: 'Fell through' },
 ];
 
@@ -29,7 +29,7 @@ const getAnswer = (match, now) => {
 export const PastDateChoices = ({ match, onOutcome, onMove }) => (
   <ChoiceGroup
     label={`Did you meet ${match.nickname}?`}
-    options={OPTIONS}
+    isJustified options={OPTIONS}
     value={getAnswer(match, useNow())}
     isDisabled={isClosed(match)}
     onChange={answer =>

@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText, Heading } from '../../../components/AppText';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Column, Row } from '../../../components/Layout';
 import { MatchAvatar } from '../../../components/MatchAvatar';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import {
+  getLatestEvent,
   getMatchedAt,
   getStageReached,
-  isEnded,
+  isCounted,
 } from '../../../domain/matches/match';
 import { useSheet } from '../../../hooks/useSheet';
 import {
@@ -92,8 +94,10 @@ export const MatchDetailScreen = ({ navigation, route }) => {
         </Column>
       </Row>
       <StageChips stageReached={getStageReached(match)} />
-      <MatchStatusCard match={match} onOutcome={recordOutcome} />
-      {!isEnded(match) && <MatchCoachLink match={match} />}
+      <DoubleTapGuard contentKey={getLatestEvent(match).id}>
+        <MatchStatusCard match={match} onOutcome={recordOutcome} />
+      </DoubleTapGuard>
+      {isCounted(match) && <MatchCoachLink match={match} />}
       <MatchHistory match={match} onDayChange={setDayChange} />
       <EditMatchSheet
         sheet={editSheet}

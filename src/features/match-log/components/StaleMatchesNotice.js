@@ -1,9 +1,7 @@
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
-import {
-  filterByStatus,
-  isStillActionable,
-} from '../../../domain/match-lists/matchQueries';
+import { listActionableMatches } from '../../../domain/match-lists/listActionableMatches';
+import { filterByStatus } from '../../../domain/match-lists/matchQueries';
 import { STALE_AFTER_DAYS } from '../../../domain/matches/matchStatus';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
@@ -16,15 +14,21 @@ import { useUndoSnackbar } from '../hooks/useUndoSnackbar';
 
 const EXPLANATION = `No news for over ${STALE_AFTER_DAYS} days. Ending them doesn’t change your numbers. Recent ones that you could still write to or ask out stay open.`;
 
+const listEndableIds = (matches, now) => {
+  const staleMatches = filterByStatus(matches, 'stale', now);
+  const actionableMatches = new Set(listActionableMatches(staleMatches, now));
+  return staleMatches
+    .filter(match => !actionableMatches.has(match))
+    .map(match => match.id);
+};
+
 /** Offers to end those of the listed `matches` that are still stale, and no longer actionable. */
 export const StaleMatchesNotice = ({ matches }) => {
   const now = useNow();
   const endMatches = useMatchLogStore(state => state.endMatches);
   const showError = useSnackbarStore(state => state.showError);
   const offerUndo = useUndoSnackbar();
-  const matchIds = filterByStatus(matches, 'stale', now)
-    .filter(match => !isStillActionable(match, now))
-    .map(match => match.id);
+  const matchIds = listEndableIds(matches, now);
 
   const ending = useAsyncAction(async () => {
     const changes = await endMatches(new Set(matchIds));

@@ -35,6 +35,7 @@ const EndPanel = () => {
   );
 };
 
+/** Calls `onEnd(matchId)` after a swipe to the left. The library's `Swipeable` mounts more gestures, and its panel, for every row. */
 export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);

@@ -6,7 +6,6 @@ import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../constants/theme';
 import { toggleRestoredKey } from '../../../domain/coach/thread';
 import { formatInteger } from '../../../text/formatNumbers';
-import { joinDetails } from '../../../text/joinDetails';
 
 /** Keeps a paste far over the limit from rendering thousands of items. */
 const MAX_ITEM_COUNT = 30;
@@ -47,7 +46,7 @@ export const PrivateItemList = ({
     <Column>
       {contacts.length > 0 && (
         <AppText color="accent">
-          {joinDetails(contacts.map(contact => contact.text))}
+          {contacts.map(contact => contact.text).join(', ')}
         </AppText>
       )}
       <View style={styles.names}>

@@ -44,7 +44,6 @@ export const AppButton = ({
         variant={isCompact ? 'strong' : 'button'}
         color={content}
         isCentered
-        style={styles.label}
       >
         {label}
       </AppText>
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: SIZE.button },
   flexible: { flex: 1 },
-  label: { flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from './ListRow';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useNow } from '../store/storeHooks';
 import { describeMatch } from '../text/describeMatch';
+import { ListRow } from './ListRow';
 import { MatchAvatar } from './MatchAvatar';
 import { MatchStatusTag } from './MatchStatusTag';
 
@@ -9,11 +10,12 @@ import { MatchStatusTag } from './MatchStatusTag';
 export const MatchLinkRow = ({ match }) => {
   const navigation = useNavigation();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       title={match.nickname}
       caption={describeMatch(match, now)}
-      leading={<MatchAvatar match={match} />}
+      leading={!hasLargeText && <MatchAvatar match={match} />}
       trailing={<MatchStatusTag match={match} now={now} />}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
     />

@@ -6,6 +6,7 @@ import { Tag } from '../../../components/Tag';
 import { TextLink } from '../../../components/TextLink';
 import { SIZE } from '../../../constants/theme';
 import { listAttempts } from '../../../domain/funnel/attempts';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useNow } from '../../../store/storeHooks';
 import { describeMatch } from '../../../text/describeMatch';
 import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
@@ -13,10 +14,11 @@ import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 const isLost = (match, now) =>
   listAttempts([match], now).some(attempt => attempt.outcome === 'lost');
 
-/** Each text is one line, so that showing Undo never moves the choices below. */
+/** At normal size each text is one line, so that showing Undo never moves the choices below. */
 export const BatchCardHeader = ({ match, onUndo }) => {
   const now = useNow();
   const isCompact = useIsCompactWindow();
+  const captionLineCount = useHasLargeText() ? 2 : 1;
   return (
     <Row gap="sm" style={styles.header}>
       {!isCompact && <MatchAvatar match={match} />}
@@ -24,7 +26,9 @@ export const BatchCardHeader = ({ match, onUndo }) => {
         <AppText role="heading" variant="button" numberOfLines={1}>
           {match.nickname}
         </AppText>
-        <Caption numberOfLines={1}>{describeMatch(match, now)}</Caption>
+        <Caption numberOfLines={captionLineCount}>
+          {describeMatch(match, now)}
+        </Caption>
       </Column>
       {onUndo ? (
         <TextLink

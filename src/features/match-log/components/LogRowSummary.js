@@ -7,15 +7,17 @@ import {
   getMatchStatus,
   hasUpcomingDate,
 } from '../../../domain/matches/matchStatus';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { describeMatch } from '../../../text/describeMatch';
 import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { StageMeter } from './StageMeter';
 
 const UPCOMING_DATE_TEXT = { variant: 'captionStrong', color: 'success' };
 
-/** Each text is one line, so a tap never changes the row's height. */
+/** At normal size each text is one line, so a tap never changes the row's height. */
 export const LogRowSummary = ({ match, now }) => {
   const isCompact = useIsCompactWindow();
+  const captionLineCount = useHasLargeText() ? 2 : 1;
   return (
     <Row>
       {!isCompact && <MatchAvatar match={match} />}
@@ -24,7 +26,7 @@ export const LogRowSummary = ({ match, now }) => {
           {match.nickname}
         </AppText>
         <Caption
-          numberOfLines={1}
+          numberOfLines={captionLineCount}
           {...(hasUpcomingDate(match, now) && UPCOMING_DATE_TEXT)}
         >
           {describeMatch(match, now)}

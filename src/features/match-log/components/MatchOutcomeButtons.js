@@ -1,5 +1,4 @@
 import { AppButton } from '../../../components/AppButton';
-import { Caption } from '../../../components/AppText';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Row } from '../../../components/Layout';
 import {
@@ -8,21 +7,20 @@ import {
   isEnded,
 } from '../../../domain/matches/match';
 import { getNextStage } from '../../../domain/matches/stages';
-import { STAGE_LABELS, getStageDefinition } from '../../../text/stageText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { STAGE_LABELS } from '../../../text/stageText';
+import { NextStageDefinition } from './NextStageDefinition';
 import { UndoButton } from './UndoButton';
 
 /** An ended match has one row of buttons, which leaves room for its end reasons. */
 export const MatchOutcomeButtons = ({ match, dayChange, onOutcome }) => {
+  const hasLargeText = useHasLargeText();
   const nextStage = isClosed(match)
     ? null
     : getNextStage(getStageReached(match));
   return (
     <DoubleTapGuard gap="sm">
-      {nextStage && (
-        <Caption isCentered>
-          {STAGE_LABELS[nextStage]}: {getStageDefinition(nextStage, match)}
-        </Caption>
-      )}
+      {!hasLargeText && <NextStageDefinition match={match} />}
       {!isEnded(match) && (
         <AppButton
           label={

@@ -1,13 +1,6 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { SPACE } from '../../../constants/theme';
@@ -16,6 +9,7 @@ import { useColors } from '../../../hooks/useColors';
 const PANEL_WIDTH = 132;
 const END_DISTANCE = 100;
 const ACTIVATION_DISTANCE = 10;
+const RETURN_ANIMATION = { toValue: 0, duration: 200, useNativeDriver: false };
 
 /** Leaves the screen's edge to Android's Back gesture. */
 const HIT_SLOP = { right: -SPACE.xxxl };
@@ -35,41 +29,45 @@ const EndPanel = () => {
   );
 };
 
-/** Calls `onEnd(matchId)` after a swipe to the left. The library's `Swipeable` mounts more gestures, and its panel, for every row. */
+/**
+ * Calls `onEnd(matchId)` after a swipe to the left. The library's `Swipeable` mounts
+ * two gestures, their worklets and its panel for every row, which slows a long list.
+ */
 export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
-  const offset = useSharedValue(0);
+  const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.value }],
-  }));
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(isEnabled)
-        .hitSlop(HIT_SLOP)
-        .activeOffsetX(-ACTIVATION_DISTANCE)
-        .onStart(() => scheduleOnRN(setIsSwiping, true))
-        .onUpdate(({ translationX }) => {
-          offset.value = clamp(translationX, -PANEL_WIDTH, 0);
-        })
-        .onEnd((_, isReleased) => {
-          if (isReleased && offset.value <= -END_DISTANCE) {
-            scheduleOnRN(onEnd, matchId);
-          }
-          offset.value = withTiming(0, undefined, () =>
-            scheduleOnRN(setIsSwiping, false),
-          );
-        }),
-    [matchId, isEnabled, onEnd, offset],
-  );
+  const gesture = useMemo(() => {
+    const followFinger = ({ translationX }) =>
+      translateX.setValue(Math.max(-PANEL_WIDTH, Math.min(0, translationX)));
+
+    const finishSwipe = ({ translationX }, isReleased) => {
+      if (isReleased && translationX <= -END_DISTANCE) {
+        onEnd(matchId);
+      }
+      Animated.timing(translateX, RETURN_ANIMATION).start(() =>
+        setIsSwiping(false),
+      );
+    };
+
+    return Gesture.Pan()
+      .runOnJS(true)
+      .enabled(isEnabled)
+      .hitSlop(HIT_SLOP)
+      .activeOffsetX(-ACTIVATION_DISTANCE)
+      .onStart(() => setIsSwiping(true))
+      .onUpdate(followFinger)
+      .onEnd(finishSwipe);
+  }, [matchId, isEnabled, onEnd, translateX]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={[animatedStyle, isSwiping && styles.swiping]}>
-        {children}
-        {isSwiping && <EndPanel />}
-      </Animated.View>
+      <View style={isSwiping && styles.swiping}>
+        <Animated.View style={{ transform: [{ translateX }] }}>
+          {children}
+          {isSwiping && <EndPanel />}
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 };

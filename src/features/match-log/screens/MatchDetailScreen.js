@@ -13,6 +13,7 @@ import {
   getStageReached,
   isCounted,
 } from '../../../domain/matches/match';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useSheet } from '../../../hooks/useSheet';
 import {
   useMatchLogStore,
@@ -26,6 +27,7 @@ import { EditMatchSheet } from '../components/EditMatchSheet';
 import { MatchHistory } from '../components/MatchHistory';
 import { MatchOutcomeButtons } from '../components/MatchOutcomeButtons';
 import { MatchStatusCard } from '../components/MatchStatusCard';
+import { NextStageDefinition } from '../components/NextStageDefinition';
 import { StageChips } from '../components/StageChips';
 import { useMatch } from '../hooks/useMatch';
 
@@ -40,6 +42,7 @@ export const MatchDetailScreen = ({ navigation, route }) => {
   const { saveOutcome, editMatch, deleteMatch } = useMatchLogStore();
   const { showMessage, showError, dismissActions } = useSnackbarStore();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const editSheet = useSheet();
   const deleteSheet = useSheet();
   const match = useMatch(route.params.matchId);
@@ -94,6 +97,7 @@ export const MatchDetailScreen = ({ navigation, route }) => {
         </Column>
       </Row>
       <StageChips stageReached={getStageReached(match)} />
+      {hasLargeText && <NextStageDefinition match={match} />}
       <DoubleTapGuard contentKey={getLatestEvent(match).id}>
         <MatchStatusCard match={match} onOutcome={recordOutcome} />
       </DoubleTapGuard>

@@ -1,5 +1,7 @@
+import { DAY_MS } from '../calendar/time';
+import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
 import { getUpdatedAt } from '../matches/match';
-import { getMatchStatus } from '../matches/matchStatus';
+import { getMatchStatus, isUserTurn } from '../matches/matchStatus';
 
 /** Among equal times, the match entered last comes first. */
 export const sortByLatestUpdate = matches =>
@@ -18,3 +20,7 @@ export const countMatchesByStatus = (matches, now) => {
   }
   return counts;
 };
+
+/** True when the next step of an open match is the user's, and its last update is within four weeks. */
+export const isStillActionable = (match, now) =>
+  isUserTurn(match) && now - getUpdatedAt(match) <= RECENT_WINDOW_DAYS * DAY_MS;

@@ -157,3 +157,11 @@ describe('a slow response', () => {
     expectInputKept();
   });
 });
+
+test.each([429, 502])('a %d offers a helpline', async status => {
+  server.queueResponses({ status });
+
+  await askCoach();
+
+  expect(getButton('In crisis? Find a helpline')).toBeOnTheScreen();
+});

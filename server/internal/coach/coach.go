@@ -50,7 +50,7 @@ func (c *Coach) AnswerQuestion(ctx context.Context, request api.CoachRequest) (R
 	if result.Answer != nil {
 		return result, nil
 	}
-	if fallback := findSafetyFallback(output, err); fallback != nil {
+	if fallback := findSafetyFallback(output); fallback != nil {
 		// The move type is not logged: get_help says something about the user's health.
 		c.logger.WarnContext(ctx, "coach answer replaced by fixed text", "error", err)
 		return Result{Answer: fallback}, nil

@@ -1,11 +1,9 @@
 package coach
 
 import (
-	"errors"
 	"regexp"
 
 	"dateward/server/api"
-	"dateward/server/internal/llm"
 )
 
 // fixedAnswers has the text of each safety move. Each must be true in every case that gets its move.
@@ -26,13 +24,6 @@ var fixedAnswers = map[api.MoveType]string{
 		"If you can, be with someone today. The dating question can wait.",
 }
 
-// declinedAnswer covers each likely cause, because the provider does not say which one applies.
-const declinedAnswer = "If you or anyone else could get hurt, talk to someone now.\n\n" +
-	"The coach could not work with this text, which can happen when it touches on harm, sex or someone under 18. " +
-	"If you are thinking of hurting yourself or anyone else, call a person you trust, a crisis line " +
-	"or your local emergency number. If your match may be under 18, stop all contact and report the profile.\n\n" +
-	"If none of that applies, leave out any explicit part and ask again."
-
 // moveTypePattern also matches in output that is truncated or is not valid JSON.
 var moveTypePattern = regexp.MustCompile(`"moveType"\s*:\s*"(\w+)"`)
 
@@ -41,17 +32,12 @@ func IsSafetyMove(moveType api.MoveType) bool {
 	return fixedAnswers[moveType] != ""
 }
 
-// findSafetyFallback returns the fixed answer that replaces output, or nil when there is none.
-// A provider's content filter matches crisis messages, so a declined request counts as one.
-func findSafetyFallback(output string, err error) *api.CoachAnswer {
-	if groups := moveTypePattern.FindStringSubmatch(output); groups != nil {
-		if moveType := api.MoveType(groups[1]); IsSafetyMove(moveType) {
-			return &api.CoachAnswer{Answer: fixedAnswers[moveType], MoveType: moveType}
-		}
+// findSafetyFallback returns the fixed answer for the safety move that output names, or nil.
+func findSafetyFallback(output string) *api.CoachAnswer {
+	groups := moveTypePattern.FindStringSubmatch(output)
+	if groups == nil || !IsSafetyMove(api.MoveType(groups[1])) {
 		return nil
 	}
-	if errors.Is(err, llm.ErrDeclined) {
-		return &api.CoachAnswer{Answer: declinedAnswer, MoveType: api.MoveTypeGetHelp}
-	}
-	return nil
+	moveType := api.MoveType(groups[1])
+	return &api.CoachAnswer{Answer: fixedAnswers[moveType], MoveType: moveType}
 }

@@ -31,8 +31,6 @@ var (
 	ErrBusy    = errors.New("too many model calls are running")
 	ErrTimeout = errors.New("the model calls exceeded their timeout")
 	ErrFailed  = errors.New("the model call failed or its output is invalid")
-	// ErrDeclined is wrapped together with ErrFailed.
-	ErrDeclined = errors.New("the provider declined the content")
 )
 
 // Client calls one endpoint, through a Session for each API request.

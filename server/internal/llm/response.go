@@ -21,6 +21,8 @@ const (
 	reasoningEndTag   = "</think>"
 )
 
+var errDeclined = errors.New("the provider declined the content")
+
 type chatResponse struct {
 	providerError // Some providers put an error's fields at the top level.
 
@@ -85,7 +87,7 @@ func parseResponse(status int, body []byte) (string, error) {
 func validateChoice(received choice, output string) error {
 	switch {
 	case received.Message.Refusal != "", strings.HasPrefix(received.FinishReason, contentFilterPrefix):
-		return ErrDeclined
+		return errDeclined
 	case received.Error != nil:
 		return received.Error.toError(http.StatusOK)
 	case received.FinishReason != "stop":
@@ -101,7 +103,7 @@ func validateChoice(received choice, output string) error {
 
 func (e providerError) toError(status int) error {
 	if e.Code == contentFilterPrefix {
-		return ErrDeclined
+		return errDeclined
 	}
 	return fmt.Errorf("status %d, type %s, code %s, param %s",
 		status, formatIdentifier(e.Type), formatIdentifier(e.Code), formatIdentifier(e.Param))

@@ -10,6 +10,7 @@ import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
 import { TOO_LARGE_HINT } from '../answerText';
 import { describeFieldViolation } from '../describeFieldViolation';
 import { ConversationField } from './ConversationField';
+import { HelplineLink } from './HelplineLink';
 import { QuestionField } from './QuestionField';
 import { RedactionCard } from './RedactionCard';
 import { RefusalNotice } from './RefusalNotice';
@@ -45,6 +46,7 @@ export const CoachForm = ({ session, header, picker }) => {
       footer={
         <>
           {response?.refused && <RefusalNotice />}
+          {session.error && <HelplineLink />}
           <AiSubmitFooter
             slice={session}
             validateRequest={validateRequest}

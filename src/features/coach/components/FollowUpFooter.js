@@ -14,6 +14,7 @@ import { AiRequestStatus } from '../../ai-request/components/AiRequestStatus';
 import { useAiSubmission } from '../../ai-request/hooks/useAiSubmission';
 import { TOO_LARGE_HINT } from '../answerText';
 import { describeFieldViolation } from '../describeFieldViolation';
+import { HelplineLink } from './HelplineLink';
 import { PrivateItemList } from './PrivateItemList';
 import { RefusalNotice } from './RefusalNotice';
 import { RequestPreviewSheet } from './RequestPreviewSheet';
@@ -47,6 +48,7 @@ export const FollowUpFooter = ({ session }) => {
   return (
     <>
       {response?.refused && <RefusalNotice />}
+      {session.error && <HelplineLink />}
       <AiRequestStatus slice={session} tooLargeHint={TOO_LARGE_HINT} />
       {hiddenTexts.length > 0 && !isPending && (
         <TextLink

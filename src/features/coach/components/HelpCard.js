@@ -1,29 +1,16 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText, Caption, Heading } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { SPACE } from '../../../constants/theme';
-import { AppError } from '../../../domain/common/AppError';
-import { useSnackbarStore } from '../../../store/storeHooks';
 import { HELP_TITLE } from '../answerText';
+import { useHelplineDirectory } from '../hooks/useHelplineDirectory';
 
-const HELPLINE_HOST = 'findahelpline.com';
-
-/** Stands in for a `get_help` answer. It holds no model text and none of the user's numbers. */
+/** Replaces a `get_help` answer. It holds no model text and none of the user's numbers. */
 export const HelpCard = () => {
-  const showError = useSnackbarStore(state => state.showError);
-  const openHelplineDirectory = () =>
-    Linking.openURL(`https://${HELPLINE_HOST}`).catch(cause =>
-      showError(
-        new AppError('link_failed', 'Linking.openURL failed', {
-          cause,
-          host: HELPLINE_HOST,
-        }),
-      ),
-    );
-
+  const openHelplineDirectory = useHelplineDirectory();
   return (
     <Card tone="accent" gap="md" style={styles.card}>
       <Icon name="heart" size={28} color="accent" />

@@ -102,10 +102,10 @@ test.each([
     }
     await pressButton('Close');
     await openTab('Funnel');
-    expect(getButton('Asked out')).toHaveTextContent(expected);
+    expect(getButton(/^Asked out/)).toHaveTextContent(expected);
 
     await advanceTime(2 * MINUTE_MS);
 
-    expect(getButton('Asked out')).toHaveTextContent(expected);
+    expect(getButton(/^Asked out/)).toHaveTextContent(expected);
   },
 );

@@ -70,3 +70,9 @@ test('a batch update', async ({ app, captureScreen }) => {
   await app.pressControl('Catch up');
   await captureScreen('batch-update-empty', 'You’re all caught up');
 });
+
+test('the log reminder in Settings', async ({ app, captureScreen }) => {
+  await app.pressControl('Settings');
+  await app.pressControl('Remind me to log', 'switch');
+  await captureScreen('settings-log-reminder', 'the morning after a date');
+});

@@ -4,8 +4,14 @@ import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
-/** Justified chips share their line's width, so more of them fit. */
-export const ChoiceChip = ({ label, isSelected, isMuted = false, isJustified = false, ...tappableProps }) => {
+/** Justified chips share their line's width, at most three to a line. */
+export const ChoiceChip = ({
+  label,
+  isSelected,
+  isMuted = false,
+  isJustified = false,
+  ...tappableProps
+}) => {
   const colors = useColors();
   const restingColor = isMuted ? colors.surface : colors.card;
   return (
@@ -39,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  justified: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  justified: { flexGrow: 1, minWidth: '25%', paddingHorizontal: SPACE.sm },
 });

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DOUBLE_TAP_MS } from '../hooks/usePressCooldown';
+import { useIsSettled } from '../hooks/useIsSettled';
 import { Column } from './Layout';
 
 /**
@@ -8,20 +7,11 @@ import { Column } from './Layout';
  * changes, so a double tap cannot hit a button that its first tap revealed.
  */
 export const DoubleTapGuard = ({ contentKey = 0, style, ...columnProps }) => {
-  const [settledKey, setSettledKey] = useState(null);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setSettledKey(contentKey),
-      DOUBLE_TAP_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [contentKey]);
-
+  const isSettled = useIsSettled(contentKey);
   return (
     <Column
       collapsable={false}
-      style={[style, settledKey !== contentKey && styles.blocked]}
+      style={[style, !isSettled && styles.blocked]}
       {...columnProps}
     />
   );

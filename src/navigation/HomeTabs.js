@@ -1,10 +1,7 @@
-import {
-  BottomTabBar,
-  createBottomTabNavigator,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { Icon } from '../components/Icon';
 import { TEXT_STYLES } from '../constants/theme';
 import { FunnelScreen } from '../features/funnel/screens/FunnelScreen';
@@ -12,6 +9,7 @@ import { LogScreen } from '../features/match-log/screens/LogScreen';
 import { MissionHqScreen } from '../features/hq/screens/MissionHqScreen';
 import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
 import { useColors } from '../hooks/useColors';
+import { useIsSettled } from '../hooks/useIsSettled';
 
 const Tabs = createBottomTabNavigator();
 
@@ -27,25 +25,18 @@ const buildTabOptions = icon => ({
   ),
 });
 
-/** The tab bar appears where the footer button of a closing screen was. */
-const GuardedTabBar = tabBarProps => (
-  <DoubleTapGuard contentKey={useIsFocused()}>
-    <BottomTabBar {...tabBarProps} />
-  </DoubleTapGuard>
-);
-
-const renderTabBar = tabBarProps => <GuardedTabBar {...tabBarProps} />;
-
 export const HomeTabs = () => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The tabs appear where the footer button of a closing screen was, under a double tap.
+  const isSettled = useIsSettled(useIsFocused());
   return (
     <Tabs.Navigator
-      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.mutedText,
+        tabBarItemStyle: !isSettled && styles.blocked,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_STYLES.small,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -74,3 +65,7 @@ export const HomeTabs = () => {
     </Tabs.Navigator>
   );
 };
+
+const styles = StyleSheet.create({
+  blocked: { pointerEvents: 'box-only' },
+});

@@ -17,7 +17,7 @@ export const MET_UP_MESSAGE =
 export const SCHEDULED_DATE_EFFECT =
   'It stays in play until a week after that day.';
 
-export const EXTENSION_EFFECT = `It stays in play for ${STALE_AFTER_DAYS} more days.`;
+const EXTENSION_EFFECT = `It stays in play for ${STALE_AFTER_DAYS} more days.`;
 
 const describeEffect = match => {
   const { type, stage } = getLatestEvent(match);

@@ -13,49 +13,62 @@ import { SwipeToEnd } from './SwipeToEnd';
 /** The swipe's equivalent for screen readers. */
 const END_ACTIONS = [{ name: 'end', label: 'Ended here' }];
 
-export const LogRow = memo(
-  ({ match, now, hasDateChoices, outcomes, onOpen }) => {
-    const isOpen = !isClosed(match);
-    return (
+const RowControls = ({ match, now, isSwiping, outcomes, onOpen }) => {
+  // The release that ends a swipe must not also count as a tap.
+  const createPressHandler = action => () => {
+    if (!isSwiping) {
+      action(match.id);
+    }
+  };
+
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Tappable
+        // Android keeps the old actions when given undefined.
+        accessibilityActions={isClosed(match) ? [] : END_ACTIONS}
+        onAccessibilityAction={() => outcomes.endMatch(match.id)}
+        onPress={createPressHandler(onOpen)}
+        style={styles.summary}
+      >
+        <LogRowSummary match={match} now={now} />
+      </Tappable>
+      {isClosed(match) ? (
+        <View style={styles.status}>
+          <MatchStatusTag match={match} now={now} />
+        </View>
+      ) : (
+        <AdvanceButton
+          match={match}
+          onPress={createPressHandler(outcomes.advanceMatch)}
+        />
+      )}
+    </Row>
+  );
+};
+
+export const LogRow = memo(({ hasDateChoices, ...controlProps }) => {
+  const { match, outcomes } = controlProps;
+  return (
+    <>
       <SwipeToEnd
         matchId={match.id}
-        isEnabled={isOpen}
+        isEnabled={!isClosed(match)}
         onEnd={outcomes.endMatch}
       >
-        <Row gap="sm" style={styles.row}>
-          <Tappable
-            // Android keeps the old actions when given undefined.
-            accessibilityActions={isOpen ? END_ACTIONS : []}
-            onAccessibilityAction={() => outcomes.endMatch(match.id)}
-            onPress={() => onOpen(match.id)}
-            style={styles.summary}
-          >
-            <LogRowSummary match={match} now={now} />
-          </Tappable>
-          {isOpen ? (
-            <AdvanceButton
-              match={match}
-              onPress={() => outcomes.advanceMatch(match.id)}
-            />
-          ) : (
-            <View style={styles.status}>
-              <MatchStatusTag match={match} now={now} />
-            </View>
-          )}
-        </Row>
-        {hasDateChoices && (
-          <View style={styles.choices}>
-            <PastDateChoices
-              match={match}
-              onOutcome={outcome => outcomes.recordOutcome(match.id, outcome)}
-              onMove={() => outcomes.openDateSheet(match.id)}
-            />
-          </View>
-        )}
+        {isSwiping => <RowControls isSwiping={isSwiping} {...controlProps} />}
       </SwipeToEnd>
-    );
-  },
-);
+      {hasDateChoices && (
+        <View style={styles.choices}>
+          <PastDateChoices
+            match={match}
+            onOutcome={outcome => outcomes.recordOutcome(match.id, outcome)}
+            onMove={() => outcomes.openDateSheet(match.id)}
+          />
+        </View>
+      )}
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.xl },

@@ -1,8 +1,10 @@
 import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
+import { StyleSheet } from 'react-native';
 import { Caption } from '../../../components/AppText';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { Column, Row } from '../../../components/Layout';
+import { SPACE } from '../../../constants/theme';
 import { countDaysAgo } from '../../../domain/calendar/time';
 import { getUpdatedAt } from '../../../domain/matches/match';
 import { useNow } from '../../../store/storeHooks';
@@ -35,7 +37,7 @@ export const PastDayChoices = ({ match, daysAgo, onChange }) => {
   return (
     <Row gap="sm">
       <Caption>When?</Caption>
-      <Column isFlexible>
+      <Column isFlexible style={styles.days}>
         <ChoiceGroup
           label={`When it happened with ${match.nickname}`}
           isScrollable
@@ -47,3 +49,8 @@ export const PastDayChoices = ({ match, daysAgo, onChange }) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  // A chip that the card's edge cuts off shows that the line scrolls.
+  days: { marginRight: -SPACE.lg },
+});

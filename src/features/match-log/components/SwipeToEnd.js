@@ -30,8 +30,9 @@ const EndPanel = () => {
 };
 
 /**
- * Calls `onEnd(matchId)` after a swipe to the left. The library's `Swipeable` mounts
- * two gestures, their worklets and its panel for every row, which slows a long list.
+ * Calls `onEnd(matchId)` after a swipe to the left. `children` is a function of `isSwiping`.
+ * The library's `Swipeable` mounts two gestures, their worklets and its panel for every row,
+ * which slows a long list.
  */
 export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
   const [translateX] = useState(() => new Animated.Value(0));
@@ -62,9 +63,9 @@ export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View style={isSwiping && styles.swiping}>
+      <View>
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {children(isSwiping)}
           {isSwiping && <EndPanel />}
         </Animated.View>
       </View>
@@ -73,8 +74,6 @@ export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
 };
 
 const styles = StyleSheet.create({
-  // The release that ends a swipe must not also count as a tap.
-  swiping: { pointerEvents: 'box-only' },
   panel: {
     position: 'absolute',
     top: 0,

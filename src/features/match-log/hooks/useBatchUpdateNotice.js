@@ -45,9 +45,7 @@ export const useBatchUpdateNotice = diagnosis => {
   if (outdatedCount > 0) {
     return {
       title: 'Anything new?',
-      body: `${formatMatchCount(
-        outdatedCount,
-      )} may have changed since you last logged.`,
+      body: `${formatMatchCount(outdatedCount)} may have changed.`,
       icon: 'refresh-outline',
       tone: 'accent',
       actions: [

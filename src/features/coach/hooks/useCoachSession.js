@@ -1,7 +1,10 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { redactThread } from '../../../domain/coach/coachRequest';
-import { refreshStatusLine } from '../../../domain/coach/thread';
+import {
+  hasUserContent,
+  refreshStatusLine,
+} from '../../../domain/coach/thread';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import {
   useCoachStore,
@@ -11,13 +14,16 @@ import {
 import { buildStatusLine } from '../buildStatusLine';
 import { useFunnelSummary } from './useFunnelSummary';
 
-const useNicknameIndex = () => {
+/** Indexing a large log is slow, so an empty thread is painted first. */
+const useNicknameIndex = thread => {
+  const isNeeded = useDeferredValue(true, hasUserContent(thread));
   const matches = useFocusedMatches();
   const formerNicknames = useMatchLogStore(state => state.formerNicknames);
   const getNicknameIndex = useCoachStore(state => state.getNicknameIndex);
   return useMemo(
-    () => getNicknameIndex({ matches, formerNicknames }),
-    [getNicknameIndex, matches, formerNicknames],
+    () =>
+      isNeeded ? getNicknameIndex({ matches, formerNicknames }) : new Map(),
+    [isNeeded, getNicknameIndex, matches, formerNicknames],
   );
 };
 
@@ -28,16 +34,18 @@ const useNicknameIndex = () => {
 export const useCoachSession = (threadStore, match) => {
   const state = useStore(threadStore);
   const now = useNow();
-  const nicknameIndex = useNicknameIndex();
+  const nicknameIndex = useNicknameIndex(state.thread);
   const funnelSummary = useFunnelSummary();
   const statusLine = buildStatusLine(match, now);
-  const thread = refreshStatusLine(state.thread, statusLine);
+  const redaction = useMemo(() => {
+    const thread = refreshStatusLine(state.thread, statusLine);
+    return { thread, ...redactThread(thread, nicknameIndex) };
+  }, [state.thread, statusLine, nicknameIndex]);
   return {
     ...state,
-    ...redactThread(thread, nicknameIndex),
+    ...redaction,
     funnelSummary,
     match,
-    thread,
     setConversation: conversation =>
       state.updateThread({ conversation, statusLine }),
   };

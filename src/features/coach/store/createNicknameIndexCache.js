@@ -1,5 +1,12 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { buildNicknameIndex } from '../../../domain/redaction/nameIndex';
+
+const haveSameNames = (entries, otherEntries) =>
+  entries.length === otherEntries.length &&
+  entries.every(
+    ({ nickname, sourceApp }, index) =>
+      nickname === otherEntries[index].nickname &&
+      sourceApp === otherEntries[index].sourceApp,
+  );
 
 /** Rebuilds the index only when a nickname or a source app changes, and not on every logged outcome. */
 export const createNicknameIndexCache = () => {
@@ -10,9 +17,8 @@ export const createNicknameIndexCache = () => {
         ...matches,
         ...formerNicknames.map(nickname => ({ nickname })),
       ];
-      const texts = entries.flatMap(entry => [entry.nickname, entry.sourceApp]);
-      if (!shallow(cached?.texts, texts)) {
-        cached = { texts, index: buildNicknameIndex(entries) };
+      if (!cached || !haveSameNames(cached.entries, entries)) {
+        cached = { entries, index: buildNicknameIndex(entries) };
       }
       return cached.index;
     },

@@ -10,20 +10,20 @@ import { formatDaysAgo } from './formatDates';
 /** Keyed by the stage reached, then by the match's status. */
 const OUTBOUND_MOVES = {
   matched: {
-    pending: 'Write first, about one detail in their profile',
-    stale: 'Not too late for a first message',
+    pending: 'Open on one profile detail',
+    stale: 'Not too late to write first',
   },
   opened: {
     pending: 'Their turn. Give it time',
     stale: 'No answer so far. Leave it with them',
   },
   replied: {
-    pending: 'Pick up on something they said',
+    pending: 'Pick up on what they said',
     stale: 'Gone quiet. If it’s your turn, answer',
   },
   sustained: {
     pending: 'A good chat. Time to ask',
-    stale: 'A good chat gone quiet. You can still ask',
+    stale: 'Quiet, but you can still ask',
   },
   asked_out: {
     pending: 'If it’s a yes, settle on a day',
@@ -38,8 +38,8 @@ const INBOUND_MOVES = {
     stale: 'They haven’t written. Nothing to do',
   },
   opened: {
-    pending: 'They wrote first. Answer today',
-    stale: 'They wrote first. Not too late to answer',
+    pending: 'They wrote. Answer today',
+    stale: 'Not too late to answer them',
   },
 };
 

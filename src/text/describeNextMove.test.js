@@ -6,10 +6,10 @@ test.each([
   [{ stage: 'sustained' }, 'A good chat. Time to ask'],
   [
     { stage: 'sustained', reachedAt: shiftNow(-8) },
-    'A good chat gone quiet. You can still ask',
+    'Quiet, but you can still ask',
   ],
   [{ stage: 'opened' }, 'Their turn. Give it time'],
-  [{ stage: 'opened', isInbound: true }, 'They wrote first. Answer today'],
+  [{ stage: 'opened', isInbound: true }, 'They wrote. Answer today'],
   [{ stage: 'sustained', endedAt: NOW }, null],
   [{ stage: 'met_up' }, null],
 ])('describes %j as %j', (options, expected) => {

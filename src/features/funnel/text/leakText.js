@@ -1,7 +1,7 @@
 import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/retest';
 import { formatFraction } from '../../../text/formatNumbers';
 
-const CONVERSION_NOUNS = { opened: 'first message', asked_out: 'ask' };
+const CONVERSION_NOUNS = { opened: 'opener', asked_out: 'ask' };
 
 export const describeRetest = retestResult => {
   const counts = formatFraction(retestResult);

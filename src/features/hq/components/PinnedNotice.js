@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     borderRadius: RADIUS.control,
   },
-  message: { paddingVertical: SPACE.xs },
+  message: { paddingVertical: SPACE.sm },
   action: { maxWidth: 96 },
 });

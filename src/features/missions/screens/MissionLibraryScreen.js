@@ -24,7 +24,7 @@ const findAvailableStage = (missions, focusStage) =>
 const buildOverline = (template, missions) => {
   const requirement = template.needsLiveChat
     ? 'With your matches'
-    : 'No chat needed';
+    : 'Starts without a chat';
   const wasCompleted = missions.some(
     ({ templateId, status }) =>
       templateId === template.id && status === 'completed',

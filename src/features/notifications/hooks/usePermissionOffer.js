@@ -21,7 +21,7 @@ export const usePermissionOffer = () => {
 
   return {
     title: 'Get your sitrep on Mondays',
-    body: 'One a week, at 9:00. It never shows a name or a number.',
+    body: 'At 9:00. It names nobody.',
     icon: 'notifications-outline',
     tone: 'accent',
     actions: [

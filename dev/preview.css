@@ -98,9 +98,10 @@ body > div:has([aria-modal]) {
   }
 }
 
-/* A phone gives SVG text its system font, and a browser a serif one. */
-svg text {
-  font-family: Roboto, sans-serif;
+/* A phone gives these its system font, and a browser another. */
+svg text,
+[role='tab'] > [dir] {
+  font-family: Roboto, sans-serif !important;
 }
 
 /* A phone applies `thumbColor` to a switch that is on, and react-native-web does not. */

@@ -52,7 +52,7 @@ const FINDERS = [
   // A word after a platform's name, when it follows a colon or has a digit or a dot.
   createSpanFinder(
     'handle',
-    /\b(?:insta(?:gram)?|ig|snap(?:chat)?|tiktok|telegram|discord|wechat|venmo|username|handle)(?: id)?(?: ?[:=] ?|(?: is| -|'s)? (?=[a-z]+(?:\d|\.\w)))([a-z][\w.#]*\w)/gi,
+    /\b(?:insta(?:gram)?|ig|snap(?:chat)?|tiktok|telegram|discord|wechat|venmo|username|handle)(?: id)?(?: ?[:=] ?|(?: is| -|'s|,)? (?=[a-z]+(?:\d|\.\w)))([a-z][\w.#]*\w)/gi,
   ),
   // A word with an underscore inside.
   createSpanFinder('handle', /(?<![\w.])(?=[\w.]*[a-z\d]_+[a-z\d])[\w.]*\w/gi),

@@ -1,5 +1,6 @@
 import { listNameWords } from './nameWords';
 import { getNameKey } from './tokens';
+import { PRONOUN_LABELS } from './wordLists';
 
 /**
  * The ways in which a line names its speaker. Each pattern captures the text
@@ -44,6 +45,9 @@ const LINE_FORMATS = [
   ],
 ];
 
+/** Matches from the bracket in "Ana (26F) cancelled and said". */
+const DETAIL_AND_PROSE = /\([^)]*\).*\p{L}.*/u;
+
 const parseLine = ({ 0: line, index }) => {
   const [format, pattern] =
     LINE_FORMATS.find(([, candidate]) => candidate.test(line)) ?? [];
@@ -53,11 +57,15 @@ const parseLine = ({ 0: line, index }) => {
   const [, prefix, label] = line.match(pattern);
   const words = listNameWords(label.replace(/\(.*/, ''));
   const name = words.join(' ');
-  const start = index + prefix.length;
-  const end = start + label.trimEnd().length;
-  return { format, words, name, key: getNameKey(name), start, end };
+  const key = getNameKey(name);
+  // The range omits any other text before the colon, which the later rules must see.
+  const nameText = PRONOUN_LABELS.has(key)
+    ? name
+    : label.replace(DETAIL_AND_PROSE, '').trimEnd();
+  const start = index + prefix.length + label.indexOf(nameText);
+  return { format, words, name, key, start, end: start + nameText.length };
 };
 
-/** Lists whatever stands where a line would name its speaker, be it "Ana", "Me" or "Update". */
+/** Lists each line's candidate speaker label, such as "Ana", "Me" or "Update". */
 export const listLabels = text =>
   Array.from(text.matchAll(/.+/g), parseLine).filter(label => label?.name);

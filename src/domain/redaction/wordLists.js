@@ -54,6 +54,6 @@ export const NON_NAME_LABELS = createKeySet(`
 export const TITLES = createKeySet('dr miss mr mrs ms');
 
 export const DATING_APPS = createKeySet(`
-  hinge tinder bumble okcupid okc pof badoo happn feeld grindr raya cmb eharmony
+  hinge tinder bumble okcupid okc pof badoo happn feeld grindr cmb eharmony
   zoosk muzz
 `);

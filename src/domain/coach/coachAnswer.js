@@ -1,4 +1,9 @@
-import { getLatestEvent, getStageReached, isClosed } from '../matches/match';
+import {
+  getLatestEvent,
+  getScheduledFor,
+  getStageReached,
+  isClosed,
+} from '../matches/match';
 import { canExtend, canScheduleDate } from '../matches/matchTransitions';
 import { isAtOrAfter } from '../matches/stages';
 
@@ -32,10 +37,15 @@ export const findLogAction = (exchange, match) => {
     hasEventSinceAnswer(exchange, match) &&
     getLatestEvent(match).type === 'extended';
   const applicability = {
-    opened: !isAtOrAfter(stage, 'opened'),
+    // For an inbound match, `opened` is not the user's step.
+    opened: !match.isInbound && !isAtOrAfter(stage, 'opened'),
     asked_out: !isAtOrAfter(stage, 'asked_out'),
     schedule: canScheduleDate(match) && !isExtendedSinceAnswer,
-    extend: canExtend(match) && !isExtendedSinceAnswer,
+    // An extension would replace a set date.
+    extend:
+      canExtend(match) &&
+      getScheduledFor(match) === null &&
+      !isExtendedSinceAnswer,
     end: true,
   };
   return (

@@ -12,6 +12,12 @@ test.each([
   ['make_specific', { stage: 'asked_out' }, 'schedule'],
   ['confirm', { stage: 'asked_out' }, 'schedule'],
   ['deepen', { stage: 'replied', extensions: [{ at: NOW }] }, 'extend'],
+  ['open', { stage: 'matched', isInbound: true }, null],
+  [
+    'wait',
+    { stage: 'asked_out', extensions: [{ at: NOW, scheduledFor: NOW }] },
+    null,
+  ],
   ['wait', { stage: 'sustained' }, 'extend'],
   ['follow_up_once', { stage: 'replied' }, 'extend'],
   ['follow_up_once', { stage: 'opened' }, null],

@@ -88,6 +88,22 @@ describe('undo of "Ended here" after the nickname was reused', () => {
   });
 });
 
+test('undo of met_up after the nickname was reused reopens the match under a new one', async () => {
+  await renderApp({
+    matches: [
+      buildMatch({ nickname: 'Sam', stage: 'met_up' }),
+      buildMatch({ nickname: 'sam' }),
+    ],
+  });
+  await openMatch('Sam');
+  await pressButton('Undo');
+
+  await fillField('Nickname', 'Sam (gym)');
+  await pressButton('Rename and reopen');
+
+  expect(getButton('Advance to Met up')).toBeEnabled();
+});
+
 test('a rename may change only the case', async () => {
   await renderDetail();
   await pressButton('Rename or edit');

@@ -68,3 +68,35 @@ test.each(STAGES.slice(0, -1))(
     expect(results).not.toContain(match);
   },
 );
+
+test('a declined proposal keeps the day of the ending', () => {
+  const match = buildMatch({
+    stage: 'sustained',
+    reachedAt: shiftNow(-25),
+    endedAt: shiftNow(-22),
+  });
+
+  const { events } = applyOutcome(match, DECLINED_PROPOSAL, CONTEXT);
+
+  expect(events.slice(-2).map(event => event.at)).toEqual([
+    getEndOfDay(NOW, -22),
+    getEndOfDay(NOW, -22),
+  ]);
+});
+
+test.each([
+  ['a past date takes its day', -3, getEndOfDay(NOW, -3)],
+  ['an upcoming date takes the current time', 3, NOW],
+])('met_up after %s', (_, daysAhead, expectedTime) => {
+  const match = buildMatch({
+    stage: 'asked_out',
+    reachedAt: shiftNow(-6),
+    extensions: [
+      { at: shiftNow(-6), scheduledFor: getEndOfDay(NOW, daysAhead) },
+    ],
+  });
+
+  const metMatch = applyOutcome(match, { type: 'reached' }, CONTEXT);
+
+  expect(getUpdatedAt(metMatch)).toBe(expectedTime);
+});

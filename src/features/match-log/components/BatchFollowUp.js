@@ -1,6 +1,7 @@
 import { Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { TextLink } from '../../../components/TextLink';
+import { getDefaultDaysAgo } from '../../../domain/matches/applyOutcome';
 import {
   DECLINED_PROPOSAL,
   isDeclinedBeforeAsking,
@@ -14,7 +15,8 @@ import { PastDayChoices } from './PastDayChoices';
 /** Says what the saved `update` does, and offers its optional details. */
 export const BatchFollowUp = ({ update, onOutcome, onAddDate }) => {
   const { outcome, change } = update;
-  const { label, effect } = describeOutcome(change.after, useNow());
+  const now = useNow();
+  const { label, effect } = describeOutcome(change.after, now);
   const summary = effect ? `${label}: ${effect}` : label;
   useAnnouncement(summary);
   const hasDay =
@@ -25,7 +27,9 @@ export const BatchFollowUp = ({ update, onOutcome, onAddDate }) => {
       {hasDay && (
         <PastDayChoices
           match={change.before}
-          daysAgo={outcome.daysAgo ?? 0}
+          daysAgo={
+            outcome.daysAgo ?? getDefaultDaysAgo(change.before, outcome, now)
+          }
           onChange={daysAgo => onOutcome({ ...outcome, daysAgo })}
         />
       )}

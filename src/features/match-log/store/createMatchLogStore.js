@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { createStore } from 'zustand/vanilla';
 import { applyOutcome } from '../../../domain/matches/applyOutcome';
+import { isClosed } from '../../../domain/matches/match';
 import { revertChange } from '../../../domain/matches/matchChanges';
 import {
   assertUniqueNicknames,
@@ -10,7 +11,6 @@ import {
   applyDetails,
   applyEnd,
   applyEventDay,
-  applyReopen,
   applyUndo,
   createMatch,
 } from '../../../domain/matches/matchTransitions';
@@ -127,7 +127,7 @@ export const createMatchLogStore = ({
 
       reopenMatch: (matchId, details) =>
         updateMatch(matchId, match =>
-          applyDetails(applyReopen(match), details),
+          isClosed(match) ? applyDetails(applyUndo(match), details) : match,
         ),
 
       changeEventDay: (matchId, { eventId, daysAgo }) =>

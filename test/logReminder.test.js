@@ -67,7 +67,6 @@ test('is postponed by a tap', async () => {
   await openTab('Log');
 
   await pressButton('Advance Sky to Opened');
-  await runAndSettle(device.services.appLifecycle.emitBackground);
 
   expect(listReminderTimes(device)).toEqual([
     parseLocalTime('2027-02-22T19:00'),
@@ -144,4 +143,15 @@ describe('the offer after a batch update', () => {
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
+});
+
+test('is not scheduled for matches that a batch update has reviewed', async () => {
+  const device = await renderWithReminder([buildMatch()]);
+  await resumeApp(device, shiftNow(3));
+  await pressButton('Catch up');
+  await pressButton('Done');
+
+  await runAndSettle(device.services.appLifecycle.emitBackground);
+
+  expect(listReminders(device)).toEqual([]);
 });

@@ -10,7 +10,8 @@ export const startScheduledTasks = (
   const { applyEntitlement, refreshEntitlement, refreshExpiredEntitlement } =
     stores.billingStore.getState();
   const { storeDisplayedStatus } = stores.estimateStore.getState();
-  const { syncSchedule } = stores.notificationStore.getState();
+  const { syncSchedule, syncLogReminders } =
+    stores.notificationStore.getState();
 
   const syncNotifications = () => syncSchedule().catch(showError);
 
@@ -38,6 +39,7 @@ export const startScheduledTasks = (
     appLifecycle.onBackground(runBackgroundTasks),
     billing.onEntitlementChange(applyEntitlement),
     stores.billingStore.subscribe(syncNotifications),
+    stores.matchLogStore.subscribe(() => syncLogReminders().catch(showError)),
     stores.settingsStore.subscribe((state, previousState) => {
       if (state.settings.onboardedAt !== previousState.settings.onboardedAt) {
         syncNotifications();

@@ -1,3 +1,4 @@
+import { omitReviewedMatches } from '../../domain/match-lists/batchUpdate';
 import { getLastActivityAt } from '../../domain/matches/inactivity';
 import {
   findInactivityReminderAt,
@@ -29,7 +30,7 @@ export const buildLogReminders = (matches, settings) => {
   }
   const reminders = listDateReminderTimes(matches).map(buildDateReminder);
   const inactivityReminderAt = findInactivityReminderAt(
-    matches,
+    omitReviewedMatches(matches, settings.reviewedEventIds),
     getLastActivityAt(matches, settings),
   );
   if (inactivityReminderAt !== null) {

@@ -13,6 +13,13 @@ export const createNotificationStore = ({
   settingsStore,
 }) => {
   const mutex = new Mutex();
+  let scheduledLogReminders = [];
+
+  const listLogReminders = () =>
+    buildLogReminders(
+      matchLogStore.getState().matches,
+      settingsStore.getState().settings,
+    );
 
   /** Once the reminder's time has passed, this record decides whether the banner shows. */
   const recordTrialReminder = async scheduledTrialReminderAt => {
@@ -28,15 +35,15 @@ export const createNotificationStore = ({
       set({ hasPermission });
 
       const now = getNow();
-      const { settings } = settingsStore.getState();
-      const { onboardedAt } = settings;
+      const { onboardedAt } = settingsStore.getState().settings;
       const { entitlement } = billingStore.getState();
       const trialReminderAt = getTrialReminderAt(entitlement, now);
+      scheduledLogReminders = listLogReminders();
       await notifications.replaceScheduled(
         hasPermission
           ? [
               ...buildNotifications({ onboardedAt, trialReminderAt, now }),
-              ...buildLogReminders(matchLogStore.getState().matches, settings),
+              ...scheduledLogReminders,
             ]
           : [],
       );
@@ -78,6 +85,16 @@ export const createNotificationStore = ({
       syncSchedule,
       requestPermission,
       enableNotifications,
+
+      /** Runs after each write, so it syncs only when the log reminders have changed. */
+      async syncLogReminders() {
+        if (
+          JSON.stringify(listLogReminders()) !==
+          JSON.stringify(scheduledLogReminders)
+        ) {
+          await syncSchedule();
+        }
+      },
 
       async setLogReminder(isLogReminderOn) {
         await settingsStore.getState().updateSettings({ isLogReminderOn });

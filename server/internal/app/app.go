@@ -54,7 +54,7 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger, middleware
 		Logger:      logger,
 		Database:    db,
 		Verifier:    entitlement.NewVerifier(cfg.Entitlement),
-		AILimiter:   ratelimit.NewLimiter(db, cfg.AIRequestsPerHour, time.Now),
+		AILimiter:   ratelimit.NewLimiter(db, cfg.AIRequestsPerHour, time.Now, llm.IsOutage),
 		Coach:       coach.New(model, logger),
 		Reviewer:    profile.NewReviewer(model, logger),
 		StageCounts: stagecounts.NewStore(db),

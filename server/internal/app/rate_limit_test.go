@@ -109,6 +109,16 @@ func TestModelFailuresDoNotCountTowardTheAIRateLimit(t *testing.T) {
 	assert.Equal(t, http.StatusOK, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
 }
 
+func TestBilledFailuresCountTowardTheAIRateLimit(t *testing.T) {
+	for _, finishReason := range []string{"length", "content_filter", "stop"} {
+		server, model := startServerWithStub(t, environment{"AI_REQUESTS_PER_HOUR": "1"})
+		model.setMainReply(replyWithFinishReason(finishReason, "Not JSON."))
+		assertModelFailed(t, server.postAsPro(t, coachPath, sample.BuildCoachRequest()))
+
+		assert.Equal(t, http.StatusTooManyRequests, server.postAsPro(t, coachPath, sample.BuildCoachRequest()).status)
+	}
+}
+
 func TestRequestsToABusyServerDoNotCountTowardTheAIRateLimit(t *testing.T) {
 	server, finishRequest := startBusyServer(t, "2")
 	for range 60 {

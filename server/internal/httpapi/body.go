@@ -36,6 +36,14 @@ func (limit bodyLimit) checkHeaders(c *fiber.Ctx) error {
 	return c.Next()
 }
 
+// getMaxBytes returns the body's declared size, or the route's limit for a chunked body.
+func (limit bodyLimit) getMaxBytes(c *fiber.Ctx) int {
+	if contentLength := c.Request().Header.ContentLength(); contentLength != chunkedContentLength {
+		return contentLength
+	}
+	return int(limit)
+}
+
 // readBody reads the request's body stream. c.Body and c.BodyRaw would read it with no limit.
 func (limit bodyLimit) readBody(c *fiber.Ctx) ([]byte, error) {
 	request := c.Request()
@@ -43,7 +51,7 @@ func (limit bodyLimit) readBody(c *fiber.Ctx) ([]byte, error) {
 		return nil, nil
 	}
 	// With bytes.MinRead to spare, ReadFrom does not reallocate the buffer.
-	body := bytes.NewBuffer(make([]byte, 0, request.Header.ContentLength()+bytes.MinRead))
+	body := bytes.NewBuffer(make([]byte, 0, limit.getMaxBytes(c)+1+bytes.MinRead))
 	_, err := body.ReadFrom(io.LimitReader(request.BodyStream(), int64(limit)+1))
 	switch {
 	case errors.Is(err, os.ErrDeadlineExceeded):
@@ -58,14 +66,10 @@ func (limit bodyLimit) readBody(c *fiber.Ctx) ([]byte, error) {
 }
 
 // limitTotalBytes bounds the sum of the body sizes of a route's running requests.
-// A chunked body counts as the route's limit.
 func (limit bodyLimit) limitTotalBytes(maxTotalBytes int) fiber.Handler {
 	reservedBytes := semaphore.NewWeighted(int64(maxTotalBytes))
 	return func(c *fiber.Ctx) error {
-		bodyBytes := int64(c.Request().Header.ContentLength())
-		if bodyBytes == chunkedContentLength {
-			bodyBytes = int64(limit)
-		}
+		bodyBytes := int64(limit.getMaxBytes(c))
 		if !reservedBytes.TryAcquire(bodyBytes) {
 			return errBufferFull
 		}

@@ -6,6 +6,7 @@ import (
 	"context"
 	"crypto/tls"
 	"errors"
+	"fmt"
 	"io"
 	"net"
 	"net/http"
@@ -31,7 +32,15 @@ var (
 	ErrBusy    = errors.New("too many model calls are running")
 	ErrTimeout = errors.New("the model calls exceeded their timeout")
 	ErrFailed  = errors.New("the model call failed or its output is invalid")
+
+	errUnavailable = errors.New("the provider gave no completion")
 )
+
+// IsOutage reports whether err arose without a completion. A request's text can provoke
+// the other errors, and the provider bills them.
+func IsOutage(err error) bool {
+	return errors.Is(err, ErrBusy) || errors.Is(err, ErrTimeout) || errors.Is(err, errUnavailable)
+}
 
 // Client calls one endpoint, through a Session for each API request.
 type Client struct {
@@ -69,13 +78,13 @@ func (c *Client) requestCompletion(ctx context.Context, prompt Prompt) (string, 
 	}
 	response, err := c.httpClient.Do(request)
 	if err != nil {
-		return "", redactTransportError(err)
+		return "", fmt.Errorf("%w: %w", errUnavailable, redactTransportError(err))
 	}
 	defer response.Body.Close()
 
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	if err != nil {
-		return "", redactTransportError(err)
+		return "", fmt.Errorf("%w: %w", errUnavailable, redactTransportError(err))
 	}
 	return parseResponse(response.StatusCode, body)
 }

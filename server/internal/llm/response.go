@@ -70,8 +70,8 @@ func (t *MessageText) UnmarshalJSON(data []byte) error {
 func parseResponse(status int, body []byte) (string, error) {
 	var response chatResponse
 	if err := json.Unmarshal(body, &response); err != nil {
-		return "", fmt.Errorf("status %d, and the body is not a chat completion of at most %d bytes",
-			status, maxResponseBytes)
+		return "", fmt.Errorf("%w: status %d, and the body is not a chat completion of at most %d bytes",
+			errUnavailable, status, maxResponseBytes)
 	}
 	if status != http.StatusOK || response.Error != nil {
 		return "", cmp.Or(response.Error, &response.providerError).toError(status)
@@ -90,6 +90,8 @@ func validateChoice(received choice, output string) error {
 		return errDeclined
 	case received.Error != nil:
 		return received.Error.toError(http.StatusOK)
+	case received.FinishReason == "error":
+		return fmt.Errorf("%w: finish_reason is error", errUnavailable)
 	case received.FinishReason != "stop":
 		return fmt.Errorf("finish_reason is %s", formatIdentifier(received.FinishReason))
 	case output == "":
@@ -105,8 +107,8 @@ func (e providerError) toError(status int) error {
 	if e.Code == contentFilterPrefix {
 		return errDeclined
 	}
-	return fmt.Errorf("status %d, type %s, code %s, param %s",
-		status, formatIdentifier(e.Type), formatIdentifier(e.Code), formatIdentifier(e.Param))
+	return fmt.Errorf("%w: status %d, type %s, code %s, param %s",
+		errUnavailable, status, formatIdentifier(e.Type), formatIdentifier(e.Code), formatIdentifier(e.Param))
 }
 
 var identifierPattern = regexp.MustCompile(`^[\w.\[\]-]{1,64}$`)

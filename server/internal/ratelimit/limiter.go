@@ -47,25 +47,29 @@ type Limiter struct {
 	db              *database.Database
 	requestsPerHour int
 	now             func() time.Time
+	isRefundable    func(error) bool
 }
 
-// NewLimiter returns a Limiter that reads the time from now.
-func NewLimiter(db *database.Database, requestsPerHour int, now func() time.Time) *Limiter {
-	return &Limiter{db: db, requestsPerHour: requestsPerHour, now: now}
+// NewLimiter returns a Limiter that reads the time from now. isRefundable selects the failures that do not count.
+func NewLimiter(
+	db *database.Database, requestsPerHour int, now func() time.Time, isRefundable func(error) bool,
+) *Limiter {
+	return &Limiter{db: db, requestsPerHour: requestsPerHour, now: now, isRefundable: isRefundable}
 }
 
 // RunRequest calls handle, or returns an *ExceededError when subject is past the limit.
-// The request counts toward the limit while it runs, and afterwards unless handle fails.
+// The request counts toward the limit while it runs, and afterwards unless its error is refundable.
 func (l *Limiter) RunRequest(ctx context.Context, subject string, handle func() error) error {
 	subjectHash := sha256.Sum256([]byte(subject))
 	windowEndsAt, err := l.countRequest(ctx, subjectHash[:])
 	if err != nil {
 		return err
 	}
-	if err := handle(); err != nil {
+	err = handle()
+	if err != nil && l.isRefundable(err) {
 		return errors.Join(err, l.refundRequest(ctx, subjectHash[:], windowEndsAt))
 	}
-	return nil
+	return err
 }
 
 func (l *Limiter) countRequest(ctx context.Context, subjectHash []byte) (windowEndsAt time.Time, err error) {

@@ -26,7 +26,8 @@ func newTestLimiter(t *testing.T, requestsPerHour int) *testLimiter {
 	t.Helper()
 	limiter := &testLimiter{db: testdatabase.Create(t)}
 	now := func() time.Time { return time.Date(2026, time.March, 2, 9, 30, 0, 0, time.UTC).Add(limiter.elapsed) }
-	limiter.Limiter = ratelimit.NewLimiter(testdatabase.OpenPool(t, limiter.db), requestsPerHour, now)
+	refundAll := func(error) bool { return true }
+	limiter.Limiter = ratelimit.NewLimiter(testdatabase.OpenPool(t, limiter.db), requestsPerHour, now, refundAll)
 	return limiter
 }
 

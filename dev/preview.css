@@ -108,3 +108,8 @@ svg text,
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* A phone scrolls a list from a row that has a gesture, and a touch browser does not. */
+#root [style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}

@@ -94,7 +94,7 @@ test('5: 0 of 3 asked out is the leak', async () => {
   expect(within(getButton('Asked out')).getByText('Leak')).toBeOnTheScreen();
 });
 
-test('6: Deploy opens the Paywall after three missions in a week', async () => {
+test('6: starting a mission opens the Paywall after three missions in a week', async () => {
   await renderApp({ missions: buildSpentQuota() });
 
   await pressButton('Deploy mission');

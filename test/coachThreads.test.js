@@ -165,7 +165,7 @@ test('Undo brings a cleared thread back', async () => {
   expectFirstAnswer();
 });
 
-test('deleting the match drops its thread, and aborts its request', async () => {
+test('deleting the match aborts its thread’s request', async () => {
   device.server.deferResponse();
   await askFollowUp(FOLLOW_UP);
   await pressButton('Back');

@@ -70,7 +70,7 @@ describe('a tap that makes the estimated stage the real leak', () => {
     expect(screen.getByText('Your estimate was right')).toBeOnTheScreen();
   });
 
-  test('costs nothing when it is undone', async () => {
+  test('restores the estimate when it is undone', async () => {
     await pressOnSky('Undo');
 
     expect(screen.getByText('Estimate')).toBeOnTheScreen();

@@ -128,7 +128,7 @@ describe('while the focus stage has an active mission', () => {
   });
 });
 
-test('a double tap on Deploy spends one mission', async () => {
+test('a double tap starts one mission', async () => {
   await renderApp();
 
   await pressRepeatedly('Deploy mission', 2);
@@ -136,7 +136,7 @@ test('a double tap on Deploy spends one mission', async () => {
   expect(screen.getByText('2 of 3 left this week')).toBeOnTheScreen();
 });
 
-test('the second half of a double tap on Deploy does not complete the mission', async () => {
+test('the second half of a double tap does not complete the started mission', async () => {
   await renderApp();
   fireEvent.press(getButton('Deploy mission'));
   await advanceTime(150);
@@ -189,7 +189,7 @@ describe('when Pro lapses with four missions active', () => {
     expect(screen.getAllByRole('button', { name: 'Complete' })).toHaveLength(4);
   });
 
-  test('Deploy opens the Paywall', async () => {
+  test('starting a mission opens the Paywall', async () => {
     await pressButton('Deploy another mission');
 
     expect(

@@ -37,13 +37,13 @@ describe('with four actionable matches', () => {
     ]);
   });
 
-  test('a double tap advances once, and the row keeps its index', async () => {
+  test('a double tap advances the same row once', async () => {
     await pressRepeatedly('Advance Bea to Asked out', 2);
 
     expect(listAdvanceLabels()[1]).toBe('Advance Bea to Met up');
   });
 
-  test('an advanced match makes way after a visit to another tab', async () => {
+  test('an advanced match is replaced after a visit to another tab', async () => {
     await pressButton('Advance Bea to Asked out');
     await openTab('Funnel');
 

@@ -14,3 +14,11 @@ test('acceptance 1: the quick estimate leads to a running mission', async ({
   await expect(app.getText('Mission HQ')).toBeVisible();
   await expect(app.getText('Day 1 of 3')).toBeVisible();
 });
+
+test('Welcome’s buttons are in view at 320 × 568', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  for (const name of ['Find my leak', 'Skip and start logging']) {
+    await expect(app.getControl(name)).toBeInViewport({ ratio: 1 });
+  }
+});

@@ -24,7 +24,12 @@ test.beforeEach(async ({ app }) => {
 test('Mission HQ shows its notice, the leak and the mission’s title without scrolling', async ({
   app,
 }) => {
-  for (const text of ['Notify me', 'Your leak', 'Ask within the week']) {
+  for (const text of [
+    'Notify me',
+    'Your leak',
+    'Today',
+    'Ask within the week',
+  ]) {
     await expect(app.getText(text)).toBeInViewport({ ratio: 1 });
   }
 });

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SIZE } from '../constants/theme';
+import { useScaledWidth } from '../hooks/useScaledWidth';
 import { Heading } from './AppText';
 import { Row } from './Layout';
 
@@ -8,8 +9,7 @@ const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 /** The title of a tab. `children` are its trailing buttons. */
 export const TabHeader = ({ title, children }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const isLarge = width / fontScale >= MIN_WIDTH_FOR_LARGE_TITLE;
+  const isLarge = useScaledWidth() >= MIN_WIDTH_FOR_LARGE_TITLE;
   return (
     <Row gap="sm" style={styles.header}>
       <Heading

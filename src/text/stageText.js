@@ -25,6 +25,9 @@ export const getEventLabel = ({ type, stage, scheduledFor }) => {
   return type === 'ended' ? 'Ended' : STAGE_LABELS[stage];
 };
 
+/** Names one conversion at each stage that the user initiates. */
+export const CONVERSION_NOUNS = { opened: 'opener', asked_out: 'ask' };
+
 export const STAGE_DEFINITIONS = {
   matched: 'A new match',
   opened: 'You sent your first message',

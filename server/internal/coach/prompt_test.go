@@ -91,7 +91,7 @@ func TestPromptNamesNoWeaknessWithoutALeak(t *testing.T) {
 	assert.Contains(t, instructions, "No stage stands out as a leak.")
 }
 
-func TestPromptCallsAnEstimateAGuess(t *testing.T) {
+func TestPromptLabelsAnEstimate(t *testing.T) {
 	instructions := buildInstructions(t, sample.BuildFunnel(api.FunnelSummarySourceEstimate, api.RatedStageReplied))
 
 	assert.Contains(t, instructions, "rough guesses about the last 30 days")

@@ -26,7 +26,7 @@ export const addReviewedEventIds = (
   return listLatestIds(matches).filter(id => ids.has(id));
 };
 
-/** An updated match that is pending has news to come, so it is not marked as reviewed. */
+/** An updated match that is pending can still change, so it is not marked as reviewed. */
 export const listReviewedMatches = (entries, now) =>
   entries
     .filter(

@@ -15,7 +15,7 @@ const LOW_PRIORITY_AFTER_DAYS = 14;
 const isIdleFor = (match, dayCount, now) =>
   now - (getScheduledFor(match) ?? getUpdatedAt(match)) > dayCount * DAY_MS;
 
-const isActionable = (match, now) => {
+export const isActionable = (match, now) => {
   if (isIdleFor(match, RECENT_WINDOW_DAYS, now) || isClosed(match)) {
     return false;
   }

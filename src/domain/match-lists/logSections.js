@@ -4,7 +4,7 @@ import {
   hasPastDate,
   isUserTurn,
 } from '../matches/matchStatus';
-import { sortByLatestUpdate } from './matchQueries';
+import { sortByLatestUpdate, sortByScheduledDate } from './matchQueries';
 
 const getSectionName = (match, now) => {
   const status = getMatchStatus(match, now);
@@ -33,6 +33,6 @@ export const groupIntoSections = (matches, now) => {
   for (const match of sortByLatestUpdate(matches)) {
     sections[getSectionName(match, now)].push(match);
   }
-  sections.upcomingDate.sort((a, b) => getScheduledFor(a) - getScheduledFor(b));
+  sections.upcomingDate = sortByScheduledDate(sections.upcomingDate);
   return Object.keys(sections).map(name => ({ name, matches: sections[name] }));
 };

@@ -1,11 +1,12 @@
-import { DAY_MS } from '../calendar/time';
-import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
-import { getUpdatedAt } from '../matches/match';
-import { getMatchStatus, isUserTurn } from '../matches/matchStatus';
+import { getScheduledFor, getUpdatedAt } from '../matches/match';
+import { getMatchStatus } from '../matches/matchStatus';
 
 /** Among equal times, the match entered last comes first. */
 export const sortByLatestUpdate = matches =>
   [...matches].reverse().sort((a, b) => getUpdatedAt(b) - getUpdatedAt(a));
+
+export const sortByScheduledDate = matches =>
+  [...matches].sort((a, b) => getScheduledFor(a) - getScheduledFor(b));
 
 /** `status` is a match status or 'all'. */
 export const filterByStatus = (matches, status, now) =>
@@ -20,7 +21,3 @@ export const countMatchesByStatus = (matches, now) => {
   }
   return counts;
 };
-
-/** True when the next step of an open match is the user's, and its last update is within four weeks. */
-export const isStillActionable = (match, now) =>
-  isUserTurn(match) && now - getUpdatedAt(match) <= RECENT_WINDOW_DAYS * DAY_MS;

@@ -4,7 +4,7 @@ import { getUpdatedAt } from './match';
 export const INACTIVE_AFTER_DAYS = 3;
 
 /**
- * Returns a time on the last day that the user attended to the log. Event times
+ * Returns a time on the last day that the user wrote to or reviewed the log. Event times
  * alone would miss a backdated entry, and `settings` alone a restored database.
  */
 export const getLastActivityAt = (matches, { lastActivityAt, onboardedAt }) =>

@@ -6,7 +6,7 @@ import {
   listLostMatches,
 } from '../funnel/countEndReasons';
 import { RECENT_WINDOW_DAYS, listUpdatedMatches } from '../funnel/funnel';
-import { isStillActionable } from '../match-lists/matchQueries';
+import { isActionable } from '../match-lists/listActionableMatches';
 import { getStageReached } from '../matches/match';
 import { getMatchStatus } from '../matches/matchStatus';
 import { getNextStage } from '../matches/stages';
@@ -20,13 +20,8 @@ import { getNextStage } from '../matches/stages';
  * @property {boolean} hasRecentDate
  */
 
-const isLive = (match, now) => {
-  const status = getMatchStatus(match, now);
-  return (
-    status === 'pending' ||
-    (status === 'stale' && isStillActionable(match, now))
-  );
-};
+const isLive = (match, now) =>
+  getMatchStatus(match, now) === 'pending' || isActionable(match, now);
 
 /** A `replied` mission is about first messages, so a match that awaits one counts too. */
 export const hasLiveChat = (matches, { stage, now }) =>

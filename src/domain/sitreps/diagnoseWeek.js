@@ -5,8 +5,12 @@ import {
   isFlagged,
   needsRetest,
 } from '../diagnosis/retest';
-import { RECENT_WINDOW_DAYS, computeFunnel } from '../funnel/funnel';
-import { getUpdatedAt, truncateMatches } from '../matches/match';
+import {
+  RECENT_WINDOW_DAYS,
+  computeFunnel,
+  listUpdatedMatches,
+} from '../funnel/funnel';
+import { truncateMatches } from '../matches/match';
 import { MIN_OUTCOME_COUNT } from './stageDeltas';
 
 /**
@@ -74,10 +78,10 @@ const diagnoseAt = (matches, time) =>
  * @returns {{ leak: Leak | null, formerLeak: FormerLeak | null }}
  */
 export const diagnoseWeek = (week, { matches: allMatches, outcomeCounts }) => {
-  const windowStart = week.start - RETEST_WINDOW_DAYS * DAY_MS;
-  const matches = allMatches.filter(
-    match => getUpdatedAt(match) >= windowStart,
-  );
+  const matches = listUpdatedMatches(allMatches, {
+    now: week.start,
+    windowDays: RETEST_WINDOW_DAYS,
+  });
   const previousStage = diagnoseAt(matches, week.start).leakStage;
   const { leakStage, funnel, recentFunnel } = diagnoseAt(matches, week.end);
   const formerStage = previousStage === leakStage ? null : previousStage;

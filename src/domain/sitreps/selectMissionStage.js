@@ -4,7 +4,7 @@ import { hasLiveChat } from '../missions/buildSelectionContext';
 /**
  * Returns the stage of the mission to suggest after `sitrep`, or null for none.
  * Profile work does not follow a week with an ask or a date: a `matched` focus
- * then gives way to the live chat that is nearest a date.
+ * then is replaced by the live chat that is nearest a date.
  */
 export const selectMissionStage = (
   { stepCounts },

@@ -24,7 +24,7 @@ const describeSteps = stepCounts => {
 };
 
 /** The week's best news, nearest a date first. */
-const describeBestNews = sitrep => {
+const describeTopResult = sitrep => {
   const { stepCounts, formerLeak } = sitrep;
   const { met_up: dateCount, asked_out: askCount } = stepCounts;
   if (dateCount > 0) {
@@ -53,7 +53,7 @@ export const getSitrepHeadline = sitrep => {
     }your leak`;
   }
   return hasActivity
-    ? describeBestNews(sitrep)
+    ? describeTopResult(sitrep)
     : `You completed ${formatCount(completedMissions.length, 'mission')}`;
 };
 

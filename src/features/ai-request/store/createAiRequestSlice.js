@@ -38,8 +38,6 @@ export const createAiRequestSlice = (
 
   return {
     ...IDLE_STATE,
-    /** The `{ draft, response }` that `archiveResponse` kept, or null. */
-    previousResult: null,
 
     /**
      * Sends nothing without consent, or while a request is pending. Resolves to
@@ -90,14 +88,6 @@ export const createAiRequestSlice = (
     resetRequest() {
       activeController?.abort();
       set(IDLE_STATE);
-    },
-
-    /** Moves the response, with the store's `draft`, to `previousResult`. */
-    archiveResponse() {
-      const { draft, response } = get();
-      if (response) {
-        set({ ...IDLE_STATE, previousResult: { draft, response } });
-      }
     },
   };
 };

@@ -26,9 +26,7 @@ const NameToggle = ({ text, isHidden, ...tappableProps }) => {
           size={18}
           color={color}
         />
-        <AppText color={color} style={styles.shrinkable}>
-          {text}
-        </AppText>
+        <AppText color={color}>{text}</AppText>
       </Row>
     </Tappable>
   );

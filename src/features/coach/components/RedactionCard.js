@@ -17,9 +17,7 @@ export const RedactionCard = ({ session }) => {
       <SplitRow>
         <Row gap="xs" style={styles.title}>
           <Icon name="shield-checkmark" size={18} color="success" />
-          <AppText variant="captionStrong" style={styles.shrinkable}>
-            Hidden before sending
-          </AppText>
+          <AppText variant="captionStrong">Hidden before sending</AppText>
         </Row>
         <TextLink label="See what gets sent" onPress={previewSheet.open} />
       </SplitRow>
@@ -37,5 +35,4 @@ export const RedactionCard = ({ session }) => {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0 },
   title: { flexShrink: 1, minHeight: SIZE.touchTarget },
-  shrinkable: { flexShrink: 1 },
 });

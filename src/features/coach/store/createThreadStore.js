@@ -54,7 +54,7 @@ export const createThreadStore = ({
         set({ thread: { ...get().thread, ...changes } });
       },
 
-      /** Replaces the slice's action and takes no request, so unredacted text has no way out. */
+      /** Replaces the slice's action and takes no request, so unredacted text cannot be sent. */
       async submitRequest() {
         const match = getMatch();
         const thread = getCurrentThread();

@@ -14,7 +14,7 @@ import { formatWindow } from '../../../text/formatDates';
 import { STAGE_DEFINITIONS, STAGE_LABELS } from '../../../text/stageText';
 import { useFunnel } from '../hooks/useFunnel';
 import { describeUncounted } from '../text/stageBreakdownText';
-import { EndReasonCard } from './EndReasonCard';
+import { EndReasonCountsCard } from './EndReasonCountsCard';
 import { StageMatchList } from './StageMatchList';
 import { StageResultCard } from './StageResultCard';
 
@@ -55,7 +55,7 @@ export const StageBreakdown = ({ stage, selectedWindowDays }) => {
       {lostMatches.length > 0 && (
         <>
           <Heading>Why they ended</Heading>
-          <EndReasonCard
+          <EndReasonCountsCard
             stage={stage}
             windowDays={windowDays}
             lostMatches={lostMatches}

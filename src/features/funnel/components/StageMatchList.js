@@ -3,8 +3,10 @@ import { Caption, Heading } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { MatchLinkRow } from '../../../components/MatchLinkRow';
 import { SPACE } from '../../../constants/theme';
-import { sortByLatestUpdate } from '../../../domain/match-lists/matchQueries';
-import { getScheduledFor } from '../../../domain/matches/match';
+import {
+  sortByLatestUpdate,
+  sortByScheduledDate,
+} from '../../../domain/match-lists/matchQueries';
 import { formatInteger } from '../../../text/formatNumbers';
 import { joinDetails } from '../../../text/joinDetails';
 
@@ -21,9 +23,6 @@ const SECTIONS = [
   { key: 'ended', title: 'Ended', caption: 'Lost one step short of it' },
   { key: 'withdrawn', title: 'You passed', caption: 'Not in your rate' },
 ];
-
-const sortByScheduledDate = matches =>
-  [...matches].sort((a, b) => getScheduledFor(a) - getScheduledFor(b));
 
 const buildSections = groups =>
   SECTIONS.filter(({ key }) => groups[key].length > 0).map(section => ({

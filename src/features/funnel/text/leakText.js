@@ -1,7 +1,6 @@
 import { RETEST_WINDOW_DAYS } from '../../../domain/diagnosis/retest';
 import { formatFraction } from '../../../text/formatNumbers';
-
-const CONVERSION_NOUNS = { opened: 'opener', asked_out: 'ask' };
+import { CONVERSION_NOUNS } from '../../../text/stageText';
 
 export const describeRetest = retestResult => {
   const counts = formatFraction(retestResult);

@@ -42,9 +42,9 @@ export const explainFocusStage = ({ source, focusStage, funnel, dateGain }) => {
       : 'No stage is behind so far. Best guess: more matches.';
   }
   const counts = formatFraction(funnel[focusStage]);
-  const guess = `Best guess: ${STAGE_LABELS[focusStage]}, at ${counts}.`;
+  const focusText = `Best guess: ${STAGE_LABELS[focusStage]}, at ${counts}.`;
   const cost = formatDateGain(dateGain);
   return cost
-    ? `${guess} If that isn’t luck, it costs ${cost}, by our estimate.`
-    : `${guess} That could still be luck.`;
+    ? `${focusText} If that isn’t luck, it costs ${cost}, by our estimate.`
+    : `${focusText} That could still be luck.`;
 };

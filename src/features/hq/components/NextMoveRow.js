@@ -11,7 +11,7 @@ import { useNow } from '../../../store/storeHooks';
 import { describeMatch } from '../../../text/describeMatch';
 import { describeNextMove } from '../../../text/describeNextMove';
 import { AdvanceButton } from '../../match-log/components/AdvanceButton';
-import { useIsCompactWindow } from '../../match-log/hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 
 export const NextMoveRow = ({ match, onAdvance }) => {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { RADIUS, SPACE, TONES } from '../../../constants/theme';
-import { useIsCompactWindow } from '../../match-log/hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 
 /** The notice does not scroll, so larger text would cover the screen. */
 const MAX_NOTICE_FONT_SCALE = 1.3;

@@ -9,7 +9,7 @@ import { listAttempts } from '../../../domain/funnel/attempts';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useNow } from '../../../store/storeHooks';
 import { describeMatch } from '../../../text/describeMatch';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 
 const isLost = (match, now) =>
   listAttempts([match], now).some(attempt => attempt.outcome === 'lost');

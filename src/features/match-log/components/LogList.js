@@ -6,9 +6,10 @@ import { Column } from '../../../components/Layout';
 import { SNACKBAR_CLEARANCE } from '../../../components/Snackbar';
 import { SPACE } from '../../../constants/theme';
 import { filterByStatus } from '../../../domain/match-lists/matchQueries';
+import { useListLayout } from '../../../hooks/useListLayout';
 import { useNow } from '../../../store/storeHooks';
 import { LogReminderPrompt } from '../../notifications/components/LogReminderPrompt';
-import { useLogItems } from '../hooks/useLogItems';
+import { buildLogItems } from '../buildLogItems';
 import { LogRow } from './LogRow';
 import { LogSectionHeader } from './LogSectionHeader';
 import { StaleMatchesNotice } from './StaleMatchesNotice';
@@ -24,7 +25,10 @@ const SwipeHint = () => (
 export const LogList = ({ matches, filter, outcomes, emptyState }) => {
   const navigation = useNavigation();
   const now = useNow();
-  const items = useLogItems(matches, filter);
+  const items = useListLayout(() => buildLogItems(matches, filter, now), {
+    matchCount: matches.length,
+    filter,
+  });
   const listRef = useRef(null);
 
   useScrollToTop(listRef);

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/matches/matchStatus';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { describeMatch } from '../../../text/describeMatch';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { StageMeter } from './StageMeter';
 
 const UPCOMING_DATE_TEXT = { variant: 'captionStrong', color: 'success' };

@@ -13,7 +13,7 @@ import { formatMonthDay } from '../../../text/formatDates';
 const RECENT_DAY_COUNT = 14;
 const EARLIEST_DAY_COUNT = 7;
 
-/** Lists the days back to `maxDaysAgo`. A long range omits its middle: news is recent, or closely followed the last event. */
+/** Lists the days back to `maxDaysAgo`. A long range omits its middle: an outcome is recent, or closely followed the last event. */
 const listDaysAgo = maxDaysAgo =>
   Array.from({ length: maxDaysAgo + 1 }, (_, daysAgo) => daysAgo).filter(
     daysAgo =>

@@ -39,7 +39,7 @@ export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
   const [isSwiping, setIsSwiping] = useState(false);
 
   const gesture = useMemo(() => {
-    const followFinger = ({ translationX }) =>
+    const updateTranslation = ({ translationX }) =>
       translateX.setValue(Math.max(-PANEL_WIDTH, Math.min(0, translationX)));
 
     const finishSwipe = ({ translationX }, isReleased) => {
@@ -57,12 +57,12 @@ export const SwipeToEnd = ({ matchId, isEnabled, onEnd, children }) => {
       .hitSlop(HIT_SLOP)
       .activeOffsetX(-ACTIVATION_DISTANCE)
       .onStart(() => setIsSwiping(true))
-      .onUpdate(followFinger)
+      .onUpdate(updateTranslation)
       .onEnd(finishSwipe);
   }, [matchId, isEnabled, onEnd, translateX]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View>
         <Animated.View style={{ transform: [{ translateX }] }}>
           {children(isSwiping)}

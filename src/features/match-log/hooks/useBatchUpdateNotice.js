@@ -45,7 +45,7 @@ export const useBatchUpdateNotice = diagnosis => {
   if (outdatedCount > 0) {
     return {
       title: 'Anything new?',
-      body: `${formatMatchCount(outdatedCount)} may have changed.`,
+      body: `${formatMatchCount(outdatedCount)} to check.`,
       icon: 'refresh-outline',
       tone: 'accent',
       actions: [
@@ -66,7 +66,7 @@ export const useBatchUpdateNotice = diagnosis => {
       losses.length === 1
         ? 'Is this one really lost?'
         : `Are these ${formatInteger(losses.length)} really lost?`,
-    body: 'A step you didn’t log can look like a leak.',
+    body: 'A missed tap can fake a leak.',
     icon: 'help-circle-outline',
     tone: 'warning',
     actions: [

@@ -12,7 +12,7 @@ import { countCodePoints } from '../../../domain/common/text';
 import { useProfileReviewStore } from '../../../store/storeHooks';
 import { describeExcessLength } from '../../../text/describeExcessLength';
 import { AiSubmitFooter } from '../../ai-request/components/AiSubmitFooter';
-import { PreviousResultLink } from '../../ai-request/components/PreviousResultLink';
+import { PreviousResultLink } from './PreviousResultLink';
 import { CraftOnlyNote } from './CraftOnlyNote';
 import { PhotoPicker } from './PhotoPicker';
 import { ReviewDetails } from './ReviewDetails';
@@ -49,7 +49,7 @@ export const ProfileForm = () => {
       }
     >
       {previousResult && (
-        <PreviousResultLink resultName="review">
+        <PreviousResultLink>
           <ReviewDetails
             review={previousResult.response}
             photos={previousResult.draft.photos}

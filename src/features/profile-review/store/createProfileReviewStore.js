@@ -23,6 +23,8 @@ export const createProfileReviewStore = ({
         get,
       }),
       draft: EMPTY_DRAFT,
+      /** The `{ draft, response }` that `archiveResponse` kept, or null. */
+      previousResult: null,
 
       setBio: bio => updateDraft({ bio }),
 
@@ -46,6 +48,13 @@ export const createProfileReviewStore = ({
         updateDraft({
           photos: get().draft.photos.filter(other => other !== photo),
         }),
+
+      archiveResponse() {
+        const { draft, response } = get();
+        if (response) {
+          set({ response: null, previousResult: { draft, response } });
+        }
+      },
 
       clearState() {
         get().resetRequest();

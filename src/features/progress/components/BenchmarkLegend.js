@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Caption } from '../../../components/AppText';
 import { Row } from '../../../components/Layout';
@@ -14,12 +14,6 @@ export const BenchmarkLegend = ({ benchmarkRate }) => (
         <BenchmarkLine width={SAMPLE_WIDTH} y={2} />
       </Svg>
     </View>
-    <Caption style={styles.label}>
-      Benchmark {formatPercent(benchmarkRate)}
-    </Caption>
+    <Caption>Benchmark {formatPercent(benchmarkRate)}</Caption>
   </Row>
 );
-
-const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
-});

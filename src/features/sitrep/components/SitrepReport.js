@@ -18,7 +18,7 @@ import { describeFormerLeak } from '../describeFormerLeak';
 import { interpretSitrep } from '../interpretSitrep';
 import { getLeakSubheading, getSitrepHeadline } from '../sitrepText';
 import { Celebration } from './Celebration';
-import { LeakCard } from './LeakCard';
+import { SitrepLeakCard } from './SitrepLeakCard';
 import { StageDeltaTable } from './StageDeltaTable';
 
 const listTiles = ({ stepCounts, completedMissions }) => [
@@ -57,7 +57,11 @@ export const SitrepReport = ({ sitrep }) => {
         <Heading variant="title">{getSitrepHeadline(sitrep)}</Heading>
       </Column>
       {leak && (
-        <LeakCard leak={leak} week={week} title={getLeakSubheading(sitrep)} />
+        <SitrepLeakCard
+          leak={leak}
+          week={week}
+          title={getLeakSubheading(sitrep)}
+        />
       )}
       <CountTiles tiles={listTiles(sitrep)} />
       {headlineDelta && <Celebration delta={headlineDelta} />}

@@ -5,7 +5,7 @@ import { evaluateStage } from '../../../domain/funnel/stageResult';
 import { formatMonthDay } from '../../../text/formatDates';
 import { describeCounts } from '../../../text/stageText';
 
-export const LeakCard = ({ leak, week, title }) => (
+export const SitrepLeakCard = ({ leak, week, title }) => (
   <Card tone="primary">
     {title && <AppText variant="strong">{title}</AppText>}
     <AppText>

@@ -40,7 +40,7 @@ const ReasonRow = ({ label, count, totalCount }) => (
   </Row>
 );
 
-export const EndReasonCard = ({ stage, windowDays, lostMatches }) => {
+export const EndReasonCountsCard = ({ stage, windowDays, lostMatches }) => {
   const navigation = useNavigation();
   const counts = countEndReasons(lostMatches);
   const matchIds = useUnconfirmedLosses({ stage, windowDays }).map(

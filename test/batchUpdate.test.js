@@ -71,6 +71,22 @@ describe('an update', () => {
     expect(await finishAndGetRow()).toHaveTextContent(/Matched · 9 days ago/);
   });
 
+  test('keeps its day when it is replaced', async () => {
+    await selectBatchDay('Sky', 'Mon');
+
+    await selectBatchOutcome('Sky', 'Opened');
+
+    expect(await finishAndGetRow()).toHaveTextContent(/Opened · 2 days ago/);
+  });
+
+  test('can be undone after Done', async () => {
+    await pressButton('Done');
+
+    await pressButton('Undo 1 match updated');
+
+    expect(getButton('Sky')).toHaveTextContent(/Matched · 9 days ago/);
+  });
+
   test('is saved without Done', async () => {
     await pressButton('Back');
 

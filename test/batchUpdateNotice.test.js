@@ -52,6 +52,24 @@ describe('the notice after inactivity', () => {
     expect(screen.queryByText(INACTIVITY_TITLE)).toBeNull();
   });
 
+  test('stays after he logs one match', async () => {
+    await resumeApp(device, shiftNow(3));
+
+    await pressButton('Advance Sky to Opened');
+
+    expect(screen.getByText('1 match to check.')).toBeOnTheScreen();
+  });
+
+  test('asks again about a skipped match once it is stale', async () => {
+    await resumeApp(device, shiftNow(3));
+    await pressButton('Catch up');
+    await pressButton('Done');
+
+    await resumeApp(device, shiftNow(8));
+
+    expect(screen.getByText('2 matches to check.')).toBeOnTheScreen();
+  });
+
   test('later asks about an updated match, and not about a skipped one', async () => {
     await resumeApp(device, shiftNow(3));
     await pressButton('Catch up');

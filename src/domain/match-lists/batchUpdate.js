@@ -9,21 +9,23 @@ import {
 } from '../matches/matchStatus';
 import { sortByLatestUpdate } from './matchQueries';
 
-// A match is reviewed while its latest event is in `reviewedEventIds`, so any new event lets the app ask again.
+/** A review holds until the match has a new event, or times out and becomes a loss. */
+export const getReviewKey = (match, now) =>
+  `${getLatestEvent(match).id}:${getMatchStatus(match, now)}`;
 
-export const omitReviewedMatches = (matches, reviewedEventIds) => {
-  const reviewedIds = new Set(reviewedEventIds);
-  return matches.filter(match => !reviewedIds.has(getLatestEvent(match).id));
+export const omitReviewedMatches = (matches, { reviewKeys, now }) => {
+  const keys = new Set(reviewKeys);
+  return matches.filter(match => !keys.has(getReviewKey(match, now)));
 };
 
-/** Adds `reviewedMatches`, and drops each id that is no longer the latest event of one of `matches`. */
-export const addReviewedEventIds = (
-  reviewedEventIds,
-  { matches, reviewedMatches },
+/** Adds the keys of `reviewedMatches`, and drops each key that no longer belongs to one of `matches`. */
+export const addReviewKeys = (
+  reviewKeys,
+  { matches, reviewedMatches, now },
 ) => {
-  const listLatestIds = list => list.map(match => getLatestEvent(match).id);
-  const ids = new Set([...reviewedEventIds, ...listLatestIds(reviewedMatches)]);
-  return listLatestIds(matches).filter(id => ids.has(id));
+  const listKeys = list => list.map(match => getReviewKey(match, now));
+  const keys = new Set([...reviewKeys, ...listKeys(reviewedMatches)]);
+  return listKeys(matches).filter(key => keys.has(key));
 };
 
 /** An updated match that is pending can still change, so it is not marked as reviewed. */
@@ -45,9 +47,9 @@ export const listOutdatedMatches = (matches, { lastActivityAt, now }) =>
   );
 
 /** Orders `matches` for a batch update: past dates first, then by latest update, and the reviewed ones last. */
-export const buildBatchQueue = (matches, { reviewedEventIds, now }) => {
+export const buildBatchQueue = (matches, { reviewKeys, now }) => {
   const sorted = sortByLatestUpdate(matches);
-  const unreviewed = omitReviewedMatches(sorted, reviewedEventIds);
+  const unreviewed = omitReviewedMatches(sorted, { reviewKeys, now });
   const pastDates = unreviewed.filter(match => hasPastDate(match, now));
   const queue = new Set([...pastDates, ...unreviewed, ...sorted]);
   return {

@@ -3,10 +3,10 @@ import {
   buildScheduledMatch,
 } from '../../../test/support/builders';
 import { NOW, shiftNow } from '../../../test/support/time';
-import { getLatestEvent } from '../matches/match';
 import {
-  addReviewedEventIds,
+  addReviewKeys,
   buildBatchQueue,
+  getReviewKey,
   listOutdatedMatches,
 } from './batchUpdate';
 
@@ -37,7 +37,7 @@ test('buildBatchQueue puts a past date first, and a reviewed match last', () => 
   const pastDate = buildScheduledMatch({ daysAhead: -1 });
 
   const queue = buildBatchQueue([reviewed, recent, pastDate], {
-    reviewedEventIds: [getLatestEvent(reviewed).id],
+    reviewKeys: [getReviewKey(reviewed, NOW)],
     now: NOW,
   });
 
@@ -47,14 +47,15 @@ test('buildBatchQueue puts a past date first, and a reviewed match last', () => 
   });
 });
 
-test('addReviewedEventIds drops the ids of superseded and deleted events', () => {
+test('addReviewKeys drops the keys of superseded and deleted events', () => {
   const match = buildMatch({ stage: 'opened' });
   const [superseded, latest] = match.events;
 
   expect(
-    addReviewedEventIds([superseded.id, 'deleted'], {
+    addReviewKeys([`${superseded.id}:pending`, 'deleted:stale'], {
       matches: [match],
       reviewedMatches: [match],
+      now: NOW,
     }),
-  ).toEqual([latest.id]);
+  ).toEqual([`${latest.id}:pending`]);
 });

@@ -24,13 +24,13 @@ const buildDateReminder = at => ({
 });
 
 /** Returns no notification while the log reminder is off. */
-export const buildLogReminders = (matches, settings) => {
+export const buildLogReminders = (matches, { settings, now }) => {
   if (!settings.isLogReminderOn) {
     return [];
   }
   const reminders = listDateReminderTimes(matches).map(buildDateReminder);
   const inactivityReminderAt = findInactivityReminderAt(
-    omitReviewedMatches(matches, settings.reviewedEventIds),
+    omitReviewedMatches(matches, { reviewKeys: settings.reviewKeys, now }),
     getLastActivityAt(matches, settings),
   );
   if (inactivityReminderAt !== null) {

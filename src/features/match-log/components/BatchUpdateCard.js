@@ -43,7 +43,11 @@ export const BatchUpdateCard = memo(
     const showError = useSnackbarStore(state => state.showError);
     const original = update?.change.before ?? match;
     const outcomes = listOutcomes(original);
-    const options = outcomes.map((outcome, index) => ({ value: index, label: getOutcomeLabel(outcome, original), isMuted: outcome.type === 'ended' }));
+    const options = outcomes.map((outcome, index) => ({
+      value: index,
+      label: getOutcomeLabel(outcome, original),
+      isMuted: outcome.type === 'ended',
+    }));
 
     const { runAction: saveOutcome } = useAsyncAction(
       outcome => onReplace({ match, update }, outcome),
@@ -53,7 +57,7 @@ export const BatchUpdateCard = memo(
     const selectOutcome = outcome =>
       outcome.type === 'scheduled'
         ? onRequestDate(saveOutcome)
-        : saveOutcome(outcome);
+        : saveOutcome({ ...outcome, daysAgo: update?.outcome.daysAgo });
 
     /** Keeps the stage and the day that the update already has. */
     const addDate = () =>
@@ -68,7 +72,8 @@ export const BatchUpdateCard = memo(
         <DoubleTapGuard>
           <ChoiceGroup
             label={`Where ${match.nickname} stands`}
-            isJustified options={options}
+            isJustified
+            options={options}
             value={update && findOutcomeIndex(outcomes, update.outcome)}
             onChange={index => selectOutcome(outcomes[index])}
           />

@@ -38,7 +38,7 @@ export const useBatchQueue = matchIds => {
       matchIds
         ? selectMatches(matches, matchIds)
         : listOutdatedMatches(matches, { lastActivityAt, now }),
-      { reviewedEventIds: settings.reviewedEventIds, now },
+      { reviewKeys: settings.reviewKeys, now },
     );
   });
   const [visibleCount, setVisibleCount] = useState(

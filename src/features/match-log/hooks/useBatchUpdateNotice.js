@@ -1,57 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { getConfirmedLeakStage } from '../../../domain/diagnosis/diagnosis';
-import {
-  listOutdatedMatches,
-  omitReviewedMatches,
-} from '../../../domain/match-lists/batchUpdate';
-import {
-  getLastActivityAt,
-  isInactive,
-} from '../../../domain/matches/inactivity';
-import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
-import {
-  useNow,
-  useSettingsStore,
-  useSnackbarStore,
-} from '../../../store/storeHooks';
+import { useSnackbarStore } from '../../../store/storeHooks';
 import { formatInteger, formatMatchCount } from '../../../text/formatNumbers';
+import { useOutdatedMatches } from './useOutdatedMatches';
 import { useReviewRecording } from './useReviewRecording';
 import { useUnconfirmedLosses } from './useUnconfirmedLosses';
-
-/** Counts the matches to ask about after a period without logging. Returns 0 for an active user. */
-const useOutdatedMatchCount = () => {
-  const matches = useFocusedMatches();
-  const now = useNow();
-  const settings = useSettingsStore(state => state.settings);
-  const lastActivityAt = getLastActivityAt(matches, settings);
-  if (!isInactive(lastActivityAt, now)) {
-    return 0;
-  }
-  const outdatedMatches = listOutdatedMatches(matches, { lastActivityAt, now });
-  return omitReviewedMatches(outdatedMatches, settings.reviewedEventIds).length;
-};
 
 /** Returns the notice that offers a batch update, after inactivity or for a leak's unconfirmed losses, or null. */
 export const useBatchUpdateNotice = diagnosis => {
   const navigation = useNavigation();
   const showError = useSnackbarStore(state => state.showError);
   const recordReview = useReviewRecording();
-  const outdatedCount = useOutdatedMatchCount();
+  const outdatedMatches = useOutdatedMatches();
   const losses = useUnconfirmedLosses({
     stage: getConfirmedLeakStage(diagnosis),
     windowDays: diagnosis.funnel.windowDays,
   });
 
-  if (outdatedCount > 0) {
+  const openBatchUpdate = matches =>
+    navigation.navigate('BatchUpdate', {
+      matchIds: matches.map(match => match.id),
+    });
+
+  if (outdatedMatches.length > 0) {
     return {
       title: 'Anything new?',
-      body: `${formatMatchCount(outdatedCount)} to check.`,
+      body: `${formatMatchCount(outdatedMatches.length)} to check.`,
       icon: 'refresh-outline',
       tone: 'accent',
       actions: [
         {
           label: 'Catch up',
-          onPress: () => navigation.navigate('BatchUpdate'),
+          onPress: () => openBatchUpdate(outdatedMatches),
         },
         { label: 'Not now', onPress: () => recordReview([]).catch(showError) },
       ],
@@ -60,7 +40,6 @@ export const useBatchUpdateNotice = diagnosis => {
   if (losses.length === 0) {
     return null;
   }
-  const matchIds = losses.map(match => match.id);
   return {
     title:
       losses.length === 1
@@ -72,7 +51,7 @@ export const useBatchUpdateNotice = diagnosis => {
     actions: [
       {
         label: 'Catch up',
-        onPress: () => navigation.navigate('BatchUpdate', { matchIds }),
+        onPress: () => openBatchUpdate(losses),
       },
       {
         label: 'Yes, lost',

@@ -1,4 +1,4 @@
-import { addReviewedEventIds } from '../../../domain/match-lists/batchUpdate';
+import { addReviewKeys } from '../../../domain/match-lists/batchUpdate';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
 import { useNow, useSettingsStore } from '../../../store/storeHooks';
 
@@ -11,9 +11,10 @@ export const useReviewRecording = () => {
     updateSettings({
       ...otherSettings,
       lastActivityAt: now,
-      reviewedEventIds: addReviewedEventIds(settings.reviewedEventIds, {
+      reviewKeys: addReviewKeys(settings.reviewKeys, {
         matches,
         reviewedMatches,
+        now,
       }),
     });
 };

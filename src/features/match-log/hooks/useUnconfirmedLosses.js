@@ -9,9 +9,7 @@ import { useNow, useSettingsStore } from '../../../store/storeHooks';
 export const useUnconfirmedLosses = ({ stage, windowDays }) => {
   const matches = useFocusedMatches();
   const now = useNow();
-  const reviewedEventIds = useSettingsStore(
-    state => state.settings.reviewedEventIds,
-  );
+  const reviewKeys = useSettingsStore(state => state.settings.reviewKeys);
   return useMemo(() => {
     if (stage === null) {
       return [];
@@ -19,6 +17,6 @@ export const useUnconfirmedLosses = ({ stage, windowDays }) => {
     const losses = listLostMatches(matches, { stage, now, windowDays }).filter(
       match => getEndReason(match) === null,
     );
-    return omitReviewedMatches(losses, reviewedEventIds);
-  }, [matches, stage, now, windowDays, reviewedEventIds]);
+    return omitReviewedMatches(losses, { reviewKeys, now });
+  }, [matches, stage, now, windowDays, reviewKeys]);
 };

@@ -18,6 +18,7 @@ import { DateSheet } from '../components/DateSheet';
 import { useBatchQueue } from '../hooks/useBatchQueue';
 import { useBatchUpdates } from '../hooks/useBatchUpdates';
 import { useReviewRecording } from '../hooks/useReviewRecording';
+import { useUndoSnackbar } from '../hooks/useUndoSnackbar';
 
 const Introduction = () => (
   <Column>
@@ -38,7 +39,7 @@ const NoMatches = () => (
 
 export const BatchUpdateScreen = ({ navigation, route }) => {
   const now = useNow();
-  const showMessage = useSnackbarStore(state => state.showMessage);
+  const offerUndo = useUndoSnackbar();
   const showError = useSnackbarStore(state => state.showError);
   const { matches, nextPage } = useBatchQueue(route.params?.matchIds);
   const { entries, replaceUpdate } = useBatchUpdates(matches);
@@ -59,9 +60,11 @@ export const BatchUpdateScreen = ({ navigation, route }) => {
       hasCompletedBatchUpdate: true,
     });
     navigation.goBack();
-    const updateCount = entries.filter(entry => entry.update).length;
-    if (updateCount > 0) {
-      showMessage({ title: `${formatMatchCount(updateCount)} updated` });
+    const changes = entries.flatMap(entry => entry.update?.change ?? []);
+    if (changes.length > 0) {
+      offerUndo(changes, {
+        title: `${formatMatchCount(changes.length)} updated`,
+      });
     }
   }, showError);
 

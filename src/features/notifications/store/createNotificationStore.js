@@ -16,10 +16,10 @@ export const createNotificationStore = ({
   let scheduledLogReminders = [];
 
   const listLogReminders = () =>
-    buildLogReminders(
-      matchLogStore.getState().matches,
-      settingsStore.getState().settings,
-    );
+    buildLogReminders(matchLogStore.getState().matches, {
+      settings: settingsStore.getState().settings,
+      now: getNow(),
+    });
 
   /** Once the reminder's time has passed, this record decides whether the banner shows. */
   const recordTrialReminder = async scheduledTrialReminderAt => {

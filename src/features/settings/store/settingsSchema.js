@@ -15,6 +15,6 @@ export const settingsSchema = object({
   isLogReminderOn: boolean().nullable().default(null),
   hasCompletedBatchUpdate: boolean().default(false),
   lastActivityAt: number().nullable().default(null),
-  reviewedEventIds: array(string().required()).default([]),
+  reviewKeys: array(string().required()).default([]),
   benchmarkSharing: sharingSchema.nullable().default(null),
 });

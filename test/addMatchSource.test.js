@@ -88,3 +88,24 @@ test('the Log’s form has the source app last entered on Mission HQ', async () 
 
   expect(screen.getByRole('radio', { name: 'Tinder' })).toBeChecked();
 });
+
+describe('with Bumble preselected', () => {
+  const getBumbleChip = () => screen.getByRole('radio', { name: 'Bumble' });
+
+  beforeEach(async () => {
+    await renderApp({ matches: [buildMatch({ sourceApp: 'Bumble' })] });
+    await openAddMatch();
+  });
+
+  test('a tap on it keeps it', async () => {
+    await selectOption('Bumble');
+
+    expect(getBumbleChip()).toBeChecked();
+  });
+
+  test('"No app" clears it', async () => {
+    await pressButton('No app');
+
+    expect(getBumbleChip()).not.toBeChecked();
+  });
+});

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { AppText } from '../../../components/AppText';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
-import { Column } from '../../../components/Layout';
+import { Column, SplitRow } from '../../../components/Layout';
 import { TextField } from '../../../components/TextField';
+import { TextLink } from '../../../components/TextLink';
 import {
   MAX_LABEL_LENGTH,
   countLabelLength,
@@ -16,7 +17,6 @@ const OPTIONS = [...KNOWN_APPS, OTHER_APP].map(app => ({
   label: app,
 }));
 
-/** A tap on the selected chip clears the choice. */
 export const SourceAppField = ({ control, onChange }) => {
   const { field, fieldState } = useController({ control, name: 'sourceApp' });
   const [isCustom, setIsCustom] = useState(
@@ -29,22 +29,28 @@ export const SourceAppField = ({ control, onChange }) => {
     field.onChange(sourceApp);
   };
 
-  const toggleOption = option => {
-    const nextOption = option === selectedOption ? '' : option;
-    setIsCustom(nextOption === OTHER_APP);
-    changeSourceApp(nextOption === OTHER_APP ? '' : nextOption);
+  const selectOption = option => {
+    setIsCustom(option === OTHER_APP);
+    changeSourceApp(option === OTHER_APP ? '' : option);
   };
 
   return (
-    <Column gap="sm">
-      <AppText variant="strong">
-        Where from? <AppText color="mutedText">Optional</AppText>
-      </AppText>
+    <Column gap="xs">
+      <SplitRow>
+        <AppText variant="strong">
+          Where from? <AppText color="mutedText">Optional</AppText>
+        </AppText>
+        <TextLink
+          label="No app"
+          isDisabled={selectedOption === ''}
+          onPress={() => selectOption('')}
+        />
+      </SplitRow>
       <ChoiceGroup
         label="Where from?"
         options={OPTIONS}
         value={selectedOption}
-        onChange={toggleOption}
+        onChange={selectOption}
       />
       {isCustom && (
         <TextField

@@ -191,3 +191,15 @@ describe('the all-time range', () => {
     expect(screen.getByLabelText('Matched 2')).toBeOnTheScreen();
   });
 });
+
+test('names a recent date whose attempt started before the window', async () => {
+  await renderApp({
+    matches: [
+      buildMatch({ reachedAt: [-30, -30, -30, -30, -30, -2].map(shiftNow) }),
+    ],
+  });
+
+  await openTab('Funnel');
+
+  expect(screen.getByText(/Met up leaves out 1 date/)).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildMatch } from './support/builders';
+import { buildMatch, buildScheduledMatch } from './support/builders';
 import { buildScheduledMatch, buildSparseLog } from './support/diagnosisLogs';
 import { renderApp } from './support/renderApp';
 import { shiftNow } from './support/time';
@@ -110,4 +110,10 @@ test('a match that is added from Mission HQ is listed there', async () => {
 
   expect(screen.getByText('Mission HQ')).toBeOnTheScreen();
   expect(listAdvanceLabels()).toEqual(['Advance Sky to Opened']);
+});
+
+test('a past date without an outcome is the headline', async () => {
+  await renderApp({ matches: [buildScheduledMatch({ daysAhead: -1 })] });
+
+  expect(screen.getByText('How did your date go?')).toBeOnTheScreen();
 });

@@ -230,3 +230,13 @@ describe('the next action', () => {
     expect(getButton('Continue your mission')).toBeOnTheScreen();
   });
 });
+
+test('a sustained match outranks a new one in the headline', async () => {
+  await renderApp({
+    matches: [buildMatch({ stage: 'sustained', reachedAt: shiftNow(-5) })],
+  });
+
+  await pressButton('Sitrep');
+
+  expect(screen.getByText('You had 1 good chat')).toBeOnTheScreen();
+});

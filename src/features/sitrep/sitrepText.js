@@ -11,6 +11,9 @@ export const formatDateCount = count =>
   count === 1 ? 'a date' : `${count} dates`;
 
 const describeSteps = stepCounts => {
+  if (stepCounts.sustained > 0) {
+    return `You had ${formatCount(stepCounts.sustained, 'good chat')}`;
+  }
   if (stepCounts.matched > 0) {
     return `You had ${formatCount(
       stepCounts.matched,
@@ -23,7 +26,7 @@ const describeSteps = stepCounts => {
     : 'You updated your log';
 };
 
-/** The week's best news, nearest a date first. */
+/** Describes the week's result at the latest stage. */
 const describeTopResult = sitrep => {
   const { stepCounts, formerLeak } = sitrep;
   const { met_up: dateCount, asked_out: askCount } = stepCounts;

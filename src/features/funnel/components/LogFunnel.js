@@ -11,6 +11,7 @@ import {
   listStageResults,
 } from '../../../domain/funnel/funnel';
 import { findLeakStage } from '../../../domain/funnel/stageResult';
+import { formatCount } from '../../../text/formatNumbers';
 import { STAGE_LABELS } from '../../../text/stageText';
 import { PENDING_EXPLANATION } from '../text/signalText';
 import { FunnelChart } from './FunnelChart';
@@ -34,6 +35,8 @@ export const LogFunnel = ({ funnel, diagnosis }) => {
   const leakStage = isAllTime
     ? findLeakStage(listStageResults(funnel))
     : confirmedLeakStage;
+
+  const omittedDateCount = diagnosis.dateCounts.recent - funnel.met_up.observed;
 
   const renderStage = stage =>
     stage === 'matched' ? (
@@ -62,6 +65,12 @@ export const LogFunnel = ({ funnel, diagnosis }) => {
           navigation.navigate('StageDetail', { stage, windowDays })
         }
       />
+      {omittedDateCount > 0 && (
+        <Caption>
+          Met up leaves out {formatCount(omittedDateCount, 'date')} that you
+          asked for over 4 weeks ago.
+        </Caption>
+      )}
       {funnel.inboundCount > 0 && (
         <Caption>
           Matches who write first don’t count in Opened or Replied.

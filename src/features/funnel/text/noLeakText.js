@@ -15,6 +15,9 @@ export const getNoLeakHeadline = ({ funnel, dateCounts }) => {
   if (dateCounts?.recent > 0) {
     return `You had ${formatCount(dateCounts.recent, 'date')} in 4 weeks`;
   }
+  if (dateCounts?.unanswered > 0) {
+    return 'How did your date go?';
+  }
   if (dateCounts?.upcoming > 0) {
     return `You have ${formatCount(dateCounts.upcoming, 'date')} coming up`;
   }

@@ -24,12 +24,28 @@ const createThreadRedactor = (thread, nicknameIndex) => {
   return { speakers, redactor };
 };
 
-/** A nickname that was added after an exchange can make it longer than when it was sent. */
-const buildHistory = (exchanges, redactor) => {
-  const redactField = (exchange, field) =>
-    Array.from(redactor.redactText(exchange[field]))
+/** The model knows only the names in the user's own text, so any other in an answer is an ordinary word. */
+const buildHistory = (exchanges, { redactor, currentSegments }) => {
+  const userKeys = new Set(
+    [
+      ...currentSegments,
+      ...exchanges.flatMap(({ question }) => redactor.splitSegments(question)),
+    ].map(segment => segment.key),
+  );
+  const redactField = (exchange, field) => {
+    const redactedText = redactor
+      .splitSegments(exchange[field])
+      .map(segment =>
+        segment.key && !userKeys.has(segment.key)
+          ? segment.text
+          : segment.redactedText,
+      )
+      .join('');
+    // A nickname that was added after the exchange can make it longer than when it was sent.
+    return Array.from(redactedText)
       .slice(0, HISTORY_FIELD_LIMITS[field])
       .join('');
+  };
   return exchanges.slice(-MAX_HISTORY_COUNT).map(exchange => ({
     question: redactField(exchange, 'question'),
     answer: redactField(exchange, 'answer'),
@@ -52,6 +68,7 @@ export const redactThread = (thread, nicknameIndex) => {
   const { speakers, redactor } = createThreadRedactor(thread, nicknameIndex);
   const chatSegments = redactor.splitSegments(chatText);
   const questionSegments = redactor.splitSegments(thread.question);
+  const currentSegments = [...chatSegments, ...questionSegments];
   const redactedFields = {
     // The generated status line holds nothing private, and a nickname like "Today" must not alter it.
     conversation: joinConversation({
@@ -65,10 +82,10 @@ export const redactThread = (thread, nicknameIndex) => {
     buildRequest: funnelSummary => ({
       ...redactedFields,
       funnelSummary,
-      history: buildHistory(thread.exchanges, redactor),
+      history: buildHistory(thread.exchanges, { redactor, currentSegments }),
     }),
     speakers,
-    privateItems: listPrivateItems([...chatSegments, ...questionSegments]),
+    privateItems: listPrivateItems(currentSegments),
     questionItems: listPrivateItems(questionSegments),
   };
 };

@@ -53,6 +53,15 @@ test('history that placeholders push over its limit is cut to it', () => {
   ).toHaveLength(500);
 });
 
+test('an answer in the history hides only the names that the user wrote', () => {
+  const exchanges = [{ question: 'And Jo?', answer: 'Offer Jo coffee.' }];
+
+  expect(
+    buildRequest(buildThread({ exchanges }), ['Jo', 'Coffee']).history[0]
+      .answer,
+  ).toBe('Offer [name] coffee.');
+});
+
 describe('a truncated conversation', () => {
   const conversation = `${STATUS_LINE}\nTessa: hi\n${'Me: hello?\n'.repeat(
     400,

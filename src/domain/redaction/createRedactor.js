@@ -11,6 +11,22 @@ const findPlaceholderSpans = createSpanFinder(
   /\[(?:name(?: \d+)?|my name|phone|email|link|handle)\]/g,
 );
 
+const NAME_MONTH = '(?:April|May|June|August)';
+const ORDINAL_DAY = '\\d\\d?(?:st|nd|rd|th)';
+
+/** Finds the dates and times in which a nickname such as "May" or "M" could match. */
+const findCalendarSpans = createSpanFinder(
+  'literal',
+  new RegExp(
+    [
+      `\\b(?:${ORDINAL_DAY}(?: of)?|on \\d\\d?) ${NAME_MONTH}\\b`,
+      `\\b${NAME_MONTH} (?:${ORDINAL_DAY}|(?:\\d\\d?, )?20\\d\\d)\\b`,
+      '\\d ?[AP]\\.M\\b',
+    ].join('|'),
+    'g',
+  ),
+);
+
 /** A speaker who is in the log comes first, and so shares `[name]` with her nickname. */
 const assignPlaceholders = (speakers, nicknameIndex) => {
   const isLogged = ({ name }) =>
@@ -65,6 +81,7 @@ export const createRedactor = ({
     findLabelSpans,
     findPlaceholderSpans,
     findContactSpans,
+    findCalendarSpans,
     text => findNameSpans(text, [speakerIndex, nicknameIndex]),
   ];
 

@@ -128,9 +128,18 @@ describe('redactText', () => {
     expect(
       redactText('coffee with Ana', {
         nicknames: ['Coffee', 'Ana'],
-        restoredKeys: ['COFFEE'],
+        restoredKeys: ['coffee'],
       }),
     ).toBe('coffee with [name]');
+  });
+
+  test('a restored lower-case word does not restore the name', () => {
+    expect(
+      redactText('Sky: look at the sky, says Sky', {
+        nicknames: ['Sky'],
+        restoredKeys: ['sky'],
+      }),
+    ).toBe('[name]: look at the sky, says [name]');
   });
 
   test('does not number a restored label as a speaker', () => {

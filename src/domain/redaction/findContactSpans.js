@@ -40,7 +40,10 @@ const FINDERS = [
   ),
   findLinkifySpans,
   // "drinks@7:30" and "@8pm" are times.
-  createSpanFinder('literal', /@\d{1,2}(?:[:.]?\d\d)?(?:[ap]m|ish)?\b/gi),
+  createSpanFinder(
+    'literal',
+    /@\d{1,2}(?:[:.]?\d\d)?(?:[ap]m|ish)?\b(?!\.\w)/gi,
+  ),
   // An address after a colon, or without its top-level domain.
   createSpanFinder('email', /(?<![\w.+-])[\w.+-]*\w@\w(?:[\w.-]*\w)?/g),
   createSpanFinder('handle', /@[\w.-]*\w/g),

@@ -11,6 +11,10 @@ const MAX_NAME_WORD_COUNT = 4;
 const MENTION_PATTERNS = [
   /(?:^You (?:liked|replied to)|\bmatched with|\bname(?: is|['’]s)) ([^\s'’.,!?]{1,30})/gim,
   /^(\S{1,30}) (?:liked|replied to|reacted to) your?\b/gm,
+  // "Ana said:", "Ana, 28:" and "Ana [Hinge]:"
+  /^([^\s,]{1,30})(?: said| wrote| replied|, \d\d| \[\w+\]):/gm,
+  // "[Ana]:" and "Her (Ana):"
+  /[([]([^\s\d()[\]]{1,30})[)\]]: /g,
   // A chat that lost its line ends.
   /[.!?\]] ([^\s:\d]{1,30}): /g,
 ];
@@ -28,6 +32,17 @@ const hasNameForm = ({ words }) =>
   isCapitalized(words[0]) &&
   isCapitalized(words.at(-1)) &&
   words.every(word => isNameWord(word) || isInitial(word));
+
+/** Lists the names before a line's further colons, as in "Them: [21:03] Ana Lima: hi" or "Me: hi Ana: hey". */
+const listInlineSpeakerNames = text =>
+  text
+    .split('\n')
+    .flatMap(line => line.split(': ').slice(1, -1))
+    .map(segment => listNameWords(segment.split(/\] | - /).pop()))
+    .filter(words => words.length > 0)
+    .map(words => (words.every(isCapitalized) ? words : words.slice(-1)))
+    .filter(words => hasNameForm({ words }) && canBeName({ words }))
+    .map(words => words.join(' '));
 
 const isCertainSpeaker = (label, isRepeated) =>
   ({
@@ -70,6 +85,7 @@ export const listSpeakers = chatText => {
   const text = normalizeText(chatText);
   const names = [
     ...listSpeakerLabels(text).map(label => label.name),
+    ...listInlineSpeakerNames(text),
     ...listMentionedNames(text),
   ];
   return listUniqueBy(

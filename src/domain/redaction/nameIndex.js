@@ -36,15 +36,14 @@ const listNamesAt = (index, { text, tokens, startIndex }) => {
   for (let endIndex = startIndex; index.has(key); endIndex += 1) {
     const spelling = index.get(key);
     const { end } = tokens[endIndex];
-    if (
-      spelling &&
-      (!spelling.requiresCapital || isCapitalized(text.slice(start, end)))
-    ) {
+    const hasCapital = isCapitalized(text.slice(start, end));
+    if (spelling && (hasCapital || !spelling.requiresCapital)) {
       names.push({
         type: 'name',
         start,
         end,
-        key,
+        // Restoring "the sky" must not restore "Sky".
+        key: hasCapital ? key : key.toLowerCase(),
         speakerKey: spelling.speakerKey,
       });
     }

@@ -6,7 +6,7 @@
  * @property {'literal' | 'label' | 'name' | 'phone' | 'email' | 'link' | 'handle'} type
  * @property {number} start
  * @property {number} end
- * @property {string} [key] Identifies a name in any case, accent or width.
+ * @property {string} [key] Identifies a name in any accent or width. It is in lower case when the text is.
  * @property {string} [speakerKey]
  */
 

@@ -41,6 +41,8 @@ export const NON_NAME_LABELS = createKeySet(`
   address age bio education email height hobbies insta instagram ig interests
   job likes link location name number phone photo photos pic pics place profile
   prompt prompts school snap snapchat tel time website whatsapp work
+  children drinking drugs ethnicity exercise gender hometown kids languages pets
+  politics pronouns religion smoking zodiac
   today tonight tomorrow yesterday morning afternoon evening night day week
   weekend later earlier monday tuesday wednesday thursday friday saturday sunday
   mon tue tues wed thu thurs fri sat

@@ -65,6 +65,14 @@ describe('for a match at Sustained since 3 days', () => {
     expect(getLastRequest(device).conversation).toBe(conversation);
   });
 
+  test('an edited status line can be restored', async () => {
+    await fillField('The conversation', 'Where it stands: unsure.\nMe: hi');
+
+    await pressButton('Take “Where it stands” from my log');
+
+    expect(getConversation()).toBe(`${STATUS_LINE}\nMe: hi`);
+  });
+
   test.each(['Me', 'Them'])('a button starts a line for %s', async speaker => {
     await pressButton(`+ ${speaker}`);
 
@@ -86,4 +94,16 @@ test.each([
   await renderMatchCoach(match);
 
   expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+});
+
+test('the status line names an extension', async () => {
+  await renderMatchCoach({
+    stage: 'sustained',
+    reachedAt: shiftNow(-20),
+    extensions: [{ at: shiftNow(-1) }],
+  });
+
+  expect(getConversation()).toContain(
+    'last step 20 days ago, still talking as of yesterday.',
+  );
 });

@@ -3,6 +3,7 @@ import { buildMatch } from './support/builders';
 import {
   QUESTION,
   appendToConversation,
+  askCoach,
   askFollowUp,
   askQuestion,
   getConversation,
@@ -174,4 +175,29 @@ test('deleting the match aborts its thread’s request', async () => {
   await pressButton('Delete match');
 
   expect(device.server.requests[1].signal.aborted).toBe(true);
+});
+
+test('an edit after Clear removes its Undo', async () => {
+  await pressButton('Clear');
+
+  await appendToConversation('Them: a new chat');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('an extended conversation needs no typed question', async () => {
+  await pressButton('Add what’s new');
+  await appendToConversation('Them: Sunday works');
+
+  await askCoach();
+
+  expect(getLastRequest(device).question).toBe('What now?');
+});
+
+test('an empty thread says that Pro ended while another has content', async () => {
+  await selectOption('Maya');
+
+  await runAndSettle(device.services.billing.expireSubscription);
+
+  expect(screen.getByText('Your Pro has ended')).toBeOnTheScreen();
 });

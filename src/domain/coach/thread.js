@@ -21,6 +21,8 @@ import { hasVisibleText } from '../common/text';
  * @property {{ key: string, name: string }[]} formerSpeakers They stay hidden after their lines are removed.
  */
 
+export const STATUS_LINE_LABEL = 'Where it stands:';
+
 /** @returns {Thread} */
 export const createThread = statusLine => ({
   conversation: statusLine && `${statusLine}\n`,
@@ -38,6 +40,14 @@ export const refreshStatusLine = (thread, statusLine) => ({
   conversation: thread.conversation.replace(thread.statusLine, statusLine),
   statusLine,
 });
+
+/** Returns the conversation with the generated status line in place of an edited or removed one. */
+export const restoreStatusLine = ({ conversation, statusLine }) => {
+  const chatLines = conversation
+    .split('\n')
+    .filter(line => !line.startsWith(STATUS_LINE_LABEL));
+  return [statusLine, ...chatLines].join('\n');
+};
 
 /** Separates the unedited status line, or '' without one, from the user's own text. */
 export const splitConversation = ({ conversation, statusLine }) => ({

@@ -24,3 +24,6 @@ export const HELP_TITLE =
 
 export const TOO_LARGE_HINT =
   'Shorten the conversation or your question, then ask again.';
+
+/** The preselected question after "Add what’s new". */
+export const UPDATE_QUESTION = 'What now?';

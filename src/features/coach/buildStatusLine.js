@@ -1,7 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { STATUS_LINE_LABEL } from '../../domain/coach/thread';
 import {
   getEndReason,
+  getLatestEvent,
   getLatestStep,
   getScheduledFor,
   isEnded,
@@ -51,6 +53,10 @@ const findDetail = (match, now) => {
   if (hasPastDate(match, now)) {
     return `date was ${formatDaysAgo(getScheduledFor(match), now)}`;
   }
+  const { type, at } = getLatestEvent(match);
+  if (type === 'extended') {
+    return `still talking as of ${formatDaysAgo(at, now)}`;
+  }
   return match.isInbound && getLatestStep(match).stage === 'matched'
     ? 'they write first'
     : null;
@@ -67,5 +73,5 @@ export const buildStatusLine = (match, now) => {
     `last step ${formatDaysAgo(at, now)}`,
     findDetail(match, now),
   ];
-  return `Where it stands: ${parts.filter(Boolean).join(', ')}.`;
+  return `${STATUS_LINE_LABEL} ${parts.filter(Boolean).join(', ')}.`;
 };

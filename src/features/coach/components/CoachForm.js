@@ -70,6 +70,7 @@ export const CoachForm = ({ session, header, picker }) => {
       <RedactionCard session={session} />
       <QuestionField
         match={session.match}
+        hasAnswers={thread.exchanges.length > 0}
         funnelSummary={session.funnelSummary}
         updateThread={session.updateThread}
         {...getFieldProps('question')}

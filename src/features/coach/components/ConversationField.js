@@ -3,7 +3,12 @@ import { AppButton } from '../../../components/AppButton';
 import { Caption } from '../../../components/AppText';
 import { TextField } from '../../../components/TextField';
 import { TextLink } from '../../../components/TextLink';
-import { appendLine, countChatLines } from '../../../domain/coach/thread';
+import {
+  appendLine,
+  countChatLines,
+  restoreStatusLine,
+  splitConversation,
+} from '../../../domain/coach/thread';
 import { formatInteger } from '../../../text/formatNumbers';
 
 const SPEAKER_LABELS = ['Me', 'Them'];
@@ -58,6 +63,14 @@ export const ConversationField = ({ session, ...fieldProps }) => {
           That line is enough to ask with. Paste the chat under it for a sharper
           answer.
         </Caption>
+      )}
+      {splitConversation(thread).statusLine !== thread.statusLine && (
+        <TextLink
+          label="Take “Where it stands” from my log"
+          icon="refresh-outline"
+          isDisabled={isPending}
+          onPress={() => setConversation(restoreStatusLine(thread))}
+        />
       )}
       {length > lengthLimit && (
         <AppButton

@@ -3,16 +3,20 @@ import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { TextField } from '../../../components/TextField';
 import { hasVisibleText } from '../../../domain/common/text';
 import { useNow } from '../../../store/storeHooks';
+import { UPDATE_QUESTION } from '../answerText';
 import { describeFunnelSummary } from '../describeFunnelSummary';
 import { listSuggestedQuestions } from '../listSuggestedQuestions';
 import { FunnelNote } from './FunnelNote';
 
 /** The question, between its suggestions and the numbers that go with it. */
 export const QuestionField = memo(
-  ({ match, funnelSummary, updateThread, ...fieldProps }) => {
+  ({ match, funnelSummary, hasAnswers, updateThread, ...fieldProps }) => {
     const { value: question, readOnly } = fieldProps;
     const now = useNow();
-    const suggestions = listSuggestedQuestions({ match, funnelSummary, now });
+    const suggestions = [
+      ...(hasAnswers ? [UPDATE_QUESTION] : []),
+      ...listSuggestedQuestions({ match, funnelSummary, now }),
+    ];
     // A suggestion must not overwrite a typed question.
     const hasTypedQuestion =
       hasVisibleText(question) && !suggestions.includes(question);

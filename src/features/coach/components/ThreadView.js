@@ -9,15 +9,17 @@ import { RADIUS } from '../../../constants/theme';
 import { appendLine, countChatLines } from '../../../domain/coach/thread';
 import { useKeyboardState } from '../../../hooks/useKeyboardState';
 import { formatCount } from '../../../text/formatNumbers';
+import { UPDATE_QUESTION } from '../answerText';
 import { ExchangeList } from './ExchangeList';
 import { FollowUpFooter } from './FollowUpFooter';
 
 const ConversationBar = ({
-  session: { thread, isPending, setConversation, setIsEditing },
+  session: { thread, isPending, setConversation, setIsEditing, updateThread },
 }) => {
   const lineCount = countChatLines(thread);
   const extendConversation = () => {
     setConversation(appendLine(thread.conversation, ''));
+    updateThread({ question: thread.question || UPDATE_QUESTION });
     setIsEditing(true);
   };
   return (

@@ -28,7 +28,8 @@ export const CoachScreen = ({ navigation, route }) => {
     ({ id }) => id === route.params?.matchId,
   );
   const matchId = match?.id ?? null;
-  const threadStore = useCoachStore().getThreadStore(matchId);
+  const { getThreadStore, hasAnyThread } = useCoachStore();
+  const threadStore = getThreadStore(matchId);
   const hasDraft = useStore(threadStore, state => hasUserContent(state.thread));
   const clearThread = useStore(threadStore, state => state.clearThread);
 
@@ -36,7 +37,7 @@ export const CoachScreen = ({ navigation, route }) => {
     <AiFeatureGate
       feature={FEATURE}
       preview={<CoachExample />}
-      hasDraft={hasDraft}
+      hasDraft={hasAnyThread()}
     >
       <CoachSession
         key={matchId}

@@ -40,7 +40,7 @@ export const createCoachStore = ({
     deleteThreads(matchId => matchId !== null && !findMatch(matchId)),
   );
 
-  return createStore(() => ({
+  return createStore((_set, get) => ({
     getNicknameIndex: nicknameIndexCache.getIndex,
 
     getThreadStore(matchId) {
@@ -64,6 +64,8 @@ export const createCoachStore = ({
     hasThread: matchId =>
       threadStores.has(matchId) &&
       hasUserContent(threadStores.get(matchId).getState().thread),
+
+    hasAnyThread: () => [...threadStores.keys()].some(get().hasThread),
 
     clearState() {
       deleteThreads(() => true);

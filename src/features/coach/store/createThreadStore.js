@@ -33,12 +33,21 @@ export const createThreadStore = ({
     const getCurrentThread = () =>
       refreshStatusLine(get().thread, getStatusLine());
 
+    let undoMessage = null;
+
     const replaceThreadWithUndo = (title, nextThread) => {
       const { thread, updateThread } = get();
       updateThread(nextThread);
-      snackbarStore
-        .getState()
-        .showMessage({ title, onUndo: async () => updateThread(thread) });
+      undoMessage = { title, onUndo: async () => updateThread(thread) };
+      snackbarStore.getState().showMessage(undoMessage);
+    };
+
+    /** An undo after a later change would discard that change. */
+    const dismissUndo = () => {
+      const { message, dismissMessage } = snackbarStore.getState();
+      if (message && message === undoMessage) {
+        dismissMessage();
+      }
     };
 
     return {
@@ -50,12 +59,14 @@ export const createThreadStore = ({
       setIsEditing: isEditing => set({ isEditing }),
 
       updateThread(changes) {
+        dismissUndo();
         get().resetRequest();
         set({ thread: { ...get().thread, ...changes } });
       },
 
       /** Replaces the slice's action and takes no request, so unredacted text cannot be sent. */
       async submitRequest() {
+        dismissUndo();
         const match = getMatch();
         const thread = getCurrentThread();
         const { buildRequest, speakers } = redactThread(

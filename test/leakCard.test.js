@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildMatch, buildMatches } from './support/builders';
+import {
+  buildMatch,
+  buildMatches,
+  buildScheduledMatch,
+} from './support/builders';
 import {
   buildEndedMatches,
   buildLowAskRateLog,
   buildMetUpLeakLog,
   buildOlderLosses,
-  buildScheduledMatch,
   buildSparseLog,
 } from './support/diagnosisLogs';
 import { renderApp } from './support/renderApp';
@@ -110,7 +113,7 @@ describe('without a leak', () => {
     ['Dates start with matches', []],
     ['No date from 4 matches is normal', buildSparseLog()],
     ['No date yet from 19 matches', buildMatches(19)],
-    ['You have 1 date coming up', [buildScheduledMatch(3)]],
+    ['You have 1 date coming up', [buildScheduledMatch({ daysAhead: 3 })]],
     [
       'You had 1 date in 4 weeks',
       [buildMatch({ reachedAt: [...Array(5).fill(shiftNow(-40)), NOW] })],

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildMatch, buildScheduledMatch } from './support/builders';
-import { buildScheduledMatch, buildSparseLog } from './support/diagnosisLogs';
+import { buildSparseLog } from './support/diagnosisLogs';
 import { renderApp } from './support/renderApp';
 import { shiftNow } from './support/time';
 import {
@@ -24,7 +24,7 @@ describe('with four actionable matches', () => {
         buildMatch({ nickname: 'Bea', stage: 'sustained' }),
         buildMatch({ nickname: 'Cat', stage: 'replied' }),
         buildMatch({ nickname: 'Dee', stage: 'opened' }),
-        buildScheduledMatch(-1, { nickname: 'Jo' }),
+        buildScheduledMatch({ daysAhead: -1, nickname: 'Jo' }),
       ],
     }),
   );
@@ -86,9 +86,9 @@ test('counts the dates of the last 28 days and the scheduled ones', async () => 
     matches: [
       buildMatch({ stage: 'met_up', reachedAt: shiftNow(-29) }),
       buildMatch({ stage: 'met_up', reachedAt: shiftNow(-27) }),
-      buildScheduledMatch(0),
-      buildScheduledMatch(9),
-      buildScheduledMatch(-1),
+      buildScheduledMatch({ daysAhead: 0 }),
+      buildScheduledMatch({ daysAhead: 9 }),
+      buildScheduledMatch({ daysAhead: -1 }),
     ],
   });
 

@@ -1,4 +1,4 @@
-import { buildMatch, buildMatches } from './builders';
+import { buildMatch, buildMatches, buildScheduledMatch } from './builders';
 import { shiftNow } from './time';
 
 /** Builds matches that reached `stage` and ended there `daysAgo` days ago. */
@@ -6,14 +6,6 @@ export const buildEndedMatches = (matchCount, { daysAgo = 10, ...options }) =>
   buildMatches(matchCount, {
     reachedAt: shiftNow(-daysAgo),
     endedAt: shiftNow(-daysAgo),
-    ...options,
-  });
-
-export const buildScheduledMatch = (daysAhead, options) =>
-  buildMatch({
-    stage: 'asked_out',
-    reachedAt: shiftNow(-3),
-    extensions: [{ at: shiftNow(-3), scheduledFor: shiftNow(daysAhead) }],
     ...options,
   });
 
@@ -52,8 +44,8 @@ export const buildMetUpLeakLog = () => [
   ...buildEndedMatches(1, { stage: 'asked_out', endReason: 'withdrawn' }),
   ...buildEndedMatches(1, { stage: 'asked_out', nickname: 'Maya' }),
   buildMatch({ nickname: 'Lena', stage: 'asked_out', reachedAt: shiftNow(-9) }),
-  buildScheduledMatch(3, { nickname: 'Jess' }),
-  buildScheduledMatch(10, { nickname: 'Noor' }),
+  buildScheduledMatch({ daysAhead: 3, nickname: 'Jess' }),
+  buildScheduledMatch({ daysAhead: 10, nickname: 'Noor' }),
 ];
 
 /** Three dates from ten Hinge matches, and none from eleven on Tinder. */

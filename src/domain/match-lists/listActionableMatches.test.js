@@ -1,5 +1,7 @@
-import { buildMatch } from '../../../test/support/builders';
-import { buildScheduledMatch } from '../../../test/support/diagnosisLogs';
+import {
+  buildMatch,
+  buildScheduledMatch,
+} from '../../../test/support/builders';
 import { NOW, shiftNow } from '../../../test/support/time';
 import { listActionableMatches } from './listActionableMatches';
 
@@ -27,13 +29,13 @@ test.each([
   [1, true],
   [2, false],
 ])('a date %d days ahead: listed is %s', (daysAhead, expected) => {
-  expect(isListed(buildScheduledMatch(daysAhead))).toBe(expected);
+  expect(isListed(buildScheduledMatch({ daysAhead }))).toBe(expected);
 });
 
 test('sorts by latest stage, with a match that is idle for over 14 days last', () => {
   const expected = [
-    buildScheduledMatch(-1),
-    buildScheduledMatch(1),
+    buildScheduledMatch({ daysAhead: -1 }),
+    buildScheduledMatch({ daysAhead: 1 }),
     buildMatch({ stage: 'sustained' }),
     buildMatch({ stage: 'sustained', reachedAt: shiftNow(-14) }),
     buildMatch({ stage: 'replied' }),

@@ -23,7 +23,7 @@ test.each([
     { stage: 'opened', isInbound: true },
   ],
   [
-    'they replied, last step 9 days ago',
+    'they replied, last step 9 days ago, still talking as of today',
     { stage: 'replied', reachedAt: shiftNow(-9), extensions: [{ at: NOW }] },
   ],
   ['asked out, last step 4 days ago, date set for today', buildDateOptions(0)],

@@ -5,11 +5,7 @@ import {
   isFlagged,
   needsRetest,
 } from '../diagnosis/retest';
-import {
-  RECENT_WINDOW_DAYS,
-  computeFunnel,
-  listUpdatedMatches,
-} from '../funnel/funnel';
+import { RECENT_WINDOW_DAYS, computeFunnel } from '../funnel/funnel';
 import { truncateMatches } from '../matches/match';
 import { MIN_OUTCOME_COUNT } from './stageDeltas';
 
@@ -77,11 +73,7 @@ const diagnoseAt = (matches, time) =>
  *
  * @returns {{ leak: Leak | null, formerLeak: FormerLeak | null }}
  */
-export const diagnoseWeek = (week, { matches: allMatches, outcomeCounts }) => {
-  const matches = listUpdatedMatches(allMatches, {
-    now: week.start,
-    windowDays: RETEST_WINDOW_DAYS,
-  });
+export const diagnoseWeek = (week, { matches, outcomeCounts }) => {
   const previousStage = diagnoseAt(matches, week.start).leakStage;
   const { leakStage, funnel, recentFunnel } = diagnoseAt(matches, week.end);
   const formerStage = previousStage === leakStage ? null : previousStage;

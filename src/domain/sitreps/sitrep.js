@@ -1,8 +1,11 @@
 import { isInPeriod } from '../calendar/periods';
 import { DAY_MS } from '../calendar/time';
 import { shiftWeek } from '../calendar/weeks';
+import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
 import { countPeriods } from '../funnel/countPeriods';
 import { RECENT_WINDOW_DAYS } from '../funnel/funnel';
+import { getMatchedAt } from '../matches/match';
+import { getTimeoutAt } from '../matches/matchStatus';
 import { RATED_STAGES } from '../matches/stages';
 import { diagnoseWeek } from './diagnoseWeek';
 
@@ -22,7 +25,13 @@ import { diagnoseWeek } from './diagnoseWeek';
  */
 
 /** Computes the sitrep as of the end of `week`. @returns {Sitrep} */
-export const computeSitrep = (week, { matches, missions }) => {
+export const computeSitrep = (week, { matches: allMatches, missions }) => {
+  // No other match is in a window of this week.
+  const earliestTime = week.start - RETEST_WINDOW_DAYS * DAY_MS;
+  const matches = allMatches.filter(
+    match =>
+      getMatchedAt(match) < week.end && getTimeoutAt(match) >= earliestTime,
+  );
   const [previous, current] = countPeriods(matches, {
     periods: [shiftWeek(week, -1), week],
     now: week.end,

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
@@ -32,9 +32,6 @@ export const LogList = ({ matches, filter, outcomes, emptyState }) => {
   const listRef = useRef(null);
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
 
   const openMatch = useCallback(
     matchId => navigation.navigate('MatchDetail', { matchId }),
@@ -64,6 +61,8 @@ export const LogList = ({ matches, filter, outcomes, emptyState }) => {
 
   return (
     <FlatList
+      // A new list starts at the top, and renders only its first rows.
+      key={JSON.stringify(filter)}
       ref={listRef}
       data={items}
       renderItem={renderItem}

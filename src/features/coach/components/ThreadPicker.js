@@ -1,7 +1,7 @@
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { listThreadMatches } from '../../../domain/coach/listThreadMatches';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
-import { useCoachStore } from '../../../store/storeHooks';
+import { useCoachStore, useNow } from '../../../store/storeHooks';
 
 const NO_MATCH_OPTION = { value: null, label: 'No match' };
 
@@ -11,6 +11,7 @@ export const ThreadPicker = ({ matchId, onChange }) => {
   const options = listThreadMatches(useFocusedMatches(), {
     selectedId: matchId,
     hasThread,
+    now: useNow(),
   }).map(({ id, nickname }) => ({ value: id, label: nickname }));
   if (options.length === 0) {
     return null;

@@ -37,15 +37,22 @@ export const useCoachSession = (threadStore, match) => {
   const nicknameIndex = useNicknameIndex(state.thread);
   const funnelSummary = useFunnelSummary();
   const statusLine = buildStatusLine(match, now);
-  const redaction = useMemo(() => {
-    const thread = refreshStatusLine(state.thread, statusLine);
-    return { thread, ...redactThread(thread, nicknameIndex) };
-  }, [state.thread, statusLine, nicknameIndex]);
+  // A keystroke is painted before the text is redacted again.
+  const deferredThread = useDeferredValue(state.thread);
+  const redaction = useMemo(
+    () =>
+      redactThread(
+        refreshStatusLine(deferredThread, statusLine),
+        nicknameIndex,
+      ),
+    [deferredThread, statusLine, nicknameIndex],
+  );
   return {
     ...state,
     ...redaction,
     funnelSummary,
     match,
+    thread: refreshStatusLine(state.thread, statusLine),
     setConversation: conversation =>
       state.updateThread({ conversation, statusLine }),
   };

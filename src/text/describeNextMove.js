@@ -26,7 +26,7 @@ const OUTBOUND_MOVES = {
     stale: 'Quiet, but you can still ask',
   },
   asked_out: {
-    pending: 'If it’s a yes, settle on a day',
+    pending: 'If it’s a yes, pick a day',
     stale: 'No date yet. If it wasn’t a yes, leave it there',
   },
 };

@@ -11,6 +11,7 @@ import { SPACE } from '../../../constants/theme';
 import { summarizeLeak } from '../../../domain/diagnosis/summarizeLeak';
 import { RECENT_WINDOW_DAYS } from '../../../domain/funnel/funnel';
 import { useColors } from '../../../hooks/useColors';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { formatWindow } from '../../../text/formatDates';
 import { STAGE_LABELS, describeCounts } from '../../../text/stageText';
 import {
@@ -54,6 +55,7 @@ export const LeakCard = ({ diagnosis }) => {
   const colors = useColors();
   const { result, windowDays, retestResult, dateGain } =
     summarizeLeak(diagnosis);
+  const isCompact = useIsCompactWindow();
   const isEstimate = diagnosis.source === 'estimate';
   const remainingText = describeRemainingConversions(diagnosis);
   return (
@@ -82,9 +84,12 @@ export const LeakCard = ({ diagnosis }) => {
         </AppText>
       </Column>
       <BenchmarkComparison result={result} variant="brand" />
-      <Row
-        gap="sm"
-        style={[styles.footer, { borderColor: colors.onBrandTrack }]}
+      <SplitRow
+        style={[
+          styles.footer,
+          isCompact && styles.compactFooter,
+          { borderColor: colors.onBrandTrack },
+        ]}
       >
         {remainingText && (
           <AppText variant="captionStrong" color="onBrand">
@@ -92,7 +97,7 @@ export const LeakCard = ({ diagnosis }) => {
           </AppText>
         )}
         <SignalButton diagnosis={diagnosis} color="onBrand" />
-      </Row>
+      </SplitRow>
     </BrandCard>
   );
 };
@@ -106,8 +111,7 @@ const styles = StyleSheet.create({
   },
   // The touch target is taller than the title.
   stageLink: { marginTop: -SPACE.xs, marginBottom: -2 },
-  footer: {
-    justifyContent: 'space-between',
-    borderTopWidth: 1,
-  },
+  footer: { borderTopWidth: 1 },
+  // The footer wraps, so its first line is not centred on the button.
+  compactFooter: { paddingTop: SPACE.sm },
 });

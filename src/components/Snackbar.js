@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
   },
-  content: { rowGap: 0, justifyContent: 'flex-end', rowGap: 0 },
+  content: { justifyContent: 'flex-end', rowGap: 0 },
   text: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.sm },
 });

@@ -28,7 +28,7 @@ export const getWindowPeriod = ({ now, windowDays }) => ({
   end: Infinity,
 });
 
-export const listMatchesCreatedIn = (matches, period) =>
+const listMatchesCreatedIn = (matches, period) =>
   matches.filter(
     match => isCounted(match) && isInPeriod(getMatchedAt(match), period),
   );

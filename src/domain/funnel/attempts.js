@@ -15,8 +15,7 @@ import { STAGES, getNextStage, mapRatedStages } from '../matches/stages';
  * @property {number | null} decidedAt Null when pending or excluded.
  */
 
-const isOutboundOnlyStage = stage =>
-  ['opened', 'replied'].includes(stage);
+const isOutboundOnlyStage = stage => ['opened', 'replied'].includes(stage);
 
 /** Returns the stage whose step starts an attempt at `stage`. */
 export const getPreviousStage = stage => STAGES[STAGES.indexOf(stage) - 1];

@@ -29,7 +29,8 @@ const getAnswer = (match, now) => {
 export const PastDateChoices = ({ match, onOutcome, onMove }) => (
   <ChoiceGroup
     label={`Did you meet ${match.nickname}?`}
-    isJustified options={OPTIONS}
+    isJustified
+    options={OPTIONS}
     value={getAnswer(match, useNow())}
     isDisabled={isClosed(match)}
     onChange={answer =>

@@ -1,29 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { getEndOfDay } from '../domain/calendar/time';
-import { useClockStore } from '../store/storeHooks';
+import { useSnapshot } from './useSnapshot';
 
 /**
  * Caches the array from `buildItems()`, so that a tap never moves a row. It is rebuilt
  * only on focus, on foreground, at midnight, and when `matchCount` or `filter` changes.
  */
 export const useListLayout = (buildItems, { matchCount, filter }) => {
-  const { now, foregroundedAt } = useClockStore();
   const isFocused = useIsFocused();
-  const inputs = {
-    matchCount,
-    filter,
-    foregroundedAt,
-    isFocused,
-    dayEnd: getEndOfDay(now, 0),
+  const buildLayout = previousLayout => {
+    const canDefer = !isFocused && matchCount === previousLayout?.matchCount;
+    return canDefer ? previousLayout : { matchCount, items: buildItems() };
   };
-  const [layout, setLayout] = useState({ inputs: null, items: [] });
-  if (shallow(layout.inputs, inputs)) {
-    return layout.items;
-  }
-  const canDefer = !isFocused && matchCount === layout.inputs?.matchCount;
-  const items = canDefer ? layout.items : buildItems();
-  setLayout({ inputs, items });
-  return items;
+  return useSnapshot(buildLayout, [matchCount, filter, isFocused]).items;
 };

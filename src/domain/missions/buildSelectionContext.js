@@ -1,5 +1,6 @@
 import { RETEST_WINDOW_DAYS } from '../diagnosis/retest';
 import { makesAttempt } from '../funnel/attempts';
+import { countDates } from '../funnel/countDates';
 import {
   countEndReasons,
   findCommonestEndReason,
@@ -47,9 +48,6 @@ export const buildSelectionContext = (allMatches, { stage, now }) => {
     hasLiveChat: hasLiveChat(matches, { stage, now }),
     endReason:
       findEndReason(RECENT_WINDOW_DAYS) ?? findEndReason(RETEST_WINDOW_DAYS),
-    hasRecentDate: listUpdatedMatches(matches, {
-      now,
-      windowDays: RECENT_WINDOW_DAYS,
-    }).some(match => getStageReached(match) === 'met_up'),
+    hasRecentDate: countDates(matches, now).recent > 0,
   };
 };

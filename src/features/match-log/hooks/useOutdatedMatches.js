@@ -1,6 +1,3 @@
-import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { getEndOfDay } from '../../../domain/calendar/time';
 import {
   listOutdatedMatches,
   omitReviewedMatches,
@@ -11,31 +8,19 @@ import {
 } from '../../../domain/matches/inactivity';
 import { getUpdatedAt } from '../../../domain/matches/match';
 import { useFocusedMatches } from '../../../hooks/useFocusedMatches';
-import {
-  useClockStore,
-  useNow,
-  useSettingsStore,
-} from '../../../store/storeHooks';
-
-/** Returns the last activity as of his return or his last review, so that logging one match keeps the offer. */
-const useActivityBeforeVisit = (matches, settings) => {
-  const { now, foregroundedAt } = useClockStore();
-  const inputs = [foregroundedAt, getEndOfDay(now, 0), settings.reviewKeys];
-  const [snapshot, setSnapshot] = useState({ inputs: null });
-  if (shallow(snapshot.inputs, inputs)) {
-    return snapshot.lastActivityAt;
-  }
-  const lastActivityAt = getLastActivityAt(matches, settings);
-  setSnapshot({ inputs, lastActivityAt });
-  return lastActivityAt;
-};
+import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useNow, useSettingsStore } from '../../../store/storeHooks';
 
 /** Lists the matches to ask about after a period without logging. An active user has none. */
 export const useOutdatedMatches = () => {
   const matches = useFocusedMatches();
   const now = useNow();
   const settings = useSettingsStore(state => state.settings);
-  const lastActivityAt = useActivityBeforeVisit(matches, settings);
+  // As of his return or his last review, so that logging one match keeps the offer.
+  const lastActivityAt = useSnapshot(
+    () => getLastActivityAt(matches, settings),
+    [settings.reviewKeys],
+  );
   if (!isInactive(lastActivityAt, now)) {
     return [];
   }

@@ -1,28 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS, MINUTE_MS } from '../src/domain/calendar/time';
-import { buildMatch } from './support/builders';
+import { MINUTE_MS } from '../src/domain/calendar/time';
 import {
   advanceTime,
   launchApp,
   prepareDevice,
   renderApp,
   restartApp,
-  resumeApp,
   runAndSettle,
 } from './support/renderApp';
-import { NOW, parseLocalTime, shiftNow } from './support/time';
+import {
+  NEXT_DUE_AT,
+  NOTICE_TITLE,
+  buildHistory,
+  openArchive,
+} from './support/sitrepActions';
+import { shiftNow } from './support/time';
 import { getButton, pressButton } from './support/userActions';
-
-const NOTICE_TITLE = 'Your sitrep is ready';
-const NEXT_DUE_AT = parseLocalTime('2027-02-22T09:00');
-
-/** The options of a user who onboarded, and logged a date, `weekCount` weeks before `NOW`. */
-const buildHistory = weekCount => ({
-  settings: { onboardedAt: shiftNow(-7 * weekCount) },
-  matches: [
-    buildMatch({ stage: 'met_up', reachedAt: shiftNow(-7 * weekCount) }),
-  ],
-});
 
 const pressNotification = (device, weekKey) =>
   runAndSettle(() =>
@@ -31,16 +24,6 @@ const pressNotification = (device, weekKey) =>
       params: { weekKey },
     }),
   );
-
-const readLatestSitrep = async () => {
-  await pressButton('Sitrep');
-  await pressButton('Back');
-};
-
-const openArchive = async () => {
-  await pressButton('Sitrep');
-  await pressButton('All sitreps');
-};
 
 test('before the first is due, the screen says when it comes', async () => {
   await renderApp();
@@ -53,9 +36,14 @@ test('before the first is due, the screen says when it comes', async () => {
 });
 
 describe('the notice on Mission HQ', () => {
+  test('is absent at 08:59 on Monday', async () => {
+    await renderApp({ ...buildHistory(0), now: NEXT_DUE_AT - MINUTE_MS });
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
   test('appears at 09:00 on Monday', async () => {
     await renderApp({ ...buildHistory(0), now: NEXT_DUE_AT - MINUTE_MS });
-    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
 
     await advanceTime(MINUTE_MS);
 
@@ -171,84 +159,20 @@ test('start-up writes nothing when a year of sitreps is due', async () => {
   );
 });
 
-test('a sitrep opens although its read mark cannot be stored', async () => {
-  const device = await renderApp(buildHistory(1));
-  device.failSql(/INSERT/);
-
-  await pressButton('Sitrep');
-
-  expect(screen.getByText('You went on a date')).toBeOnTheScreen();
-  expect(device.errorLog).toHaveLength(1);
-});
-
-describe('a wrong clock', () => {
-  test.each([
-    ['ahead', 365],
-    ['behind', -365],
-  ])(
-    'a year %s for one visit changes no sitrep or read mark',
-    async (_, dayOffset) => {
-      const device = await renderApp(buildHistory(2));
-      await readLatestSitrep();
-      await resumeApp(device, shiftNow(dayOffset));
-      await readLatestSitrep();
-
-      jest.setSystemTime(NOW);
-      await restartApp(device);
-      await openArchive();
-
-      expect(getButton(/Feb 8 to Feb 14/)).not.toHaveTextContent(/Unread/);
-      expect(getButton(/Feb 1 to Feb 7/)).toHaveTextContent(
-        /You went on a dateUnread/,
-      );
-    },
-  );
-
-  describe('a year ahead at onboarding, then corrected,', () => {
-    let device;
-
-    beforeEach(async () => {
-      device = await renderApp({
-        now: shiftNow(365),
-        notificationPermission: 'granted',
-      });
-      await resumeApp(device, NOW);
-    });
-
-    test('does not stop the next sitrep', async () => {
-      await resumeApp(device, NEXT_DUE_AT);
-
-      await pressButton('Read it');
-
-      expect(screen.getByText(/^Feb 15 to Feb 21/)).toBeOnTheScreen();
-    });
-
-    test('does not stop its notification', () => {
-      expect(device.listScheduledNotifications('Sitrep')[0].at).toBe(
-        NEXT_DUE_AT,
-      );
-    });
-  });
-});
-
-describe('when local time returns to Sunday after he has read Monday’s sitrep', () => {
+describe('a read mark that cannot be stored', () => {
   let device;
 
   beforeEach(async () => {
-    device = await renderApp({ ...buildHistory(1), now: NEXT_DUE_AT });
-    await readLatestSitrep();
-    await resumeApp(device, NEXT_DUE_AT - 17 * HOUR_MS);
-  });
-
-  test('it is still the newest', async () => {
+    device = await renderApp(buildHistory(1));
+    device.failSql(/INSERT/);
     await pressButton('Sitrep');
-
-    expect(screen.getByText(/^Feb 15 to Feb 21/)).toBeOnTheScreen();
   });
 
-  test('it is not announced again on Monday', async () => {
-    await resumeApp(device, NEXT_DUE_AT);
+  test('does not block the sitrep', () => {
+    expect(screen.getByText('You went on a date')).toBeOnTheScreen();
+  });
 
-    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  test('is logged', () => {
+    expect(device.errorLog).toHaveLength(1);
   });
 });
